@@ -1,0 +1,23 @@
+/** Every bound that the forms and the server enforce. */
+export const limits = {
+  bodyBytes: 1024 * 1024,
+  nameLength: 120,
+  lineLength: 200,
+  codeLength: 40,
+  notesLength: 4000,
+  emailLength: 254,
+  passwordLength: { min: 8, max: 200 },
+  phoneDigits: { min: 7, max: 20 },
+  year: { min: 2000, max: 2100 },
+  durationMin: { min: 15, max: 480 },
+  priceCents: 1_000_000_000,
+  quantity: 1_000_000,
+  helpers: 10,
+  recordLines: 50,
+  moves: 2000,
+  workingPeriods: 42,
+  timeOffDays: 366,
+  wholeRangeDays: 31,
+  pageSize: 50,
+  visitPageSize: 500,
+} as const;

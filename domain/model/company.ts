@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { problems } from '../problems';
+import { isTimeZone } from '../time/zone';
+import { name, stored } from './fields';
+
+export const paidTerms = ['monthly', 'semiannual', 'annual'] as const;
+export type PaidTerm = (typeof paidTerms)[number];
+
+export const planTerm = z.enum([...paidTerms, 'none']);
+export type PlanTerm = z.infer<typeof planTerm>;
+
+export const subStatus = z.enum(['trialing', 'active', 'past_due', 'expired']);
+export type SubStatus = z.infer<typeof subStatus>;
+
+export const timeZone = name.refine(isTimeZone, problems.timeZone);
+
+export const company = z.object({
+  id: stored.id,
+  name: z.string(),
+  timeZone: z.string(),
+  currency: z.string(),
+  createdAt: stored.instant,
+  trialEndsAt: stored.instant,
+  planTerm,
+  subStatus,
+  pastDueSince: stored.instant.nullable(),
+  thirdPartyConsent: z.boolean(),
+  deletionRequestedAt: stored.instant.nullable(),
+});
+export type Company = z.infer<typeof company>;
+
+export const companyChanges = z
+  .object({
+    name,
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/, problems.currency),
+    thirdPartyConsent: z.boolean(),
+  })
+  .partial();

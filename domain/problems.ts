@@ -1,0 +1,41 @@
+import { limits } from './limits';
+
+const atMost = (length: number) => `Use at most ${length} characters`;
+
+/** What can be wrong with one field. The API sends these words; the app translates them. */
+export const problems = {
+  required: 'This is required',
+  nameTooLong: atMost(limits.nameLength),
+  lineTooLong: atMost(limits.lineLength),
+  codeTooLong: atMost(limits.codeLength),
+  notesTooLong: atMost(limits.notesLength),
+  unstorableText: 'This contains a character that cannot be saved',
+  email: 'Enter an email address like name@example.com',
+  phone: `Enter a phone number of ${limits.phoneDigits.min} to ${limits.phoneDigits.max} digits`,
+  passwordLength: `Use ${limits.passwordLength.min} to ${limits.passwordLength.max} characters`,
+  id: 'Choose one from the list',
+  instant: 'Give a date and time with an offset, like 2027-06-15T09:00:00-04:00',
+  date: 'Give a real date, like 2027-06-15',
+  clock: 'Give a time like 09:30',
+  year: `Choose a date between ${limits.year.min} and ${limits.year.max}`,
+  timeZone: 'Choose a time zone from the list',
+  currency: 'Give a three-letter currency code, like USD',
+  latitude: 'Latitude is a number from -90 to 90',
+  longitude: 'Longitude is a number from -180 to 180',
+  halfCoordinates: 'Give both latitude and longitude, or neither',
+  duration: `A visit lasts ${limits.durationMin.min} to ${limits.durationMin.max} whole minutes`,
+  price: 'Enter a price from 0 to 10 million',
+  quantity: 'Enter a quantity above 0, up to 1 million',
+  endBeforeStart: 'The end must come after the start',
+  timeOffTooLong: `Time off can last at most ${limits.timeOffDays} days`,
+  hoursOverlap: 'These hours overlap others on the same day',
+  listedTwice: 'The same entry is listed twice',
+  leadIsHelper: 'The lead technician cannot also be a helper',
+  takesNoVisits: 'This person does not take visits',
+  customerArchived: 'This customer is archived. Restore them first',
+  pestNeeded: 'Record at least one pest',
+  pestUnnamed: 'Choose a pest or type its name',
+  techniqueNeeded: 'Record at least one technique',
+  cursor: 'This is not a cursor from an earlier page',
+  operationReused: 'An earlier try was already saved with other details',
+} as const;

@@ -1,0 +1,71 @@
+import { ApiError, invalid } from '../api/errors';
+import type { Role } from '../model/member';
+import type { Visit, VisitStatus } from '../model/visit';
+import { trackedFields, type TrackedFields } from '../model/visit-event';
+import { problems } from '../problems';
+import { isOffice } from '../rights';
+import type { Placement } from './diary';
+import { wrongStatus } from './status';
+
+export type EditableField = keyof TrackedFields;
+
+const allFields = trackedFields.keyof().options;
+const details = ['durationMin', 'serviceType', 'notes', 'priceCents', 'paymentStatus'] as const;
+
+/** Once a visit has begun, its customer, lead and start are a matter of record. */
+const fieldsByStatus: Record<VisitStatus, readonly EditableField[]> = {
+  scheduled: allFields,
+  in_progress: [...details, 'helperIds'],
+  completed: details,
+  missed: ['durationMin', 'notes'],
+  cancelled: ['notes'],
+};
+
+/** On a completed visit a scheduler has only the length, and may only shorten it. */
+export function editableFields(role: Role, status: VisitStatus): readonly EditableField[] {
+  if (!isOffice(role)) return [];
+  return status === 'completed' && role !== 'admin' ? ['durationMin'] : fieldsByStatus[status];
+}
+
+export const canMove = (role: Role, status: VisitStatus) =>
+  editableFields(role, status).includes('startAt');
+
+/** The fields to which `after` gives another value than `before` has. */
+export const changedFields = (before: TrackedFields, after: TrackedFields) =>
+  allFields.filter(
+    (field) =>
+      after[field] !== undefined && JSON.stringify(after[field]) !== JSON.stringify(before[field]),
+  );
+
+export const pickFields = (
+  source: TrackedFields,
+  fields: readonly EditableField[],
+): TrackedFields => Object.fromEntries(fields.map((field) => [field, source[field]]));
+
+/** A helper who is made the lead stops being a helper, and a site stays with its customer. */
+export function applyEdits<V extends Required<TrackedFields>>(visit: V, edits: TrackedFields): V {
+  const next = { ...visit, ...pickFields(edits, changedFields(visit, edits)) };
+  if (!edits.helperIds) next.helperIds = visit.helperIds.filter((id) => id !== next.technicianId);
+  if (edits.siteId === undefined && next.customerId !== visit.customerId) next.siteId = null;
+  return next;
+}
+
+/** Throws `wrong_status` or `forbidden` unless `role` may make these edits. */
+export function assertMayEdit(role: Role, visit: Visit, edits: TrackedFields) {
+  const changed = changedFields(visit, edits);
+  const fixed = changed.find((field) => !fieldsByStatus[visit.status].includes(field));
+  const allowed = editableFields(role, visit.status);
+  const lengthened = (edits.durationMin ?? 0) > visit.durationMin;
+  const locked = visit.status === 'completed' && role !== 'admin';
+  if (locked && (lengthened || changed.some((field) => !allowed.includes(field)))) {
+    throw new ApiError('forbidden', 'Only an admin can change a completed visit');
+  }
+  if (fixed) throw wrongStatus(visit, `change ${fixed} on`);
+}
+
+export function assertCrewIsDistinct({
+  technicianId,
+  helperIds,
+}: Pick<Placement, 'technicianId' | 'helperIds'>) {
+  if (helperIds?.includes(technicianId)) throw invalid({ helperIds: problems.leadIsHelper });
+}
