@@ -1,0 +1,26 @@
+import { calls, type CallName, type Input } from '@nightjar/domain/api/calls';
+import type { Call } from '@nightjar/domain/api/define';
+import type { Hint } from '@nightjar/domain/api/live';
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+const endsBy = (end?: string, start?: string) =>
+  end !== undefined && start !== undefined && Date.parse(end) <= Date.parse(start);
+
+function isTouched({ queryKey: [name, input = {}] }: Query, hint: Hint) {
+  const call = calls[name as CallName] as Call | undefined;
+  if (!call?.topics.some((topic) => hint.topics.includes(topic))) return false;
+  if (name !== 'listVisits') return true;
+  const { from, to } = input as Input<'listVisits'>;
+  return !endsBy(to, hint.from) && !endsBy(hint.to, from);
+}
+
+/** Marks stale every query that depends on the hint's topics, and refreshes those on screen. */
+export async function invalidateTopics(queryClient: QueryClient, hint: Hint) {
+  const predicate = (query: Query) => isTouched(query, hint);
+  // A first load that is under way may predate the change, and invalidating alone would keep it.
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: (query) => query.state.data === undefined && predicate(query),
+  });
+  await queryClient.invalidateQueries({ predicate });
+}
