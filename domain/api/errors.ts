@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { timeOff } from '../model/time-off';
 import { visit } from '../model/visit';
+import { problems } from '../problems';
 
 const statusByCode = {
   invalid: 400,
@@ -59,4 +60,6 @@ export function invalidInput({ issues }: z.ZodError) {
   return invalid(fields);
 }
 
-export const notFound = (what: string) => new ApiError('not_found', `${what} not found`);
+/** `field` names the input that held the id, where it was not in the path. */
+export const notFound = (what: string, field?: string) =>
+  new ApiError('not_found', `${what} not found`, field ? { fields: { [field]: problems.id } } : {});

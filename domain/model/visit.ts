@@ -24,8 +24,7 @@ export type VisitStatus = z.infer<typeof visitStatus>;
 export const paymentStatus = z.enum(['unpaid', 'paid', 'waived'], orRequired());
 export type PaymentStatus = z.infer<typeof paymentStatus>;
 
-/** A visit with what a block or card shows. The address is its site's, frozen on completion. */
-export const visit = z.object({
+export const visitState = z.object({
   id: stored.id,
   companyId: stored.id,
   customerId: stored.id,
@@ -45,6 +44,11 @@ export const visit = z.object({
   seriesId: stored.id.nullable(),
   rebookedFromId: stored.id.nullable(),
   version: z.int(),
+});
+export type VisitState = z.infer<typeof visitState>;
+
+/** A visit with what a block or card shows. The address is its site's, frozen on completion. */
+export const visit = visitState.extend({
   customerName: z.string(),
   customerPhone: stored.text,
   siteLabel: stored.text,

@@ -1,5 +1,7 @@
 /** The conflict check. The form, the drag on the schedule and the server all ask it here. */
+import { ApiError } from '../api/errors';
 import type { TimeOff } from '../model/time-off';
+import type { Visit } from '../model/visit';
 import { contains, overlapMinutes } from '../time/spans';
 import { createDiary, crewOf, holdsTime, spanOf } from './diary';
 import type { Booked, Diary, Placement } from './diary';
@@ -52,6 +54,13 @@ export function findEndStateConflict<V extends Booked>(
   }
   return null;
 }
+
+export const conflictError = (conflict: Conflict<Visit | undefined>) =>
+  conflict.code === 'time_off'
+    ? new ApiError('time_off', 'The technician has time off then', { timeOff: conflict.timeOff })
+    : new ApiError('visit_conflict', 'The technician is already booked then', {
+        visit: conflict.visit,
+      });
 
 export type Catch =
   | { code: 'time_off'; memberId: string; timeOff: TimeOff }

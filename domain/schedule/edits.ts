@@ -1,11 +1,9 @@
-import { ApiError, invalid } from '../api/errors';
+import { ApiError } from '../api/errors';
 import type { Role } from '../model/member';
-import type { Visit, VisitStatus } from '../model/visit';
+import type { Visit, VisitState, VisitStatus } from '../model/visit';
 import { trackedFields, type TrackedFields } from '../model/visit-event';
-import { problems } from '../problems';
 import { isOffice } from '../rights';
-import type { Placement } from './diary';
-import { wrongStatus } from './status';
+import { assertVersion, wrongStatus } from './status';
 
 export type EditableField = keyof TrackedFields;
 
@@ -51,7 +49,7 @@ export function applyEdits<V extends Required<TrackedFields>>(visit: V, edits: T
 }
 
 /** Throws `wrong_status` or `forbidden` unless `role` may make these edits. */
-export function assertMayEdit(role: Role, visit: Visit, edits: TrackedFields) {
+function assertMayEdit(role: Role, visit: Visit, edits: TrackedFields) {
   const changed = changedFields(visit, edits);
   const fixed = changed.find((field) => !fieldsByStatus[visit.status].includes(field));
   const allowed = editableFields(role, visit.status);
@@ -63,9 +61,43 @@ export function assertMayEdit(role: Role, visit: Visit, edits: TrackedFields) {
   if (fixed) throw wrongStatus(visit, `change ${fixed} on`);
 }
 
-export function assertCrewIsDistinct({
-  technicianId,
-  helperIds,
-}: Pick<Placement, 'technicianId' | 'helperIds'>) {
-  if (helperIds?.includes(technicianId)) throw invalid({ helperIds: problems.leadIsHelper });
+/** The visit once `role` has made `edits` to the version of it that they saw. */
+export function editedVisit(role: Role, visit: Visit, edits: TrackedFields & { version: number }) {
+  assertVersion(visit, edits.version);
+  assertMayEdit(role, visit, edits);
+  return applyEdits(visit, edits);
 }
+
+type Booking = Pick<
+  VisitState,
+  'id' | 'companyId' | 'customerId' | 'technicianId' | 'startAt' | 'durationMin' | 'serviceType'
+> &
+  Partial<
+    Pick<
+      VisitState,
+      'siteId' | 'helperIds' | 'notes' | 'priceCents' | 'seriesId' | 'rebookedFromId'
+    >
+  >;
+
+/** A visit as it is when just booked. */
+export const scheduledVisit = (booking: Booking): VisitState => ({
+  id: booking.id,
+  companyId: booking.companyId,
+  customerId: booking.customerId,
+  siteId: booking.siteId ?? null,
+  technicianId: booking.technicianId,
+  helperIds: booking.helperIds ?? [],
+  startAt: booking.startAt,
+  durationMin: booking.durationMin,
+  serviceType: booking.serviceType,
+  notes: booking.notes ?? null,
+  priceCents: booking.priceCents ?? null,
+  seriesId: booking.seriesId ?? null,
+  rebookedFromId: booking.rebookedFromId ?? null,
+  status: 'scheduled',
+  paymentStatus: 'unpaid',
+  startedAt: null,
+  completedAt: null,
+  missedReason: null,
+  version: 1,
+});

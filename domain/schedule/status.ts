@@ -22,15 +22,16 @@ export const wrongStatus = (visit: Visit, attempt: string) =>
     { visit },
   );
 
-/** The status after `step`. Throws `wrong_status` where the step does not apply. */
-export function statusAfter(step: Step, visit: Visit): VisitStatus {
-  if (!canTake(step, visit.status)) throw wrongStatus(visit, step);
-  return steps[step].to;
-}
-
 /** Throws `version_mismatch` unless the caller had seen the visit as it now is. */
 export function assertVersion(visit: Visit, version: number) {
   if (visit.version !== version) {
     throw new ApiError('version_mismatch', 'This visit was updated elsewhere', { visit });
   }
+}
+
+/** The visit once `step` is taken on the `version` of it that the caller saw. */
+export function afterStep(step: Step, visit: Visit, version: number): Visit {
+  assertVersion(visit, version);
+  if (!canTake(step, visit.status)) throw wrongStatus(visit, step);
+  return { ...visit, status: steps[step].to };
 }

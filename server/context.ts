@@ -1,0 +1,26 @@
+import type { Company } from '@nightjar/domain/model/company';
+import type { Member } from '@nightjar/domain/model/member';
+import type { Database, Db } from './db/connect';
+
+/** What an entry point hands to the server. */
+export interface Services extends Database {
+  clock: () => number;
+}
+
+export interface PublicContext {
+  db: Db;
+  /** Read once per request or job, in epoch milliseconds. */
+  now: number;
+}
+
+/** Work for one company, by a member or, without one, by a job. */
+export interface CompanyContext extends PublicContext {
+  company: Company;
+  member?: Member;
+}
+
+/** A signed-in request. For a write, `db` is its transaction. */
+export interface Context extends CompanyContext {
+  member: Member;
+  sessionId: string;
+}

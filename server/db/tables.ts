@@ -1,0 +1,106 @@
+/** The tables as queries see them: camel-case names, and instants as ISO strings. */
+import type { CatalogEntry, Product, ServiceType } from '@nightjar/domain/model/catalog';
+import type { Device } from '@nightjar/domain/api/accounts';
+import type { Company } from '@nightjar/domain/model/company';
+import type { Customer, Site } from '@nightjar/domain/model/customer';
+import type { Invite, Member } from '@nightjar/domain/model/member';
+import type { Place } from '@nightjar/domain/model/place';
+import type { ServiceRecord, VisitDetail } from '@nightjar/domain/model/record';
+import type { TimeOff } from '@nightjar/domain/model/time-off';
+import type { VisitState } from '@nightjar/domain/model/visit';
+import type { TrackedFields, VisitEvent } from '@nightjar/domain/model/visit-event';
+import type { Generated, JSONColumnType } from 'kysely';
+
+/** A company's rows, where an insert may leave out the `Defaulted` columns. */
+type Table<Row, Defaulted extends keyof Row = never> = WithDefaults<
+  Row & { companyId: string },
+  Defaulted
+>;
+
+type WithDefaults<Row, Defaulted extends keyof Row> = {
+  [Column in keyof Row]: Column extends Defaulted ? Generated<Row[Column]> : Row[Column];
+};
+
+interface RecordLine {
+  visitId: string;
+  position: number;
+  name: string;
+}
+
+export interface Tables {
+  companies: WithDefaults<
+    Company,
+    'id' | 'currency' | 'planTerm' | 'subStatus' | 'thirdPartyConsent'
+  >;
+  users: Table<{ id: string; email: string; passwordHash: string }, 'id'>;
+  members: Table<
+    Omit<Member, 'workingHours'> & { workingHours: JSONColumnType<Member['workingHours']> },
+    'id' | 'active' | 'pushEnabled' | 'remindersEnabled' | 'digestEnabled' | 'changesEnabled'
+  >;
+  sessions: Table<{ id: string; memberId: string; tokenHash: Buffer; lastUsedAt: string }, 'id'>;
+  devices: Table<Device & { memberId: string; sessionId: string }>;
+  invites: Table<Invite, 'id'>;
+  operations: Table<{
+    memberId: string;
+    call: string;
+    id: string;
+    inputHash: Buffer;
+    answer: JSONColumnType<object | null, undefined>;
+    createdAt: string;
+  }>;
+
+  customers: Table<Customer, 'id' | 'archived'>;
+  sites: Table<Site & { removed: boolean }, 'id' | 'removed'>;
+
+  timeOff: Table<TimeOff, 'id'>;
+  series: Table<
+    Pick<
+      VisitState,
+      | 'id'
+      | 'customerId'
+      | 'siteId'
+      | 'technicianId'
+      | 'helperIds'
+      | 'durationMin'
+      | 'serviceType'
+      | 'notes'
+      | 'priceCents'
+    > & { startDate: string; startTime: string; rule: string },
+    'id' | 'helperIds'
+  >;
+  visits: Table<
+    VisitState &
+      Place & { handMoved: boolean; technicianNotes: string | null; licenceNumber: string | null },
+    'id' | 'helperIds' | 'status' | 'paymentStatus' | 'handMoved' | 'version'
+  >;
+  visitCrews: Table<{ visitId: string; memberId: string; during: string }>;
+  visitEvents: Table<
+    Omit<VisitEvent, 'before' | 'after'> & {
+      visitId: string;
+      before: JSONColumnType<TrackedFields, string | undefined>;
+      after: JSONColumnType<TrackedFields, string | undefined>;
+    },
+    'id'
+  >;
+
+  pests: Table<CatalogEntry, 'id' | 'retired'>;
+  techniques: Table<CatalogEntry, 'id' | 'retired'>;
+  products: Table<Product, 'id' | 'retired'>;
+  serviceTypes: Table<ServiceType, 'id' | 'retired'>;
+  visitPests: Table<RecordLine & { pestId: string | null }>;
+  visitTechniques: Table<RecordLine & { techniqueId: string }>;
+  productUses: Table<RecordLine & VisitDetail['products'][number], 'id'>;
+  handedRecords: Table<
+    {
+      id: string;
+      visitId: string;
+      memberId: string;
+      record: JSONColumnType<ServiceRecord>;
+      startedAt: string | null;
+      completedAt: string | null;
+      handedAt: string;
+      resolvedAt: string | null;
+    },
+    'id'
+  >;
+}
