@@ -2,6 +2,7 @@ import { accountCalls } from './accounts';
 import { catalogCalls } from './catalogs';
 import { customerCalls } from './customers';
 import type { Call, CallInput, CallOutput, CleanCallInput } from './define';
+import { planningCalls } from './planning';
 import { recordCalls } from './records';
 import { teamCalls } from './team';
 import { visitCalls } from './visits';
@@ -12,6 +13,7 @@ export const calls = {
   ...teamCalls,
   ...customerCalls,
   ...visitCalls,
+  ...planningCalls,
   ...recordCalls,
   ...catalogCalls,
 };
