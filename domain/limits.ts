@@ -26,4 +26,15 @@ export const limits = {
   wholeRangeDays: 31,
   pageSize: 50,
   visitPageSize: 500,
+  reportYears: 5,
+  inviteDays: 7,
+  resetCodeMinutes: 30,
+  attemptWindowMinutes: 15,
+  /** Within that window. A person is one email address at one network address. */
+  attempts: {
+    wrongPassword: { perPerson: 10, perAddress: 200, perEmail: 50 },
+    wrongCode: { perPerson: 10, perAddress: 200, perEmail: 50 },
+    resetMail: { perPerson: 3, perAddress: 100, perEmail: 10 },
+    signUp: { perPerson: 10, perAddress: 60, perEmail: 50 },
+  },
 } as const;

@@ -26,7 +26,7 @@ export async function buildApp(services: Services, options: FastifyServerOptions
   });
   app.register(
     (api, _options, done) => {
-      serveRoutes(api, services, allRoutes());
+      serveRoutes(api, services, allRoutes(services));
       done();
     },
     { prefix: API_PREFIX },

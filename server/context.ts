@@ -1,10 +1,15 @@
 import type { Company } from '@nightjar/domain/model/company';
 import type { Member } from '@nightjar/domain/model/member';
+import type { Throttle } from './auth/throttle';
 import type { Database, Db } from './db/connect';
+import type { ApiSettings } from './settings';
 
 /** What an entry point hands to the server. */
 export interface Services extends Database {
   clock: () => number;
+  settings: ApiSettings;
+  /** Limits attempts on passwords and codes. */
+  throttle?: Throttle;
 }
 
 export interface PublicContext {

@@ -1,8 +1,15 @@
+import { authRoutes } from './auth/routes';
+import type { Services } from './context';
+import { customerRoutes } from './customers/routes';
 import type { Routes } from './http/router';
+import { teamRoutes } from './team/routes';
 import { timeOffRoutes } from './time-off/routes';
 import { visitRoutes } from './visits/routes';
 
-export const allRoutes = (): Routes => ({
+export const allRoutes = (services: Services): Routes => ({
+  ...authRoutes(services),
+  ...teamRoutes,
+  ...customerRoutes,
   ...visitRoutes,
   ...timeOffRoutes,
 });

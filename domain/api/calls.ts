@@ -2,6 +2,7 @@ import { accountCalls } from './accounts';
 import { catalogCalls } from './catalogs';
 import { customerCalls } from './customers';
 import type { Call, CallInput, CallOutput, CleanCallInput } from './define';
+import { ownerCalls } from './owner';
 import { planningCalls } from './planning';
 import { recordCalls } from './records';
 import { teamCalls } from './team';
@@ -16,6 +17,7 @@ export const calls = {
   ...planningCalls,
   ...recordCalls,
   ...catalogCalls,
+  ...ownerCalls,
 };
 
 export type Calls = typeof calls;

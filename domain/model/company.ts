@@ -29,14 +29,28 @@ export const company = z.object({
 });
 export type Company = z.infer<typeof company>;
 
+export const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, problems.currency);
+
 export const companyChanges = z
-  .object({
-    name,
-    currency: z
-      .string()
-      .trim()
-      .toUpperCase()
-      .regex(/^[A-Z]{3}$/, problems.currency),
-    thirdPartyConsent: z.boolean(),
-  })
+  .object({ name, currency, thirdPartyConsent: z.boolean() })
   .partial();
+
+export const plan = company
+  .pick({ subStatus: true, planTerm: true, trialEndsAt: true, pastDueSince: true })
+  .extend({
+    daysLeft: z.int().nullable().describe('Of a trial, or until an unpaid plan expires'),
+    currency: z.string().describe("That of the offers, which need not be the company's"),
+    offers: z.array(
+      z.object({
+        term: z.enum(paidTerms),
+        priceCents: z.int().describe('For the whole term'),
+        checkoutUrl: stored.text.describe('null without a checkout, and for all but admins'),
+      }),
+    ),
+    contactEmail: z.string(),
+  });
+export type Plan = z.infer<typeof plan>;

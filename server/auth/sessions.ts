@@ -76,3 +76,11 @@ export async function authenticate({ db, now }: PublicContext, token: string): P
   });
   return { db, now, sessionId, member, company };
 }
+
+/** Signs a member out everywhere, which also stops pushes to their devices. */
+export const endSessions = ({ db }: PublicContext, member: Pick<Member, 'id' | 'companyId'>) =>
+  db
+    .deleteFrom('sessions')
+    .where('companyId', '=', member.companyId)
+    .where('memberId', '=', member.id)
+    .execute();

@@ -40,6 +40,8 @@ export interface Tables {
   sessions: Table<{ id: string; memberId: string; tokenHash: Buffer; lastUsedAt: string }, 'id'>;
   devices: Table<Device & { memberId: string; sessionId: string }>;
   invites: Table<Invite, 'id'>;
+  resetCodes: Table<{ userId: string; codeHash: Buffer; expiresAt: string }>;
+  rateLimits: { key: string; points: number; expire: number | null };
   operations: Table<{
     memberId: string;
     call: string;

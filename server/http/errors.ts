@@ -3,6 +3,15 @@ import { limits } from '@nightjar/domain/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
+export class RateLimited extends ApiError {
+  readonly retryAfterSeconds: number;
+
+  constructor(waitMs: number) {
+    super('rate_limited', 'Too many attempts. Wait a few minutes and try again');
+    this.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  }
+}
+
 // Socket errors, PostgreSQL's classes for lost connections and shutdowns, and the failures for
 // which pg has words but no code.
 const databaseAway = ({ code, message }: Partial<FastifyError>) =>
@@ -30,5 +39,6 @@ export function sendError(
 ) {
   const { status, body } = toApiError(error);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (error instanceof RateLimited) reply.header('retry-after', error.retryAfterSeconds);
   void reply.code(status).type('application/json').send(body);
 }

@@ -1,4 +1,10 @@
 export const accounts = /* sql */ `
+create extension if not exists unaccent;
+
+-- Text as it is sorted and compared: in lower case and without accents.
+create function fold_text(given text) returns text language sql immutable strict parallel safe
+  return lower(unaccent('unaccent', given));
+
 create table companies (
   id uuid primary key default gen_random_uuid(),
   name text not null,
@@ -74,6 +80,22 @@ create table invites (
   expires_at timestamptz not null,
   used_at timestamptz,
   primary key (company_id, id)
+);
+
+create table reset_codes (
+  company_id uuid not null,
+  user_id uuid not null,
+  code_hash bytea not null,
+  expires_at timestamptz not null,
+  primary key (company_id, user_id, code_hash),
+  foreign key (company_id, user_id) references users (company_id, id) on delete cascade
+);
+
+-- In the layout that rate-limiter-flexible reads. The keys are hashes, and belong to no company.
+create table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  expire bigint
 );
 
 -- The answers to writes that carried an operationId, kept so that a resend can be given the same.

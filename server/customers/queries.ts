@@ -1,0 +1,3 @@
+import { customer } from '@nightjar/domain/model/customer';
+
+export const customerColumns = customer.keyof().options;
