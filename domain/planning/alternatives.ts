@@ -2,9 +2,8 @@
 import { findEndStateConflict } from '../schedule/conflicts';
 import { crewOf, spanOf, type Booked, type Diary, type Placement } from '../schedule/diary';
 import { addDays, datesBetween, toIso } from '../time/dates';
-import { minutesOf } from '../time/spans';
-import { daySpan } from '../time/zone';
-import { dateOfVisit, findNearestFree, isOpen, nearestStarts, type Team } from './free-time';
+import { dateOfVisit, findNearestFree, idsOf, isOpen, nearestStarts, type Team } from './free-time';
+import { freeColleagues } from './substitutes';
 
 export interface Alternative {
   kind: 'after' | 'before' | 'same_time' | 'other_day';
@@ -13,19 +12,6 @@ export interface Alternative {
 }
 
 const MOST_ALTERNATIVES = 3;
-
-export const bookedMinutes = ({ diary, zone }: Team, memberId: string, date: string) =>
-  diary.visitsOf(memberId, daySpan(date, zone)).reduce((sum, time) => sum + minutesOf(time), 0);
-
-function withSomeoneElse(team: Team, placement: Placement): Alternative[] {
-  const date = dateOfVisit(placement, team.zone);
-  return team.members
-    .map(({ id }) => id)
-    .filter((id) => !crewOf(placement).includes(id))
-    .filter((technicianId) => isOpen(team, { ...placement, technicianId }))
-    .sort((a, b) => bookedMinutes(team, a, date) - bookedMinutes(team, b, date))
-    .map((technicianId) => ({ kind: 'same_time', technicianId, startAt: placement.startAt }));
-}
 
 /**
  * Up to three free places: right after, right before, and the same time with someone else.
@@ -42,7 +28,9 @@ export function findAlternatives(
     start ? [{ kind, technicianId, startAt: toIso(start) }] : [];
 
   const sameDay = nearestStarts(team, placement, date);
-  const colleagues = withSomeoneElse(team, placement);
+  const colleagues = freeColleagues(team, placement, idsOf(team.members))
+    .map((id) => ({ kind: 'same_time' as const, technicianId: id, startAt: placement.startAt }))
+    .filter((colleague) => isOpen(team, { ...placement, ...colleague }));
   const later = findNearestFree(team, placement, datesBetween(addDays(date, 1), lastDate));
   return [
     ...offer('after', sameDay.find(({ offset }) => offset > 0)?.start),

@@ -1,5 +1,6 @@
 /** When people can be offered for a visit: in their hours, free, and not in the past. */
 import { isBookable, type Member } from '../model/member';
+import type { Slot } from '../model/series';
 import { crewOf, spanOf, type Booked, type Diary, type Placement } from '../schedule/diary';
 import { freeSpans } from '../schedule/hours';
 import { addDays, MINUTE, toIso } from '../time/dates';
@@ -16,14 +17,22 @@ export interface Team<V extends Booked = Booked> {
   now: number;
 }
 
-export type Crewed = Omit<Placement, 'startAt'>;
+type Crewed = Omit<Placement, 'startAt'>;
+
+export const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
+
+export const slotOf = ({ technicianId, helperIds = [], startAt }: Placement): Slot => ({
+  technicianId,
+  helperIds: [...helperIds],
+  startAt,
+});
 
 export const QUARTER_HOUR = 15 * MINUTE;
 
 export const roundUp = (instant: number, step: number) => Math.ceil(instant / step) * step;
-export const roundDown = (instant: number, step: number) => Math.floor(instant / step) * step;
+const roundDown = (instant: number, step: number) => Math.floor(instant / step) * step;
 
-export const intersect = (some: readonly Span[], others: readonly Span[]): Span[] =>
+const intersect = (some: readonly Span[], others: readonly Span[]): Span[] =>
   some.flatMap((a) =>
     others
       .filter((b) => overlaps(a, b))
@@ -62,6 +71,9 @@ export interface NearStart {
   offset: number;
 }
 
+export const byCloseness = (a: NearStart, b: NearStart) =>
+  Math.abs(a.offset) - Math.abs(b.offset) || b.offset - a.offset;
+
 /** For each gap on `date`, the start closest to the placement's time of day; closest first. */
 export function nearestStarts(team: Team, placement: Placement, date: string): NearStart[] {
   const wanted = toInstant(
@@ -72,7 +84,7 @@ export function nearestStarts(team: Team, placement: Placement, date: string): N
   return gapsFor(team, placement, date)
     .map((gap) => Math.min(Math.max(wanted, gap.start), gap.end - placement.durationMin * MINUTE))
     .map((start) => ({ start, offset: start - wanted }))
-    .sort((a, b) => Math.abs(a.offset) - Math.abs(b.offset) || b.offset - a.offset);
+    .sort(byCloseness);
 }
 
 /** `date`, the day after, the day before, and so on outwards. */

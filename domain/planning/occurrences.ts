@@ -1,0 +1,81 @@
+import { isBookable } from '../model/member';
+import type { Clash, Slot } from '../model/series';
+import { findConflict } from '../schedule/conflicts';
+import { crewOf, type Booked, type Placement } from '../schedule/diary';
+import { dateOf } from '../time/zone';
+import { createDraft } from './draft';
+import { dateOfVisit, datesAround, slotOf, type Team } from './free-time';
+import { findNearbyPlace } from './substitutes';
+
+/** How far from its due date a repeat's visit is offered another place. */
+export const LEEWAY_DAYS = 4;
+
+/** A due date of a repeat, and where its visit is wanted. */
+export interface Due extends Placement {
+  date: string;
+}
+
+export type ClashWith<V> = Omit<Clash, 'visit'> & { visit?: V };
+
+export interface Checked<D, V> {
+  due: D;
+  clash?: ClashWith<V>;
+}
+
+export function findClash<V extends Booked>(
+  { diary, members }: Team<V>,
+  placement: Placement,
+): ClashWith<V> | undefined {
+  const gone = crewOf(placement).find(
+    (id) => !members.some((member) => member.id === id && isBookable(member)),
+  );
+  return gone
+    ? { code: 'deactivated', memberId: gone }
+    : (findConflict(diary, placement) ?? undefined);
+}
+
+/** Checks every date against the diary, and against those before it that can be booked. */
+export function checkDates<D extends Due, V extends Booked>(
+  team: Team<V>,
+  dues: readonly D[],
+): Checked<D, V>[] {
+  const draft = createDraft(team);
+  return dues.map((due) => {
+    const clash = findClash(team, due);
+    if (clash) return { due, clash };
+    const sibling = findConflict(draft.diary, due);
+    if (sibling) return { due, clash: { code: sibling.code, memberId: sibling.memberId } };
+    draft.pencilIn(due);
+    return { due };
+  });
+}
+
+/** The days on which to look for another place; from today on for a date that has gone by. */
+export function leewayOf(due: Due, today: string): string[] {
+  return datesAround(due.date > today ? due.date : today, LEEWAY_DAYS).filter(
+    (date) => date >= today,
+  );
+}
+
+/**
+ * A free place near each of `homeless`, on no day that has another visit of `siblings`.
+ * All of them can be taken together.
+ */
+export function suggestPlaces<D extends Due>(
+  team: Team,
+  homeless: readonly D[],
+  siblings: readonly Due[] = [],
+): Map<D, Slot> {
+  const draft = createDraft(team);
+  siblings.forEach((sibling) => draft.pencilIn(sibling));
+  const served = new Set(siblings.map((sibling) => dateOfVisit(sibling, team.zone)));
+  const suggestions = new Map<D, Slot>();
+  for (const due of homeless) {
+    const dates = leewayOf(due, dateOf(team.now, team.zone)).filter((date) => !served.has(date));
+    const place = findNearbyPlace(draft, due, dates);
+    if (!place) continue;
+    draft.pencilIn(place);
+    suggestions.set(due, slotOf(place));
+  }
+  return suggestions;
+}

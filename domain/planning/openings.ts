@@ -1,0 +1,126 @@
+/** Finds the times at which a visit can be offered to a customer. */
+import { invalid } from '../api/errors';
+import { limits } from '../limits';
+import type { Opening, OpeningsQuery } from '../model/opening';
+import { problems } from '../problems';
+import type { Booked } from '../schedule/diary';
+import { travelMinutes, type Whereabouts } from '../schedule/travel';
+import { addDays, datesBetween, DAY, HOUR, MINUTE, toIso, weekdayOf } from '../time/dates';
+import type { Span } from '../time/spans';
+import { dateOf, daySpan, toInstant } from '../time/zone';
+import { gapsFor, idsOf, QUARTER_HOUR, roundUp, type Team } from './free-time';
+import { spreadOut, type Choice } from './spread';
+
+export interface OpeningsSearch extends Omit<
+  OpeningsQuery,
+  'from' | 'to' | 'customerId' | 'siteId'
+> {
+  during: Span;
+  place?: Whereabouts;
+}
+
+type Located = Team<Booked & Whereabouts>;
+
+const USUAL_DAYS = 14;
+const NOON = 12 * 60;
+
+/** The time that a search covers, none of it in the past. A date as `to` is included. */
+export function searchSpan(
+  { from, to }: Pick<OpeningsQuery, 'from' | 'to'>,
+  zone: string,
+  now: number,
+): Span {
+  const edge = (value: string, side: keyof Span) =>
+    value.includes('T') ? Date.parse(value) : daySpan(value, zone)[side];
+  const asked = from ? edge(from, 'start') : -Infinity;
+  const start = Math.max(asked, now);
+  const end = edge(to ?? addDays(dateOf(start, zone), USUAL_DAYS - 1), 'end');
+  if (end <= asked) throw invalid({ to: problems.endBeforeStart });
+  if (end - start > limits.openingsDays * DAY + HOUR) throw invalid({ to: problems.openingsRange });
+  return { start, end: Math.max(start, end) };
+}
+
+/** The drives between the new visit and those on either side of a gap, where they are known. */
+function drivesAround(
+  team: Located,
+  technicianId: string,
+  gap: Span,
+  day: Span,
+  place?: Whereabouts,
+) {
+  const visits = place ? team.diary.visitsOf(technicianId, day) : [];
+  const before = visits.filter(({ end }) => end <= gap.start).at(-1)?.visit;
+  const after = visits.find(({ start }) => start >= gap.end)?.visit;
+  const drive = (a?: Whereabouts, b?: Whereabouts) => (a && b ? travelMinutes(a, b) : null);
+  const [there, onward] = [drive(before, place), drive(place, after)];
+  const added =
+    there === null || onward === null
+      ? (there ?? onward)
+      : Math.max(0, there + onward - (drive(before, after) ?? Math.min(there, onward)));
+  return { there, onward, added };
+}
+
+/** The first start in a gap and each full hour after it. Some zones' hours are not UTC's. */
+function hourlyStarts(first: number, last: number, fullHour: number): number[] {
+  const starts = [first];
+  const second = fullHour + roundUp(first + 1 - fullHour, HOUR);
+  for (let start = second; start <= last; start += HOUR) starts.push(start);
+  return starts;
+}
+
+function choicesOn(
+  team: Located,
+  search: OpeningsSearch,
+  technicianId: string,
+  date: string,
+): Choice[] {
+  const { durationMin, helperIds, visitId, partOfDay, order, place } = search;
+  const gaps = gapsFor(team, { id: visitId, technicianId, helperIds, durationMin }, date);
+  if (gaps.length === 0) return [];
+  const day = daySpan(date, team.zone);
+  const noon = toInstant(date, NOON, team.zone);
+  const length = durationMin * MINUTE;
+  const allowed = {
+    first: Math.max(
+      roundUp(search.during.start, QUARTER_HOUR),
+      partOfDay === 'afternoon' ? noon : 0,
+    ),
+    last: Math.min(search.during.end - length, partOfDay === 'morning' ? noon - MINUTE : Infinity),
+  };
+
+  return gaps.flatMap((gap) => {
+    const { there, onward, added } = drivesAround(team, technicianId, gap, day, place);
+    const leave = (drive: number | null) =>
+      order === 'travel' ? roundUp((drive ?? 0) * MINUTE, QUARTER_HOUR) : 0;
+    const first = Math.max(gap.start + leave(there), allowed.first);
+    const last = Math.min(gap.end - length - leave(onward), allowed.last);
+    if (first > last) return [];
+    return hourlyStarts(first, last, noon).map((start) => ({
+      technicianId,
+      date,
+      start,
+      travelMin: added,
+    }));
+  });
+}
+
+const bySoonest = (a: Choice, b: Choice) => a.start - b.start;
+const byTravel = (a: Choice, b: Choice) =>
+  (a.travelMin ?? Number.MAX_SAFE_INTEGER) - (b.travelMin ?? Number.MAX_SAFE_INTEGER) ||
+  bySoonest(a, b);
+
+/** The best opening and a spread of others. By least travel, each leaves time for its drives. */
+export function findOpenings(team: Located, search: OpeningsSearch): Opening[] {
+  const { during, technicianId, helperIds, weekdays, order, limit } = search;
+  const leads = (technicianId ? [technicianId] : idsOf(team.members)).filter(
+    (id) => !helperIds?.includes(id),
+  );
+  const choices = datesBetween(dateOf(during.start, team.zone), dateOf(during.end - 1, team.zone))
+    .filter((date) => !weekdays?.length || weekdays.includes(weekdayOf(date)))
+    .flatMap((date) => leads.flatMap((id) => choicesOn(team, search, id, date)));
+  return spreadOut(choices, order === 'travel' ? byTravel : bySoonest, limit).map((choice) => ({
+    technicianId: choice.technicianId,
+    startAt: toIso(choice.start),
+    travelMin: choice.travelMin,
+  }));
+}

@@ -1,0 +1,83 @@
+import { crewOf, type Placement } from '../schedule/diary';
+import { toIso } from '../time/dates';
+import { minutesOf } from '../time/spans';
+import { daySpan } from '../time/zone';
+import {
+  byCloseness,
+  dateOfVisit,
+  findNearestFree,
+  idsOf,
+  isOpen,
+  nearestStarts,
+  type Team,
+} from './free-time';
+
+const alone = (placement: Placement, technicianId: string): Placement => ({
+  id: placement.id,
+  startAt: placement.startAt,
+  durationMin: placement.durationMin,
+  technicianId,
+});
+
+/** Those of `candidates` who could join a visit where it stands, the least busy that day first. */
+export function freeColleagues(team: Team, placement: Placement, candidates: readonly string[]) {
+  const day = daySpan(dateOfVisit(placement, team.zone), team.zone);
+  const crew = crewOf(placement);
+  const loadOf = (id: string) =>
+    team.diary.visitsOf(id, day).reduce((sum, time) => sum + minutesOf(time), 0);
+  return candidates
+    .filter((id) => !crew.includes(id) && isOpen(team, alone(placement, id)))
+    .map((id) => ({ id, load: loadOf(id) }))
+    .sort((a, b) => a.load - b.load)
+    .map(({ id }) => id);
+}
+
+/** The placement with each of `leaving` replaced by the substitute at the same index. */
+export function substitute(
+  placement: Placement,
+  leaving: readonly string[],
+  substitutes: readonly string[],
+): Placement {
+  const swap = (id: string) => substitutes[leaving.indexOf(id)] ?? id;
+  return {
+    ...placement,
+    technicianId: swap(placement.technicianId),
+    helperIds: placement.helperIds?.map(swap),
+  };
+}
+
+/** The closest time on `date` at which a full crew can be had, keeping those who are free then. */
+export function nearestWithSubstitutes(
+  team: Team,
+  placement: Placement,
+  date: string,
+  candidates: readonly string[],
+): Placement | null {
+  const crew = crewOf(placement);
+  const starts = [...crew, ...candidates]
+    .flatMap((id) => nearestStarts(team, alone(placement, id), date))
+    .sort(byCloseness);
+  for (const start of new Set(starts.map((near) => near.start))) {
+    const moved = { ...placement, startAt: toIso(start) };
+    const leaving = crew.filter((id) => !isOpen(team, alone(moved, id)));
+    const substitutes = freeColleagues(team, moved, candidates);
+    if (substitutes.length >= leaving.length) return substitute(moved, leaving, substitutes);
+  }
+  return null;
+}
+
+/** A place on the first of `dates` that has one: with its own crew if possible, else with others. */
+export function findNearbyPlace(
+  team: Team,
+  placement: Placement,
+  dates: readonly string[],
+  candidates: readonly string[] = idsOf(team.members),
+): Placement | null {
+  for (const date of dates) {
+    const place =
+      findNearestFree(team, placement, [date]) ??
+      nearestWithSubstitutes(team, placement, date, candidates);
+    if (place) return place;
+  }
+  return null;
+}
