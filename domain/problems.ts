@@ -60,6 +60,7 @@ export const problems = {
   ruleNeverMatches: 'No date ever matches this repeat',
   repeatBackdated: 'A repeat can start at most a year ago',
   notARepeatDate: 'This is not one of the dates of the repeat',
+  beforeEarlierRepeat: 'Choose a date after the previous visit of this repeat',
   notARepeat: 'This visit is not part of a repeat',
   pestNeeded: 'Record at least one pest',
   pestUnnamed: 'Choose a pest or type its name',

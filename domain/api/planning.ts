@@ -80,7 +80,7 @@ export const planningCalls = defineCalls({
     output: seriesPreview,
   },
   updateFollowing: {
-    summary: 'Change this and the following visits, which become a repeat of their own',
+    summary: 'Change this and the following visits of a repeat, but for those moved by hand',
     ...write,
     method: 'PATCH',
     path: '/visits/:id/following',
@@ -96,11 +96,14 @@ export const planningCalls = defineCalls({
   },
 
   listAttention: {
-    summary: 'What needs the office, by kind and then by date',
+    summary: 'What needs the office; each page holds the next items of every kind, by date',
     ...read,
     path: '/attention',
     input: z.object({ cursor }),
-    output: listOf(attentionItem).extend({ count: z.int() }),
+    output: listOf(attentionItem).extend({
+      count: z.int(),
+      counts: z.record(attentionKind, z.int()),
+    }),
   },
   countAttention: {
     summary: 'How many things need the office',

@@ -22,6 +22,14 @@ export const series = visit
   .extend({ startDate: stored.date, startTime: z.string(), rule: z.string() });
 export type Series = z.infer<typeof series>;
 
+/** A date on which a repeat fell due, and where the repeat put its visit or tried to. */
+export interface SeriesDate {
+  id: string;
+  date: string;
+  technicianId: string;
+  startAt: string;
+}
+
 export const seriesSummary = series.extend({
   nextVisit: visit.pick({ id: true, startAt: true }).nullable(),
   futureVisitCount: z.int(),

@@ -83,7 +83,7 @@ export function dueDates(
 }
 
 /** The dates that a new repeat books at once. Throws `invalid` if it has none. */
-export function firstDueDates(repeat: Repeat, zone: string, today: string): DueDates {
+export function firstDueDates(repeat: Repeat, zone: string, today: string, atLeast = 1): DueDates {
   const parts = parseRule(repeat.rule);
   if (repeat.startDate < addDays(today, -limits.repeatBackdatedDays)) {
     throw invalid({ startDate: problems.repeatBackdated });
@@ -98,5 +98,5 @@ export function firstDueDates(repeat: Repeat, zone: string, today: string): DueD
     if (whole.next === null) return whole;
   }
   const through = addDays(repeat.startDate > today ? repeat.startDate : today, DAYS_AHEAD.most);
-  return dueDates(repeat, zone, (date, index) => date <= through || index === 0);
+  return dueDates(repeat, zone, (date, index) => date <= through || index < atLeast);
 }

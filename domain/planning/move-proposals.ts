@@ -151,7 +151,7 @@ function moveToDays(
  * A new place for each visit that can have one, by visit id. The times that the visits now hold
  * are given to no other, so any part of the proposal can be applied without the rest.
  */
-export function proposeMoves(team: Team, visits: readonly Movable[], wishes: Wishes): Places {
+export function findNewPlaces(team: Team, visits: readonly Movable[], wishes: Wishes): Places {
   const inOrder = [...visits].sort((a, b) => a.startAt.localeCompare(b.startAt));
   return wishes.dates
     ? moveToDays(team, inOrder, [...wishes.dates].sort(), wishes)

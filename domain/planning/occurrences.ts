@@ -1,10 +1,10 @@
 import { isBookable } from '../model/member';
-import type { Clash, Slot } from '../model/series';
+import type { Clash } from '../model/series';
 import { findConflict } from '../schedule/conflicts';
 import { crewOf, type Booked, type Placement } from '../schedule/diary';
 import { dateOf } from '../time/zone';
 import { createDraft } from './draft';
-import { dateOfVisit, datesAround, slotOf, type Team } from './free-time';
+import { datesAround, type Team } from './free-time';
 import { findNearbyPlace } from './substitutes';
 
 /** How far from its due date a repeat's visit is offered another place. */
@@ -34,6 +34,13 @@ export function findClash<V extends Booked>(
     : (findConflict(diary, placement) ?? undefined);
 }
 
+/** Whether `due` is `visit` with no time newly claimed, which nothing can stand in the way of. */
+export const staysPut = (visit: Booked, due: Placement) =>
+  visit.id === due.id &&
+  visit.startAt === due.startAt &&
+  visit.durationMin >= due.durationMin &&
+  crewOf(due).every((id) => crewOf(visit).includes(id));
+
 /** Checks every date against the diary, and against those before it that can be booked. */
 export function checkDates<D extends Due, V extends Booked>(
   team: Team<V>,
@@ -57,25 +64,26 @@ export function leewayOf(due: Due, today: string): string[] {
   );
 }
 
-/**
- * A free place near each of `homeless`, on no day that has another visit of `siblings`.
- * All of them can be taken together.
- */
-export function suggestPlaces<D extends Due>(
-  team: Team,
-  homeless: readonly D[],
-  siblings: readonly Due[] = [],
-): Map<D, Slot> {
+/** What suggestions must keep clear of, besides the diary. */
+export interface Spoken {
+  places: readonly Placement[];
+  /** Days on which the customer is already due another visit. */
+  dates: readonly string[];
+}
+
+/** A free place near each of `homeless` that has one. All of them can be taken together. */
+export function suggestPlaces(team: Team, homeless: readonly Due[], spoken: Spoken) {
   const draft = createDraft(team);
-  siblings.forEach((sibling) => draft.pencilIn(sibling));
-  const served = new Set(siblings.map((sibling) => dateOfVisit(sibling, team.zone)));
-  const suggestions = new Map<D, Slot>();
+  spoken.places.forEach((place) => draft.pencilIn(place));
+  const suggestions = new Map<Due, Placement>();
   for (const due of homeless) {
-    const dates = leewayOf(due, dateOf(team.now, team.zone)).filter((date) => !served.has(date));
+    const dates = leewayOf(due, dateOf(team.now, team.zone)).filter(
+      (date) => date === due.date || !spoken.dates.includes(date),
+    );
     const place = findNearbyPlace(draft, due, dates);
     if (!place) continue;
     draft.pencilIn(place);
-    suggestions.set(due, slotOf(place));
+    suggestions.set(due, place);
   }
   return suggestions;
 }

@@ -94,6 +94,9 @@ export const formatRule = (parts: RuleParts) =>
     .map((key) => `${key}=${String(parts[key])}`)
     .join(';');
 
+export const endingOn = (text: string, lastDate: string) =>
+  formatRule({ ...parseRule(text), COUNT: undefined, UNTIL: toUntil(lastDate) });
+
 /** An RRULE value, in any case and with or without its `RRULE:` label. Comes out tidied. */
 export const rule = line.min(1, problems.required).transform((text, context) => {
   const { data, error } = readRule(text);

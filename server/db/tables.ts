@@ -1,4 +1,5 @@
 /** The tables as queries see them: camel-case names, and instants as ISO strings. */
+import type { AttentionKind } from '@nightjar/domain/model/attention';
 import type { CatalogEntry, Product, ServiceType } from '@nightjar/domain/model/catalog';
 import type { Device } from '@nightjar/domain/api/accounts';
 import type { Company } from '@nightjar/domain/model/company';
@@ -6,6 +7,7 @@ import type { Customer, Site } from '@nightjar/domain/model/customer';
 import type { Invite, Member } from '@nightjar/domain/model/member';
 import type { Place } from '@nightjar/domain/model/place';
 import type { ServiceRecord, VisitDetail } from '@nightjar/domain/model/record';
+import type { Series, SeriesDate } from '@nightjar/domain/model/series';
 import type { TimeOff } from '@nightjar/domain/model/time-off';
 import type { VisitState } from '@nightjar/domain/model/visit';
 import type { TrackedFields, VisitEvent } from '@nightjar/domain/model/visit-event';
@@ -55,25 +57,12 @@ export interface Tables {
   sites: Table<Site & { removed: boolean }, 'id' | 'removed'>;
 
   timeOff: Table<TimeOff, 'id'>;
-  series: Table<
-    Pick<
-      VisitState,
-      | 'id'
-      | 'customerId'
-      | 'siteId'
-      | 'technicianId'
-      | 'helperIds'
-      | 'durationMin'
-      | 'serviceType'
-      | 'notes'
-      | 'priceCents'
-    > & { startDate: string; startTime: string; rule: string },
-    'id' | 'helperIds'
-  >;
+  series: Table<Series & { nextDate: string | null }, 'id' | 'helperIds'>;
+  seriesDates: Table<SeriesDate & { seriesId: string; visitId: string | null }>;
+  dismissals: Table<{ kind: AttentionKind; itemId: string; cause: string }>;
   visits: Table<
-    VisitState &
-      Place & { handMoved: boolean; technicianNotes: string | null; licenceNumber: string | null },
-    'id' | 'helperIds' | 'status' | 'paymentStatus' | 'handMoved' | 'version'
+    VisitState & Place & { technicianNotes: string | null; licenceNumber: string | null },
+    'id' | 'helperIds' | 'status' | 'paymentStatus' | 'version'
   >;
   visitCrews: Table<{ visitId: string; memberId: string; during: string }>;
   visitEvents: Table<

@@ -29,7 +29,7 @@ export function visibleVisits({ db, company, member }: Viewer) {
   return member && !isOffice(member.role) ? visits.where(hasOnCrew(member.id)) : visits;
 }
 
-const placeColumn = <Field extends keyof Place>(field: Field) =>
+export const placeColumn = <Field extends keyof Place>(field: Field) =>
   sql<Place[Field]>`case
     when v.status = 'completed' then ${sql.ref(`v.${field}`)}
     when v.site_id is null then ${sql.ref(`c.${field}`)}

@@ -26,12 +26,14 @@ create table series (
   start_date date not null,
   start_time text not null,
   rule text not null,
+  next_date date, -- the first due date not yet in series_dates; null when none is left
   primary key (company_id, id),
   foreign key (company_id, customer_id) references customers,
   foreign key (company_id, customer_id, site_id) references sites (company_id, customer_id, id),
   foreign key (company_id, technician_id) references members
 );
 create index on series (company_id, customer_id);
+create index on series (next_date) where next_date is not null;
 
 create table visits (
   id uuid not null default gen_random_uuid(),
@@ -53,7 +55,6 @@ create table visits (
   completed_at timestamptz,
   missed_reason text,
   series_id uuid,
-  hand_moved boolean not null default false,
   rebooked_from_id uuid,
   version integer not null default 1,
   -- Written on completion, as things stood that day.
@@ -75,6 +76,33 @@ create index on visits (company_id, start_at, id);
 create index on visits (company_id, customer_id, start_at);
 create index on visits (company_id, series_id) where series_id is not null;
 create index on visits (company_id, rebooked_from_id) where rebooked_from_id is not null;
+create index on visits (company_id, status) where status in ('missed', 'in_progress');
+
+-- Each date on which a repeat has fallen due, and where the repeat put its visit. A visit that
+-- stands elsewhere was moved by hand. A date without a visit found no place, and needs attention.
+create table series_dates (
+  id uuid primary key,
+  company_id uuid not null,
+  series_id uuid not null,
+  date date not null,
+  technician_id uuid not null,
+  start_at timestamptz not null,
+  visit_id uuid,
+  unique (company_id, series_id, date),
+  unique (company_id, visit_id),
+  foreign key (company_id, series_id) references series on delete cascade,
+  foreign key (company_id, technician_id) references members on delete cascade,
+  foreign key (company_id, visit_id) references visits on delete cascade
+);
+
+-- A dismissed item needs attention again once its cause is another.
+create table dismissals (
+  company_id uuid not null references companies on delete cascade,
+  kind text not null,
+  item_id uuid not null,
+  cause text not null,
+  primary key (company_id, item_id, kind, cause)
+);
 
 -- A row for each person on a visit. A trigger keeps it, so that the exclusion constraint has the
 -- last word whatever wrote the visit. It is checked at commit, which lets two visits swap places.

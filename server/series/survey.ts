@@ -1,0 +1,103 @@
+import { invalid } from '@nightjar/domain/api/errors';
+import type { Fix, Occurrence } from '@nightjar/domain/model/series';
+import type { Visit } from '@nightjar/domain/model/visit';
+import { detailsOf, type Wanted } from '@nightjar/domain/planning/following';
+import { idsOf, slotOf } from '@nightjar/domain/planning/free-time';
+import {
+  checkDates,
+  leewayOf,
+  staysPut,
+  suggestPlaces,
+} from '@nightjar/domain/planning/occurrences';
+import type { Checked, Due, Spoken } from '@nightjar/domain/planning/occurrences';
+import { problems } from '@nightjar/domain/problems';
+import { crewOf, spanOf, type Placement } from '@nightjar/domain/schedule/diary';
+import { cover } from '@nightjar/domain/time/spans';
+import { dateOf } from '@nightjar/domain/time/zone';
+import type { CompanyContext } from '../context';
+import { loadTeam, teamWith } from '../openings/load-team';
+import { visitsInTheWay } from '../schedule/check-times';
+import { findVisits } from '../visits/find-visits';
+
+export type Surveyed = Checked<Wanted, Visit>;
+
+/** Fixed dates go last, so that a fix never takes the time of a date that needs none. */
+export function withFixes(wanted: readonly Wanted[], fixes: readonly Fix[] = []): Wanted[] {
+  const fixed = fixes.map(({ date, startAt, technicianId }, index) => {
+    const due = wanted.find((candidate) => candidate.date === date);
+    if (!due) throw invalid({ [`fixes.${index}.date`]: problems.notARepeatDate });
+    return { ...due, ...detailsOf(due, { technicianId }), startAt };
+  });
+  return [...wanted.filter((due) => !fixes.some(({ date }) => date === due.date)), ...fixed];
+}
+
+/** The team with just those visits that stand where `placements` would, but for `leaving`. */
+export async function teamInTheWay(
+  context: CompanyContext,
+  placements: readonly Placement[],
+  leaving: readonly string[] = [],
+) {
+  const ids = idsOf(await visitsInTheWay(context, placements));
+  const visits = await findVisits(
+    context,
+    ids.filter((id) => !leaving.includes(id)),
+  );
+  return teamWith(context, visits, cover(placements.map(spanOf)));
+}
+
+/** Finds each date's clash. `replaced` are the visits that the repeat is about to move or drop. */
+export async function survey(
+  context: CompanyContext,
+  wanted: readonly Wanted[],
+  replaced: readonly Visit[] = [],
+): Promise<Surveyed[]> {
+  const staying = wanted.filter((due) => replaced.some((visit) => staysPut(visit, due)));
+  const moving = wanted.filter((due) => !staying.includes(due));
+  const leaving = idsOf(replaced).filter((id) => !staying.some((due) => due.id === id));
+  const checked = moving.length
+    ? checkDates(await teamInTheWay(context, moving, leaving), moving)
+    : [];
+  return [...staying.map((due) => ({ due })), ...checked].sort((a, b) =>
+    a.due.date.localeCompare(b.due.date),
+  );
+}
+
+/** Places near `homeless`: with their own crews where possible, which also loads far less. */
+export async function findSuggestions(
+  context: CompanyContext,
+  homeless: readonly Due[],
+  spoken: Spoken,
+) {
+  const today = dateOf(context.now, context.company.timeZone);
+  const found = new Map<Due, Placement>();
+  for (const memberIds of [[...new Set(homeless.flatMap(crewOf))], undefined]) {
+    const left = homeless.filter((due) => !found.has(due));
+    if (left.length === 0) break;
+    const team = await loadTeam(
+      context,
+      left.flatMap((due) => leewayOf(due, today)),
+      memberIds,
+    );
+    const places = [...spoken.places, ...found.values()];
+    suggestPlaces(team, left, { ...spoken, places }).forEach((place, due) => found.set(due, place));
+  }
+  return (due: Due) => {
+    const place = found.get(due);
+    return place && slotOf(place);
+  };
+}
+
+export async function toOccurrences(
+  context: CompanyContext,
+  surveyed: readonly Surveyed[],
+): Promise<Occurrence[]> {
+  const dues = (clashing: boolean) =>
+    surveyed.filter(({ clash }) => Boolean(clash) === clashing).map(({ due }) => due);
+  const dates = surveyed.map(({ due }) => due.date);
+  const suggestionFor = await findSuggestions(context, dues(true), { places: dues(false), dates });
+  return surveyed.map(({ due, clash }) => ({
+    date: due.date,
+    startAt: due.startAt,
+    ...(clash ? { clash, suggestion: suggestionFor(due) } : { visitId: due.id }),
+  }));
+}
