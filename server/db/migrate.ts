@@ -4,6 +4,7 @@ import { accounts } from './migrations/001-accounts';
 import { customers } from './migrations/002-customers';
 import { schedule } from './migrations/003-schedule';
 import { records } from './migrations/004-records';
+import { notifications } from './migrations/005-notifications';
 
 /** Run in order of name. A released migration is never edited; a change is a new one. */
 const scripts = {
@@ -11,6 +12,7 @@ const scripts = {
   '002-customers': customers,
   '003-schedule': schedule,
   '004-records': records,
+  '005-notifications': notifications,
 };
 
 const migrations = Object.fromEntries(

@@ -94,4 +94,28 @@ export interface Tables {
     },
     'id'
   >;
+
+  reminders: Table<
+    { id: string; visitId: string; memberId: string; sendAt: string; sentAt: string | null },
+    'id'
+  >;
+  digests: Table<{ date: string }>;
+  messages: Table<
+    {
+      id: number;
+      memberId: string | null;
+      address: string | null;
+      kind: 'mail' | 'reminder' | 'announcement' | 'change' | 'digest';
+      title: string;
+      body: string;
+      /** What a mail has room for, below the body. */
+      details: string | null;
+      visitId: string | null;
+      reminderId: string | null;
+      dueAt: string;
+      expiresAt: string;
+      attempts: number;
+    },
+    'id' | 'attempts'
+  >;
 }

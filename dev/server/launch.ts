@@ -1,0 +1,39 @@
+import {
+  loadEnvironment,
+  readSettings,
+  serverSettings,
+  SetupError,
+} from '@nightjar/server/settings';
+import closeWithGrace from 'close-with-grace';
+import * as z from 'zod';
+import { startDevServer, type DevServerOptions } from './dev-server';
+import { DatabaseUnreachable, ensureDatabase, localDatabaseUrl } from './local-database';
+
+const { HOST, PORT } = serverSettings.shape;
+const devSettings = z.object({ HOST, PORT, APP_PORT: PORT.unwrap().default(8081) });
+
+async function start(onMail: DevServerOptions['onMail']) {
+  const environment = loadEnvironment();
+  const { HOST: host, PORT: port, APP_PORT: appPort } = readSettings(devSettings, environment);
+  const databaseUrl = localDatabaseUrl();
+  await ensureDatabase(databaseUrl);
+  const settings = {
+    ...environment,
+    PUBLIC_URL: environment.PUBLIC_URL || `http://localhost:${appPort}`,
+  };
+  const server = await startDevServer({ databaseUrl, host, port, settings, onMail });
+  closeWithGrace(async ({ err }) => {
+    if (err) console.error(err);
+    await server.stop();
+  });
+  return { server, appPort };
+}
+
+/** Starts the dev server as the environment says, until a signal stops it. */
+export const launch = (onMail?: DevServerOptions['onMail']) =>
+  start(onMail).catch((error: NodeJS.ErrnoException) => {
+    const explainsItself = error instanceof SetupError || error instanceof DatabaseUnreachable;
+    if (error.code === 'EADDRINUSE') console.error(`${error.message}: set PORT to a free one.`);
+    else console.error(explainsItself ? error.message : error);
+    process.exit(1);
+  });

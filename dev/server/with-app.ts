@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { launch } from './launch';
+
+const { server, appPort } = await launch(({ to, subject, text }) =>
+  console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}`),
+);
+
+const expo = spawn(
+  process.execPath,
+  [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start', '--port', `${appPort}`],
+  {
+    cwd: new URL('..', import.meta.url),
+    stdio: 'inherit',
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: server.origin,
+      ...process.env,
+    },
+  },
+);
+process.once('exit', () => expo.kill());
+expo.once('exit', (code) => process.exit(code ?? 0));
+
+console.log(`
+Nightjar:  http://localhost:${appPort}
+Its API:   ${server.origin}
+`);

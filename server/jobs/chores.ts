@@ -1,0 +1,17 @@
+import type { PublicContext } from '../context';
+
+/**
+ * Recurring work. A chore finds what is due at `now` in our own tables, and opens its own
+ * transactions. It may run late, twice, or on two servers at once, to the same effect.
+ */
+interface Chore {
+  /** A cron pattern, in UTC. */
+  when: string;
+  run: (context: PublicContext) => Promise<unknown>;
+}
+
+export const chores: Record<string, Chore> = {};
+
+export async function runAllChores(context: PublicContext) {
+  for (const { run } of Object.values(chores)) await run(context);
+}
