@@ -27,6 +27,8 @@ export const limits = {
   pageSize: 50,
   visitPageSize: 500,
   reportYears: 5,
+  topPests: 10,
+  exportsAtOnce: 4,
   inviteDays: 7,
   resetCodeMinutes: 30,
   attemptWindowMinutes: 15,

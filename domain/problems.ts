@@ -19,6 +19,7 @@ export const problems = {
   alreadyMember: 'This person is already on the team',
   formerMember: 'This person was deactivated. Reactivate them instead',
   lastAdmin: 'A company needs an admin. Make someone else an admin first',
+  siteInUse: 'This site has visits or a repeat still to come. Move or cancel them first',
   nameTaken: 'The list already has an entry of this name',
   reportRange: `A report covers at most ${limits.reportYears} years`,
   id: 'Choose one from the list',

@@ -1,7 +1,12 @@
 import { authRoutes } from './auth/routes';
+import { catalogRoutes } from './catalogs/routes';
+import { companyRoutes } from './company/routes';
 import type { Services } from './context';
 import { customerRoutes } from './customers/routes';
+import { exportRoutes } from './export/routes';
 import type { Routes } from './http/router';
+import { planRoutes } from './plan/routes';
+import { reportRoutes } from './reports/routes';
 import { teamRoutes } from './team/routes';
 import { moveProposalRoutes } from './move-proposals/routes';
 import { openingRoutes } from './openings/routes';
@@ -13,6 +18,11 @@ export const allRoutes = (services: Services): Routes => ({
   ...authRoutes(services),
   ...teamRoutes,
   ...customerRoutes,
+  ...catalogRoutes,
+  ...companyRoutes,
+  ...planRoutes(services),
+  ...reportRoutes,
+  ...exportRoutes(services),
   ...visitRoutes,
   ...timeOffRoutes,
   ...openingRoutes,

@@ -1,6 +1,6 @@
 import { toIso } from '@nightjar/domain/time/dates';
 import type { Action } from '../http/router';
-import { customerColumns } from './queries';
+import { customerColumns, noSuchCustomer } from './queries';
 
 export const createCustomer: Action<'createCustomer'> = ({ db, now, company }, input) => {
   const { operationId, ...fields } = input;
@@ -10,3 +10,15 @@ export const createCustomer: Action<'createCustomer'> = ({ db, now, company }, i
     .returning(customerColumns)
     .executeTakeFirstOrThrow();
 };
+
+export const updateCustomer: Action<'updateCustomer'> = (
+  { db, now, company },
+  { id, ...changes },
+) =>
+  db
+    .updateTable('customers')
+    .set({ ...changes, updatedAt: toIso(now) })
+    .where('companyId', '=', company.id)
+    .where('id', '=', id)
+    .returning(customerColumns)
+    .executeTakeFirstOrThrow(noSuchCustomer);

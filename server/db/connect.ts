@@ -1,6 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -17,13 +16,19 @@ export interface Database {
   pool: pg.Pool;
 }
 
-export function connect(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, types, max: 16, connectionTimeoutMillis: 10_000 });
+export function connect(connectionString: string | undefined, options?: pg.PoolConfig): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    ...options,
+  });
   // A broken connection fails its own query and leaves the pool; unheard, it would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

@@ -11,7 +11,7 @@ import type { Series, SeriesDate } from '@nightjar/domain/model/series';
 import type { TimeOff } from '@nightjar/domain/model/time-off';
 import type { VisitState } from '@nightjar/domain/model/visit';
 import type { TrackedFields, VisitEvent } from '@nightjar/domain/model/visit-event';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 /** A company's rows, where an insert may leave out the `Defaulted` columns. */
 type Table<Row, Defaulted extends keyof Row = never> = WithDefaults<
@@ -53,7 +53,8 @@ export interface Tables {
     createdAt: string;
   }>;
 
-  customers: Table<Customer, 'id' | 'archived'>;
+  customers: Table<Customer, 'id' | 'archived'> &
+    Record<'sortName' | 'searchText', GeneratedAlways<string>>;
   sites: Table<Site & { removed: boolean }, 'id' | 'removed'>;
 
   timeOff: Table<TimeOff, 'id'>;

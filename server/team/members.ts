@@ -9,8 +9,13 @@ import { byName } from '../db/by-name';
 import type { Tables } from '../db/tables';
 import type { Action } from '../http/router';
 
-const selectMembers = ({ db, company }: Context) =>
-  db.selectFrom('members').selectAll().where('companyId', '=', company.id);
+export const selectMembers = ({ db, company }: Context) =>
+  db
+    .selectFrom('members')
+    .selectAll()
+    .where('companyId', '=', company.id)
+    .orderBy(byName)
+    .orderBy('colorIndex');
 
 const saveMember = (
   { db, company }: Context,
@@ -34,7 +39,7 @@ export const updateMe: Action<'updateMe'> = (context, changes) => {
 };
 
 export const listMembers: Action<'listMembers'> = async (context) => ({
-  items: await selectMembers(context).orderBy(byName).orderBy('colorIndex').execute(),
+  items: await selectMembers(context).execute(),
 });
 
 export const setWorkingHours: Action<'setWorkingHours'> = (context, { id, workingHours }) =>

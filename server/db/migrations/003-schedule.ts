@@ -74,6 +74,8 @@ create table visits (
 );
 create index on visits (company_id, start_at, id);
 create index on visits (company_id, customer_id, start_at);
+create index on visits (company_id, technician_id, customer_id);
+create index on visits using gin (helper_ids) with (fastupdate = off) where helper_ids <> '{}';
 create index on visits (company_id, series_id) where series_id is not null;
 create index on visits (company_id, rebooked_from_id) where rebooked_from_id is not null;
 create index on visits (company_id, status) where status in ('missed', 'in_progress');

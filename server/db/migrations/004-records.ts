@@ -6,7 +6,8 @@ create table ${name} (
   retired boolean not null default false,
   ${columns}
   primary key (company_id, id)
-);`;
+);
+create unique index on ${name} (company_id, fold_text(name));`;
 
 const unit = `unit text not null check (unit in ('ml', 'l', 'g', 'kg', 'unit'))`;
 
