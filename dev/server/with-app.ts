@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { loadDemo } from './demo/load-demo';
+import { DEMO_PASSWORD, demoLogins } from './demo/logins';
 import { launch } from './launch';
 
 const { server, appPort } = await launch(({ to, subject, text }) =>
   console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}`),
 );
+await loadDemo({ db: server.db, now: server.clock() });
 
 const expo = spawn(
   process.execPath,
@@ -23,7 +26,13 @@ const expo = spawn(
 process.once('exit', () => expo.kill());
 expo.once('exit', (code) => process.exit(code ?? 0));
 
+const logins = demoLogins();
 console.log(`
 Nightjar:  http://localhost:${appPort}
 Its API:   ${server.origin}
+
+Test logins, all with the password ${DEMO_PASSWORD}
+  Admin       ${logins.admin}
+  Scheduler   ${logins.scheduler}
+  Technician  ${logins.technician}
 `);
