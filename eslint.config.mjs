@@ -62,7 +62,7 @@ export default defineConfig(
     ),
   },
   {
-    files: ['**/*.{js,cjs,mjs}', '**/*.test.{ts,tsx}', 'test/**'],
+    files: ['**/*.{js,cjs,mjs}', '**/*.{test,test-data}.{ts,tsx}', 'test/**'],
     extends: [tseslint.configs.disableTypeChecked],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -1,3 +1,4 @@
+import { attentionRoutes } from './attention/routes';
 import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalogs/routes';
 import { companyRoutes } from './company/routes';
@@ -28,4 +29,5 @@ export const allRoutes = (services: Services): Routes => ({
   ...openingRoutes,
   ...seriesRoutes,
   ...moveProposalRoutes,
+  ...attentionRoutes,
 });

@@ -42,6 +42,7 @@ export const clash = z.object({
   code: z.enum(['visit_conflict', 'time_off', 'deactivated']),
   memberId: stored.id,
   visit: visit.optional(),
+  overlapMin: z.int().optional(),
   timeOff: timeOff.optional(),
 });
 export type Clash = z.infer<typeof clash>;

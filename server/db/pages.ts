@@ -12,10 +12,11 @@ export function readCursor<Key>(cursor: string, key: z.ZodType<Key>): Key {
   }
 }
 
+export const toCursor = (key: unknown) => Buffer.from(JSON.stringify(key)).toString('base64url');
+
 /** Makes a page from a query that asked for `size + 1` rows. */
 export function toPage<Row>(rows: Row[], size: number, keyOf: (row: Row) => unknown): List<Row> {
   const last = rows[size - 1];
   if (rows.length <= size || !last) return { items: rows };
-  const nextCursor = Buffer.from(JSON.stringify(keyOf(last))).toString('base64url');
-  return { items: rows.slice(0, size), nextCursor };
+  return { items: rows.slice(0, size), nextCursor: toCursor(keyOf(last)) };
 }

@@ -1,4 +1,5 @@
 import type { PublicContext } from '../context';
+import { extendSeries } from '../series/extend-series';
 
 /**
  * Recurring work. A chore finds what is due at `now` in our own tables, and opens its own
@@ -10,7 +11,9 @@ interface Chore {
   run: (context: PublicContext) => Promise<unknown>;
 }
 
-export const chores: Record<string, Chore> = {};
+export const chores: Record<string, Chore> = {
+  extendSeries: { when: '20 * * * *', run: extendSeries },
+};
 
 export async function runAllChores(context: PublicContext) {
   for (const { run } of Object.values(chores)) await run(context);

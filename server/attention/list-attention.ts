@@ -1,0 +1,39 @@
+import { limits } from '@nightjar/domain/limits';
+import type { AttentionKind } from '@nightjar/domain/model/attention';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { readCursor, toCursor } from '../db/pages';
+import type { Action } from '../http/router';
+import { selectOpenConcerns } from './concerns';
+import { describeCaught, describeUnplaced, describeVisits } from './describe';
+
+export const countAttention: Action<'countAttention'> = (context) =>
+  selectOpenConcerns(context)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+
+/** Each kind is paged alongside the others, so that a flood of one cannot bury another. */
+export const listAttention: Action<'listAttention'> = async (context, { cursor }) => {
+  const seen = cursor ? readCursor(cursor, z.int32().nonnegative()) : 0;
+  const upTo = seen + limits.pageSize;
+  const kinds = await selectOpenConcerns(context)
+    .select(['kind', sql<string[]>`array_agg(id order by at, id)`.as('ids')])
+    .groupBy('kind')
+    .execute();
+
+  const counts = { caught: 0, unplaced: 0, handed_record: 0, missed: 0, left_in_progress: 0 };
+  for (const { kind, ids } of kinds) counts[kind] = ids.length;
+  const page = (kind: AttentionKind) =>
+    kinds.find((row) => row.kind === kind)?.ids.slice(seen, upTo) ?? [];
+  return {
+    items: [
+      ...(await describeCaught(context, page('caught'))),
+      ...(await describeUnplaced(context, page('unplaced'))),
+      ...(await describeVisits(context, 'missed', page('missed'))),
+      ...(await describeVisits(context, 'left_in_progress', page('left_in_progress'))),
+    ],
+    counts,
+    count: kinds.reduce((sum, { ids }) => sum + ids.length, 0),
+    nextCursor: kinds.some(({ ids }) => ids.length > upTo) ? toCursor(upTo) : undefined,
+  };
+};
