@@ -1,7 +1,7 @@
 import { ApiError } from '@nightjar/domain/api/errors';
 import { problems } from '@nightjar/domain/problems';
-import { AxiosError, isAxiosError } from 'axios';
 import { t } from 'i18next';
+import { UnreachableError } from '@/services/errors';
 
 type ProblemKey = keyof typeof problems;
 
@@ -22,8 +22,6 @@ export function errorText(error: unknown): string {
     const [problem] = Object.values(error.body.fields ?? {});
     return problem ? problemText(problem) : t(`errors.code.${error.code}`);
   }
-  if (!isAxiosError(error)) return t('errors.unknown');
-  if (error.response) return t('errors.code.unavailable');
-  const timedOut = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
-  return t(timedOut ? 'errors.timeout' : 'errors.offline');
+  if (!(error instanceof UnreachableError)) return t('errors.unknown');
+  return t(error.timedOut ? 'errors.timeout' : 'errors.offline');
 }

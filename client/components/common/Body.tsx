@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+export interface BodyProps {
+  /** A row of buttons that stays in view. */
+  footer?: ReactNode;
+  /** Off for content that brings its own list. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+const column = 'w-full max-w-3xl self-center';
+
+/** The content of a screen or sheet, above its fixed footer. */
+export function Body({ footer, scroll = true, children }: BodyProps) {
+  return (
+    <>
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View className={`${column} gap-4 px-5 pb-5 pt-1`}>{children}</View>
+        </ScrollView>
+      ) : (
+        <View className={`${column} shrink grow`}>{children}</View>
+      )}
+      {footer ? <View className={`${column} flex-row gap-2 px-5 pb-5 pt-3`}>{footer}</View> : null}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { skipToken } from '@tanstack/react-query';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useApiPages } from '@/hooks/useApiPages';
+import { useApiQuery } from '@/hooks/useApiQuery';
+
+/** While a new search loads, the last one's customers stay and `isPlaceholderData` is on. */
+export const useCustomers = ({ q, archived }: { q?: string; archived?: boolean } = {}) =>
+  useApiPages(
+    'listCustomers',
+    { q: q || undefined, archived: archived || undefined },
+    { keepPrevious: true },
+  );
+
+export const useCustomer = (id: string | null | undefined) =>
+  useApiQuery('getCustomer', id ? { id } : skipToken);
+
+export const useCreateCustomer = () => useApiMutation('createCustomer');
