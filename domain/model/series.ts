@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { rule } from '../planning/rule';
 import { problems } from '../problems';
-import { clock, date, id, instant, isDistinct, operationId, stored } from './fields';
+import { clock, date, instant, isDistinct, operationId, stored } from './fields';
 import { timeOff } from './time-off';
 import { notifyCustomer, versioned, visit, visitFields } from './visit';
 
@@ -72,7 +72,10 @@ export const endedSeries = seriesPreview
   .pick({ leftAlone: true })
   .extend({ cancelledCount: z.int() });
 
-const fix = z.object({ date, startAt: instant, technicianId: id.optional() });
+const fix = visitFields
+  .pick({ technicianId: true, helperIds: true })
+  .partial()
+  .extend({ date, startAt: instant });
 export type Fix = z.infer<typeof fix>;
 
 const seriesFields = visitFields.omit({ startAt: true }).extend({

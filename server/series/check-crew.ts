@@ -15,7 +15,7 @@ export async function checkCrew(context: Context, leads: readonly string[], name
   const fields = {
     technicianId: technicianId ? [technicianId] : [],
     helperIds,
-    fixes: fixes.flatMap((fix) => fix.technicianId ?? []),
+    fixes: fixes.flatMap((fix) => [fix.technicianId ?? [], fix.helperIds ?? []].flat()),
   };
   const members = await findTeammates(context);
   assertMembers(members, fields);

@@ -23,10 +23,10 @@ export type Surveyed = Checked<Wanted, Visit>;
 
 /** Fixed dates go last, so that a fix never takes the time of a date that needs none. */
 export function withFixes(wanted: readonly Wanted[], fixes: readonly Fix[] = []): Wanted[] {
-  const fixed = fixes.map(({ date, startAt, technicianId }, index) => {
+  const fixed = fixes.map(({ date, startAt, ...crew }, index) => {
     const due = wanted.find((candidate) => candidate.date === date);
     if (!due) throw invalid({ [`fixes.${index}.date`]: problems.notARepeatDate });
-    return { ...due, ...detailsOf(due, { technicianId }), startAt };
+    return { ...due, ...detailsOf(due, crew), startAt };
   });
   return [...wanted.filter((due) => !fixes.some(({ date }) => date === due.date)), ...fixed];
 }
