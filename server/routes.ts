@@ -7,6 +7,7 @@ import { customerRoutes } from './customers/routes';
 import { exportRoutes } from './export/routes';
 import type { Routes } from './http/router';
 import { planRoutes } from './plan/routes';
+import { recordRoutes } from './records/routes';
 import { reportRoutes } from './reports/routes';
 import { teamRoutes } from './team/routes';
 import { moveProposalRoutes } from './move-proposals/routes';
@@ -25,6 +26,7 @@ export const allRoutes = (services: Services): Routes => ({
   ...reportRoutes,
   ...exportRoutes(services),
   ...visitRoutes,
+  ...recordRoutes,
   ...timeOffRoutes,
   ...openingRoutes,
   ...seriesRoutes,
