@@ -29,6 +29,7 @@ export const limits = {
   reportYears: 5,
   topPests: 10,
   exportsAtOnce: 4,
+  operationDays: 90,
   inviteDays: 7,
   resetCodeMinutes: 30,
   attemptWindowMinutes: 15,

@@ -1,3 +1,4 @@
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import { API_PREFIX } from '@nightjar/domain/api/define';
 import { notFound } from '@nightjar/domain/api/errors';
 import { limits } from '@nightjar/domain/limits';
@@ -8,8 +9,17 @@ import { sendError } from './http/errors';
 import { speakJson } from './http/json';
 import { serveOpenApi } from './http/openapi';
 import { serveRoutes } from './http/router';
+import { sendSecurityHeaders } from './http/security-headers';
 import { serveLive } from './live/socket';
 import { allRoutes } from './routes';
+
+/** A large team's week is over a megabyte of JSON; the lightest setting takes off most of that. */
+const quickCompression: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  zlibOptions: { level: 1, chunkSize: 64 * 1024 },
+  threshold: 32 * 1024,
+  globalDecompression: false,
+};
 
 /** The HTTP server, not yet listening. */
 export async function buildApp(services: Services, options: FastifyServerOptions = {}) {
@@ -18,6 +28,7 @@ export async function buildApp(services: Services, options: FastifyServerOptions
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('Address'), request, reply));
 
+  await sendSecurityHeaders(app, services.settings);
   await serveOpenApi(app);
   await serveLive(app, services);
   app.get('/health', { schema: { hide: true } }, async () => {
@@ -25,9 +36,9 @@ export async function buildApp(services: Services, options: FastifyServerOptions
     return { status: 'ok' };
   });
   app.register(
-    (api, _options, done) => {
+    async (api) => {
+      await api.register(compress, quickCompression);
       serveRoutes(api, services, allRoutes(services));
-      done();
     },
     { prefix: API_PREFIX },
   );

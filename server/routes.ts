@@ -18,7 +18,7 @@ import { visitRoutes } from './visits/routes';
 
 export const allRoutes = (services: Services): Routes => ({
   ...authRoutes(services),
-  ...teamRoutes,
+  ...teamRoutes(services),
   ...customerRoutes,
   ...catalogRoutes,
   ...companyRoutes,

@@ -3,6 +3,8 @@ import { currency } from '@nightjar/domain/model/company';
 import { config } from 'dotenv';
 import * as z from 'zod';
 
+const BUGSNAG_URL = 'https://notify.bugsnag.com';
+
 const expecting = (what: string) => ({
   error: ({ input }: { input?: unknown }) =>
     input === undefined ? `is missing; give ${what}` : `must be ${what}`,
@@ -58,6 +60,7 @@ export const apiSettings = z.object({
     url.replace(/\/+$/, ''),
   ),
   CHECKOUT_URL: secureAddress('https://example.com/checkout').optional(),
+  EXPO_PUBLIC_BUGSNAG_URL: secureAddress(BUGSNAG_URL).default(BUGSNAG_URL),
   CONTACT_EMAIL: email.optional(),
   PRICE_CURRENCY: currency.default('USD'),
   PRICE_MONTHLY_CENTS: cents(4900),

@@ -2,6 +2,7 @@ import type { Services } from '../context';
 import type { Routes, VisitorContext } from '../http/router';
 import { acceptInvite } from './accept-invite';
 import { registerDevice } from './register-device';
+import { forgotPassword, resetPassword } from './reset-password';
 import { signIn, signOut } from './sign-in';
 import { signUp } from './sign-up';
 import type { AttemptKind } from './throttle';
@@ -24,6 +25,8 @@ export function authRoutes({ throttle }: Services) {
     signUp: limited('signUp', signUp),
     signIn: limited('wrongPassword', signIn),
     acceptInvite: limited('wrongCode', acceptInvite),
+    forgotPassword: limited('resetMail', forgotPassword),
+    resetPassword: limited('wrongCode', resetPassword),
     signOut,
     registerDevice,
   } satisfies Routes;

@@ -71,6 +71,10 @@ export function serveRoutes(api: FastifyInstance, { db, clock }: Services, route
       async onRequest(request) {
         if (call.access === 'public') return;
         const context = await authenticate({ db, now: clock() }, bearerToken(request));
+        request.log = request.log.child({
+          companyId: context.company.id,
+          memberId: context.member.id,
+        });
         assertMayCall(context, call);
         signedIn.set(request, context);
       },

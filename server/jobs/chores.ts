@@ -1,3 +1,5 @@
+import { pruneLapsed } from '../auth/prune';
+import { purgeCompanies } from '../company/purge';
 import type { PublicContext } from '../context';
 import { extendSeries } from '../series/extend-series';
 
@@ -12,6 +14,8 @@ interface Chore {
 }
 
 export const chores: Record<string, Chore> = {
+  purgeCompanies: { when: '30 * * * *', run: purgeCompanies },
+  pruneLapsed: { when: '40 * * * *', run: pruneLapsed },
   extendSeries: { when: '20 * * * *', run: extendSeries },
 };
 

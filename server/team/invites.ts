@@ -34,12 +34,11 @@ export const createInvite: Action<'createInvite'> = async (context, { email, rol
     .where((eb) => eb.and(invitee))
     .execute();
   const expiresAt = toIso(now + limits.inviteDays * DAY);
-  const invite = await db
+  return db
     .insertInto('invites')
     .values({ ...invitee, role, code: randomCode(), expiresAt })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return invite;
 };
 
 export const revokeInvite: Action<'revokeInvite'> = ({ db, company }, { id }) =>

@@ -1,14 +1,21 @@
+import type { Services } from '../context';
 import type { Routes } from '../http/router';
 import { createInvite, listInvites, revokeInvite } from './invites';
+import { mailInvite } from './mail-invite';
 import { getMe, listMembers, setWorkingHours, updateMe, updateMember } from './members';
 
-export const teamRoutes = {
-  getMe,
-  updateMe,
-  listMembers,
-  updateMember,
-  setWorkingHours,
-  listInvites,
-  createInvite,
-  revokeInvite,
-} satisfies Routes;
+export const teamRoutes = ({ settings }: Services) =>
+  ({
+    getMe,
+    updateMe,
+    listMembers,
+    updateMember,
+    setWorkingHours,
+    listInvites,
+    revokeInvite,
+    async createInvite(context, input) {
+      const invite = await createInvite(context, input);
+      await mailInvite(context, invite, settings.PUBLIC_URL);
+      return invite;
+    },
+  }) satisfies Routes;

@@ -110,6 +110,7 @@ create table operations (
   primary key (company_id, member_id, call, id),
   foreign key (company_id, member_id) references members on delete cascade
 );
+create index on operations (created_at);
 
 -- However a session ends, every server closes its live connections.
 create function announce_ended_session() returns trigger language plpgsql as $$
