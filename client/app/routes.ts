@@ -15,6 +15,7 @@ export type TabParams = {
 
 export interface VisitFormParams {
   visitId?: string;
+  scope?: 'following';
   sourceId?: string;
   as?: 'duplicate' | 'followUp' | 'rebook';
   customerId?: string;

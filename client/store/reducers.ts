@@ -1,8 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { sessionSlice } from './session';
+import { visitDraftSlice } from './visit-draft';
 
 export const reducer = combineReducers({
   session: sessionSlice.reducer,
+  visitDraft: visitDraftSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

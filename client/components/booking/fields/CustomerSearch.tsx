@@ -1,0 +1,98 @@
+import { limits } from '@nightjar/domain/limits';
+import type { Customer } from '@nightjar/domain/model/customer';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { ErrorState } from '@/components/common/ErrorState';
+import { TextField } from '@/components/common/fields/TextField';
+import { ListRow } from '@/components/common/ListRow';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { useDebounced } from '@/components/common/useDebounced';
+import { useCustomers } from '@/components/customers/queries';
+import { NewCustomerSheet } from './NewCustomerSheet';
+
+const MOST_MATCHES = 6;
+
+interface Props {
+  error?: string;
+  onPick: (customerId: string) => void;
+}
+
+const describe = ({ addressLine, city, phone }: Customer) =>
+  [addressLine ?? city, phone].filter(Boolean).join(' · ');
+
+/** Matches appear under the field as it is typed in. Enter takes the only one. */
+export function CustomerSearch({ error, onPick }: Props) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [adding, setAdding] = useState(false);
+  const typed = text.trim();
+  const q = useDebounced(typed);
+  const search = useCustomers({ q });
+  const matches = q ? search.data : undefined;
+
+  // Ready for typing at once, and back in view when a save finds it blank.
+  const input = useRef<TextInput>(null);
+  useEffect(() => input.current?.focus(), [error]);
+
+  function pickOnlyMatch() {
+    const [only, ...others] = q === typed && !search.isPlaceholderData ? (matches ?? []) : [];
+    if (only && others.length === 0) onPick(only.id);
+  }
+
+  function results() {
+    if (search.error) return <ErrorState error={search.error} onRetry={search.refetch} />;
+    if (!matches) return <Skeleton rows={2} rowHeight={44} />;
+    return (
+      <>
+        {matches.slice(0, MOST_MATCHES).map((customer) => (
+          <ListRow
+            key={customer.id}
+            icon={customer.type === 'commercial' ? 'storefront' : 'home'}
+            title={customer.name}
+            subtitle={describe(customer)}
+            onPress={() => onPick(customer.id)}
+          />
+        ))}
+        {(matches.length === 0 || matches.length > MOST_MATCHES) && (
+          <Text variant="small" tone="muted" className="px-3 py-2">
+            {t(matches.length === 0 ? 'booking.customer.noMatch' : 'booking.customer.more')}
+          </Text>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      <TextField
+        label={t('booking.customer.label')}
+        placeholder={t('booking.customer.search')}
+        icon="search"
+        ref={input}
+        maxLength={limits.lineLength}
+        blurOnSubmit={false}
+        autoCorrect={false}
+        autoComplete="off"
+        value={text}
+        onChange={setText}
+        onSubmitEditing={pickOnlyMatch}
+        error={error}
+      />
+      {typed !== '' && (
+        <View className="rounded-2xl border border-line p-1">
+          {results()}
+          <ListRow
+            icon="person-add"
+            title={t('booking.customer.add')}
+            onPress={() => setAdding(true)}
+          />
+        </View>
+      )}
+      {adding && (
+        <NewCustomerSheet typed={typed} onAdded={onPick} onClose={() => setAdding(false)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Opening } from '@nightjar/domain/model/opening';
+import { addDays } from '@nightjar/domain/time/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryView } from '@/components/common/QueryView';
+import { Segmented } from '@/components/common/Segmented';
+import { Text } from '@/components/common/Text';
+import { useToday } from '@/i18n/useToday';
+import { useOpenings } from '../queries';
+import { OpeningFilters } from './OpeningFilters';
+import { OpeningList } from './OpeningList';
+import { fortnightFrom, toSearch, type Filters, type Wanted } from './openings-search';
+
+export interface FinderProps {
+  wanted: Wanted;
+  technicianId?: string;
+  /** The first date to search, if later than today. */
+  from?: string;
+  onPick: (opening: Opening) => void;
+}
+
+const orders = ['soonest', 'travel'] as const;
+
+export function OpeningsFinder({ wanted, technicianId, from = '', onPick }: FinderProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [filters, setFilters] = useState<Filters>({
+    ...fortnightFrom(from > today ? from : today),
+    technicianId,
+    weekdays: [],
+    order: 'soonest',
+  });
+  const change = (changes: Partial<Filters>) => setFilters((now) => ({ ...now, ...changes }));
+  const search = toSearch(wanted, filters);
+  const openings = useOpenings(search);
+  const estimated = openings.data?.items.some(({ travelMin }) => travelMin !== null);
+
+  const empty = (
+    <EmptyState
+      picture="calendar"
+      title={t('booking.find.none')}
+      message={t('booking.find.noneHint')}
+      action={{
+        label: t('booking.find.later'),
+        onPress: () => change(fortnightFrom(addDays(filters.to, 1))),
+      }}
+    />
+  );
+  return (
+    <View className="gap-3">
+      <OpeningFilters value={filters} onChange={change} />
+      <Segmented
+        label={t('booking.find.order')}
+        options={orders.map((value) => ({ value, label: t(`booking.find.${value}`) }))}
+        value={filters.order}
+        onChange={(order) => change({ order })}
+      />
+      {(estimated || filters.order === 'travel') && (
+        <Text variant="small" tone="muted" className="px-1">
+          {t(estimated ? 'booking.find.estimate' : 'booking.find.needsAddress')}
+        </Text>
+      )}
+      {search ? (
+        <QueryView query={openings} isEmpty={({ items }) => items.length === 0} empty={empty}>
+          {({ items }) => (
+            <View className={openings.isPlaceholderData ? 'pointer-events-none opacity-50' : ''}>
+              <OpeningList openings={items} wanted={wanted} onPick={onPick} />
+            </View>
+          )}
+        </QueryView>
+      ) : (
+        <Text tone="muted" className="px-1">
+          {t('booking.find.unfinished')}
+        </Text>
+      )}
+    </View>
+  );
+}

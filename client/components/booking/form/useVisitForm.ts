@@ -1,0 +1,130 @@
+import { date } from '@nightjar/domain/model/fields';
+import type { Visit } from '@nightjar/domain/model/visit';
+import { shiftPattern } from '@nightjar/domain/planning/pattern';
+import { findConflict, type Conflict } from '@nightjar/domain/schedule/conflicts';
+import type { Placement } from '@nightjar/domain/schedule/diary';
+import { editableFields, type EditableField } from '@nightjar/domain/schedule/edits';
+import { addDays } from '@nightjar/domain/time/dates';
+import { useState } from 'react';
+import { useZodForm } from '@/components/common/fields/useZodForm';
+import { useCustomer } from '@/components/customers/queries';
+import { useSession } from '@/hooks/useSession';
+import { isRefusal } from '@/services/errors';
+import { conflictOf } from '../conflict/conflict-of';
+import { useTeamDays } from '../queries';
+import { useRepeatBooking } from '../repeats/useRepeatBooking';
+import type { Spot } from '../usePlaceWords';
+import { useLanding } from './useLanding';
+import { useSavedVisit } from './useSavedVisit';
+import { useVisitWrites } from './useVisitWrites';
+import { fieldsOf, placementOf, visitValues, wallStart, type VisitValues } from './visit-values';
+
+export interface Start {
+  initial: VisitValues;
+  /** The visit being edited, as last loaded. */
+  visit?: Visit;
+  rebookedFromId?: string;
+}
+
+interface Refusal {
+  conflict: Conflict<Visit>;
+  placement: Placement;
+}
+
+const isDate = (text: string) => date.safeParse(text).success;
+
+/** The state that the parts of the visit form share, and what Save does. */
+export function useVisitForm({ initial, visit, rebookedFromId }: Start) {
+  const { member, company } = useSession();
+  const zone = company.timeZone;
+  const form = useZodForm(visitValues, initial, submit);
+  const values = form.watch();
+  /** The last whole date: the day on show while another is being typed. */
+  const [day, setDay] = useState(initial.startDate);
+  if (values.startDate !== day && isDate(values.startDate)) setDay(values.startDate);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+
+  const { saved, review, startReview } = useSavedVisit(form, visit);
+  const customer = useCustomer(values.customerId);
+  const team = useTeamDays(day, addDays(day, 1));
+  const repeats = useRepeatBooking(values, saved);
+  const writes = useVisitWrites();
+  const landing = useLanding();
+  const self = saved ?? writes.findOwn(team.visits);
+  const placement = placementOf(values, zone, self);
+
+  /** Sets values together with those that follow from them. */
+  function set(changes: Partial<VisitValues>) {
+    const { technicianId, helperIds, startDate, repeat } = { ...form.getValues(), ...changes };
+    const all = { ...changes, helperIds: helperIds.filter((id) => id !== technicianId) };
+    if (repeat && startDate !== day && isDate(startDate)) {
+      all.repeat = shiftPattern(repeat, day, startDate);
+    }
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    for (const [name, value] of Object.entries(all)) {
+      form.setValue(name as keyof VisitValues, value, options);
+    }
+  }
+
+  async function saveOne(clean: VisitValues) {
+    const booking = { ...fieldsOf(clean, zone, saved), notifyCustomer: clean.notifyCustomer };
+    const wanted = { ...booking, id: self?.id };
+    const known = findConflict(team.diary, wanted);
+    if (known) return setRefusal({ conflict: known, placement: wanted });
+    try {
+      const write = saved
+        ? writes.change(saved, booking)
+        : writes.book({ ...booking, rebookedFromId });
+      landing.visit(await write, saved);
+    } catch (error) {
+      const conflict = conflictOf(error, wanted);
+      if (!conflict) throw error;
+      setRefusal({ conflict, placement: wanted });
+    }
+  }
+
+  async function saveRepeat(clean: VisitValues) {
+    const booked = await repeats.save(clean);
+    if (booked) landing.series(booked.occurrences, saved ? 'following' : 'plan');
+  }
+
+  async function submit(clean: VisitValues): Promise<void> {
+    try {
+      await (repeats.active ? saveRepeat(clean) : saveOne(clean));
+    } catch (error) {
+      const current = isRefusal(error, 'version_mismatch', 'wrong_status') && error.body.visit;
+      if (!saved || !current) throw error;
+      startReview(current);
+    }
+  }
+
+  return {
+    form,
+    values,
+    day,
+    saved,
+    review,
+    customer,
+    team,
+    repeats,
+    refusal,
+    /** The visit that an earlier try of this form booked, though its reply never came. */
+    booked: saved ? undefined : self,
+    placement,
+    // A repeat's clashes, its first date's too, are the preview's to tell.
+    conflict:
+      placement && !(repeats.active && repeats.ready) ? findConflict(team.diary, placement) : null,
+    set,
+    place: ({ technicianId, startAt }: Spot) => set({ technicianId, ...wallStart(startAt, zone) }),
+    dismissRefusal: () => setRefusal(null),
+    canEdit: (field: EditableField) =>
+      !saved || editableFields(member.role, saved.status).includes(field),
+  };
+}
+
+export type Draft = ReturnType<typeof useVisitForm>;
+
+/** The props of each part of the visit form. */
+export interface DraftProps {
+  draft: Draft;
+}

@@ -1,0 +1,35 @@
+export const conflict = {
+  title: {
+    visit_conflict: '{{name}} is already booked then',
+    time_off: '{{name}} has time off then',
+    holiday: 'The company is closed then',
+    deactivated: '{{name}} no longer takes visits',
+  },
+  brief: {
+    visit_conflict: '{{name}} is at {{customer}}, {{time}}',
+    time_off: '{{name}} has time off, {{time}}',
+    holiday: 'Company holiday, {{time}}',
+  },
+  timeOff: 'Time off',
+  holiday: 'Company holiday',
+  someone: 'The technician',
+  overlap: '{{time}} · overlaps by {{length}}',
+  freeInstead: 'Free instead',
+  nothingNear: 'Nothing else is free around then.',
+  offer: '{{when}} with {{name}}',
+  kind: {
+    after: 'right after',
+    before: 'right before',
+    later: 'later that day',
+    earlier: 'earlier that day',
+    same_time: 'same time',
+    other_day: 'next free day',
+  },
+  changeTime: 'Change time',
+  warning: {
+    past: 'This time has already passed',
+    outside_hours: 'Outside {{name}}’s working hours',
+    tight_travel: '{{customer}} is about {{travel}} away, and {{name}} has {{gap}} in between',
+    no_gap: '{{customer}} is about {{travel}} away, and {{name}} has no time in between',
+  },
+} as const;
