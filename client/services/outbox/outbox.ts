@@ -1,0 +1,118 @@
+import type { Api } from '@nightjar/domain/api/calls';
+import type { ErrorCode } from '@nightjar/domain/api/errors';
+import type { VisitDetail } from '@nightjar/domain/model/record';
+import type { Visit } from '@nightjar/domain/model/visit';
+import { isRefusal } from '../errors';
+import type { Shelf, ShelfChanges } from '../offline/shelf';
+import { isUnaffected, sendStep, stepsOf, type QueuedStep, type Refusal, type Work } from './steps';
+
+/** Sending the same again would not help. After any other failure the step simply waits. */
+const finalCodes: ErrorCode[] = [
+  'version_mismatch',
+  'wrong_status',
+  'not_found',
+  'forbidden',
+  'invalid',
+  'too_large',
+];
+
+interface Dependencies {
+  api: Api;
+  shelf: Shelf<QueuedStep>;
+  /** Whether the outbox's member is still the one whose token the API sends. */
+  isSignedIn: () => boolean;
+  /** Runs before the step leaves the outbox, so that the visit never shows its older state. */
+  onSent: (step: QueuedStep, saved: VisitDetail) => Promise<unknown>;
+}
+
+type Tap = Work & Pick<QueuedStep, 'operationId' | 'tappedAt'>;
+
+const removed = (steps: QueuedStep[]): ShelfChanges<QueuedStep> =>
+  steps.map(({ operationId }) => [operationId, null]);
+
+/** A visit that is under way needs no second Start. */
+const rebased = (steps: QueuedStep[], visit: Visit): ShelfChanges<QueuedStep> =>
+  steps.map((step, index) => {
+    const needless = index === 0 && step.kind === 'start' && visit.status === 'in_progress';
+    return [step.operationId, needless ? null : { ...step, visit, refusal: undefined }];
+  });
+
+/**
+ * One member's unsent steps. Those of a visit go in order, and visits do not wait for each other.
+ * A step may be sent twice, by another tab or after a lost answer; its `operationId` makes the
+ * server repeat the first answer.
+ */
+export function createOutbox({ api, shelf, isSignedIn, onSent }: Dependencies) {
+  const sending = new Map<string, Promise<void>>();
+
+  const change = (visitId: string, decide: (steps: QueuedStep[]) => ShelfChanges<QueuedStep>) =>
+    shelf.update((all) => decide(stepsOf(all, visitId)));
+
+  /** Acts on the answer to `step`, unless another tab has done so meanwhile. */
+  const settle = (step: QueuedStep, decide: (later: QueuedStep[]) => ShelfChanges<QueuedStep>) =>
+    change(step.visit.id, ([first, ...later]) =>
+      first?.operationId === step.operationId && first.visit.version === step.visit.version
+        ? decide(later)
+        : [],
+    );
+
+  const findVisit = (id: string) =>
+    api.getVisit({ id }).catch((error: unknown) => {
+      if (isRefusal(error, 'not_found')) return null;
+      throw error;
+    });
+
+  async function send(step: QueuedStep) {
+    try {
+      const saved = await sendStep(api, step);
+      await onSent(step, saved);
+      await settle(step, (later) => [...rebased(later, saved), ...removed([step])]);
+    } catch (thrown) {
+      if (!isRefusal(thrown, ...finalCodes)) throw thrown;
+      const { visit, ...error } = thrown.body;
+      const current = visit ?? (await findVisit(step.visit.id));
+      const refusal: Refusal = { error, current };
+      await settle(step, (later) =>
+        current && isUnaffected(step, current)
+          ? rebased([step, ...later], current)
+          : [[step.operationId, { ...step, refusal }]],
+      );
+    }
+  }
+
+  async function sendInOrder(visitId: string) {
+    try {
+      for (;;) {
+        const [next] = stepsOf(await shelf.load(), visitId);
+        if (!next || next.refusal || !isSignedIn()) return;
+        await send(next);
+      }
+    } finally {
+      sending.delete(visitId);
+    }
+  }
+
+  return {
+    /** Sends all that can go. What fails stays for the next flush. */
+    async flush() {
+      for (const { visit } of await shelf.load()) {
+        if (!sending.has(visit.id)) sending.set(visit.id, sendInOrder(visit.id));
+      }
+      await Promise.allSettled([...sending.values()]);
+    },
+
+    add: (visit: Visit, tap: Tap) =>
+      change(visit.id, (steps) => {
+        const last = steps.at(-1);
+        const position = (last?.position ?? 0) + 1;
+        return [[tap.operationId, { ...tap, position, visit: last?.visit ?? visit }]];
+      }),
+
+    /** The member has reviewed the visit as it now is, and their steps may go on top of it. */
+    accept: (current: Visit) => change(current.id, (steps) => rebased(steps, current)),
+
+    remove: (steps: QueuedStep[]) => shelf.update(() => removed(steps)),
+  };
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;
