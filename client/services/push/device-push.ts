@@ -21,6 +21,8 @@ const visitIdOf = ({ request }: Notifications.Notification) =>
   visitIdIn.safeParse(request.trigger).data;
 
 export function createDevicePush(): PushService {
+  let asked = false;
+
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
@@ -41,8 +43,9 @@ export function createDevicePush(): PushService {
         });
       }
       const before = await Notifications.getPermissionsAsync();
-      const unasked = before.status === Notifications.PermissionStatus.UNDETERMINED;
-      const { granted } = unasked ? await Notifications.requestPermissionsAsync() : before;
+      const mayAsk = !asked && !before.granted && before.canAskAgain;
+      asked = true;
+      const { granted } = mayAsk ? await Notifications.requestPermissionsAsync() : before;
       return granted ? 'granted' : 'denied';
     },
 
