@@ -1,6 +1,11 @@
-import type { CallName, Input, Output } from '@nightjar/domain/api/calls';
+import type { Api, CallName, Input, Output } from '@nightjar/domain/api/calls';
 import type { List } from '@nightjar/domain/api/define';
-import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { useServices } from './useServices';
 
 type ListName = { [Name in CallName]: Output<Name> extends List<unknown> ? Name : never }[CallName];
@@ -8,6 +13,15 @@ type ItemOf<Name extends ListName> = Output<Name> extends List<infer Item> ? Ite
 
 const joinPages = <Item>({ pages }: InfiniteData<List<Item>>) =>
   pages.flatMap(({ items }) => items);
+
+export const apiPagesOptions = <Name extends ListName>(api: Api, name: Name, input: Input<Name>) =>
+  infiniteQueryOptions({
+    queryKey: [name, input, 'pages'],
+    queryFn: ({ pageParam }) =>
+      api[name]({ ...input, cursor: pageParam }) as Promise<List<ItemOf<Name>>>,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
 
 /**
  * A list that comes in pages. `data` holds all the items so far, and `loadMore` suits
@@ -20,11 +34,7 @@ export function useApiPages<Name extends ListName>(
 ) {
   const { api } = useServices();
   const query = useInfiniteQuery({
-    queryKey: [name, input, 'pages'],
-    queryFn: ({ pageParam }) =>
-      api[name]({ ...input, cursor: pageParam }) as Promise<List<ItemOf<Name>>>,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...apiPagesOptions(api, name, input),
     select: joinPages<ItemOf<Name>>,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled,

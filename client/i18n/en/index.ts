@@ -5,4 +5,6 @@ export { conflict } from './conflict';
 export { errors } from './errors';
 export { format } from './format';
 export { repeats } from './repeats';
+export { record, review, visit } from './record';
 export { terms } from './terms';
+export { today } from './today';

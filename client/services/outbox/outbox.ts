@@ -111,7 +111,8 @@ export function createOutbox({ api, shelf, isSignedIn, onSent }: Dependencies) {
     /** The member has reviewed the visit as it now is, and their steps may go on top of it. */
     accept: (current: Visit) => change(current.id, (steps) => rebased(steps, current)),
 
-    remove: (steps: QueuedStep[]) => shelf.update(() => removed(steps)),
+    remove: (visitId: string, which: (step: QueuedStep) => boolean = () => true) =>
+      change(visitId, (steps) => removed(steps.filter(which))),
   };
 }
 

@@ -1,0 +1,81 @@
+import { serviceRecord } from '@nightjar/domain/model/record';
+import type { Visit } from '@nightjar/domain/model/visit';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { useZodForm } from '@/components/common/fields/useZodForm';
+import { Section } from '@/components/common/Section';
+import { toastError } from '@/components/common/toast';
+import { withNames } from '@/services/outbox/named-record';
+import { useAppStore } from '@/store/hooks';
+import { selectDraft, type RecordDraft } from '@/store/unsent';
+import { CouldNotService } from '../CouldNotService';
+import { useFieldWork } from '../offline/field-work';
+import { useCatalogs, useTakeStep, type KnownVisit } from '../queries';
+import { DiscardButton } from '../review/DiscardButton';
+import { obstacleOf } from '../review/obstacle';
+import { VisitPage } from '../VisitPage';
+import { RecordFields } from './RecordFields';
+
+const blankRecord = ({ priceCents, paymentStatus }: Visit): RecordDraft => ({
+  pests: [],
+  products: [],
+  techniqueIds: [],
+  priceCents: priceCents ?? undefined,
+  paymentStatus,
+  technicianNotes: '',
+});
+
+/** A visit whose record is being filled in. Each change is saved on the device as a draft. */
+export function RecordingPage({ known }: { known: KnownVisit }) {
+  const { t } = useTranslation();
+  const { visit, current, steps } = known;
+  const { drafts } = useFieldWork();
+  const store = useAppStore();
+  const catalogs = useCatalogs();
+  const takeStep = useTakeStep();
+
+  const [initial] = useState(() => selectDraft(store.getState(), visit.id) ?? blankRecord(visit));
+  const form = useZodForm(serviceRecord, initial, (record) =>
+    takeStep(visit, {
+      kind: 'complete',
+      record: withNames(record, catalogs),
+      startedAt: visit.startedAt,
+    }).catch(toastError),
+  );
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void drafts.set(visit.id, structuredClone(values)),
+      }),
+    [subscribe, drafts, visit.id],
+  );
+
+  const obstacle = steps.length === 0 && obstacleOf(current);
+  const footer = (
+    <>
+      {obstacle ? <DiscardButton visitId={visit.id} /> : <CouldNotService visit={visit} />}
+      <Button
+        large
+        className="grow"
+        label={t('record.complete')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <VisitPage known={known} footer={footer}>
+      {obstacle && (
+        <Banner tone="warning" text={`${t(`review.why.${obstacle}`)} ${t('record.leftDraft')}`} />
+      )}
+      <Section title={t('record.title')}>
+        <RecordFields control={form.control} />
+      </Section>
+    </VisitPage>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Visit } from '@nightjar/domain/model/visit';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { ContactActions } from '@/components/common/ContactActions';
+import { Text } from '@/components/common/Text';
+import { useTakeStep } from '@/components/service-record/queries';
+import { VisitBriefing } from '@/components/service-record/VisitBriefing';
+import { SidePanel } from './SidePanel';
+
+export function CurrentActions({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const takeStep = useTakeStep();
+  const started = visit.status === 'in_progress';
+
+  async function open() {
+    if (!started) await takeStep(visit, { kind: 'start' });
+    navigation.navigate('Visit', { id: visit.id });
+  }
+
+  return (
+    <View className="max-w-md">
+      <ContactActions phone={visit.customerPhone} place={visit}>
+        <Button
+          label={t(started ? 'today.continue' : 'visit.start')}
+          onPress={open}
+          className="grow"
+        />
+      </ContactActions>
+    </View>
+  );
+}
+
+export function CurrentPanel({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  return (
+    <SidePanel title={t(visit.status === 'in_progress' ? 'today.underWay' : 'today.upNext')}>
+      <View className="gap-3 px-4">
+        <Text variant="heading">{visit.customerName}</Text>
+        <VisitBriefing visit={visit} />
+      </View>
+    </SidePanel>
+  );
+}
