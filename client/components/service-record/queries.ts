@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { usePests, useProducts, useTechniques } from '@/components/catalogs/queries';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { isRefusal } from '@/services/errors';
-import type { Catalogs } from '@/services/outbox/named-record';
 import { stepsOf, withSteps, type Work } from '@/services/outbox/steps';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft, selectSteps } from '@/store/unsent';
@@ -12,7 +11,7 @@ import { useFieldWork } from './offline/field-work';
 import { listedCopies, newestOf } from './visit-cache';
 
 /** Retired entries too: a draft or an old record may name one. */
-export function useCatalogs(): Catalogs {
+export function useCatalogs() {
   const all = { withRetired: true };
   return {
     pests: usePests(all).data?.items ?? [],

@@ -14,7 +14,6 @@ import { TextField } from '@/components/common/fields/TextField';
 import { IconButton } from '@/components/common/IconButton';
 import { Picker } from '@/components/common/Picker';
 import { Text } from '@/components/common/Text';
-import { nameIn } from '@/services/outbox/named-record';
 import type { RecordForm } from './record-form';
 
 interface ProductLineProps {
@@ -93,7 +92,7 @@ export function ProductLines({ form, catalog }: { form: RecordForm; catalog: Pro
             key={id}
             form={form}
             index={index}
-            name={nameIn(catalog, productId)}
+            name={catalog.find((product) => product.id === productId)?.name ?? ''}
             onRemove={() => remove(index)}
           />
         ))}

@@ -1,13 +1,14 @@
 import { serviceRecord } from '@nightjar/domain/model/record';
 import type { Visit } from '@nightjar/domain/model/visit';
+import { recordLines } from '@nightjar/domain/records/lines';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useZodForm } from '@/components/common/fields/useZodForm';
+import { FormError } from '@/components/common/FormError';
 import { Section } from '@/components/common/Section';
-import { toastError } from '@/components/common/toast';
-import { withNames } from '@/services/outbox/named-record';
 import { useAppStore } from '@/store/hooks';
 import { selectDraft, type RecordDraft } from '@/store/unsent';
 import { CouldNotService } from '../CouldNotService';
@@ -37,13 +38,12 @@ export function RecordingPage({ known }: { known: KnownVisit }) {
   const takeStep = useTakeStep();
 
   const [initial] = useState(() => selectDraft(store.getState(), visit.id) ?? blankRecord(visit));
-  const form = useZodForm(serviceRecord, initial, (record) =>
-    takeStep(visit, {
-      kind: 'complete',
-      record: withNames(record, catalogs),
-      startedAt: visit.startedAt,
-    }).catch(toastError),
-  );
+  const form = useZodForm(serviceRecord, initial, (typed) => {
+    const { priceCents, paymentStatus = visit.paymentStatus, technicianNotes = null } = typed;
+    const lines = recordLines(typed, catalogs, randomUUID);
+    const record = { ...lines, priceCents, paymentStatus, technicianNotes };
+    return takeStep(visit, { kind: 'complete', record, startedAt: visit.startedAt });
+  });
   const { subscribe } = form;
   useEffect(
     () =>
@@ -76,6 +76,7 @@ export function RecordingPage({ known }: { known: KnownVisit }) {
       <Section title={t('record.title')}>
         <RecordFields control={form.control} />
       </Section>
+      <FormError error={form.error} />
     </VisitPage>
   );
 }
