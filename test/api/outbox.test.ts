@@ -60,7 +60,12 @@ function launch(storage = createStorage(), network = networks.good) {
     get: (real, name) => (input) => app.network(() => real[name](input), input),
   });
   const shelf = createShelf(storage, 'outbox.', ({ unsaved }) => (app.unsaved = unsaved));
-  const outbox = createOutbox({ api, shelf, isSignedIn: () => app.isSignedIn, onSent: async () => {} });
+  const outbox = createOutbox({
+    api,
+    shelf,
+    isSignedIn: () => app.isSignedIn,
+    onSent: async () => {},
+  });
   const tap = (visit, clock, work) =>
     outbox.add(visit, { ...work, operationId: randomUUID(), tappedAt: at(clock) });
 
@@ -105,15 +110,21 @@ test('whatever the network does to two tabs, each step takes effect once, as tap
 });
 
 test('a visit that hangs or awaits review holds up no other', async () => {
-  const [hanging, edited, plain] = await Promise.all(['09:00', '10:00', '11:00'].map((clock) => team.book(clock)));
-  const app = launch(undefined, (send, { id }) => (id === hanging.id ? new Promise(() => {}) : send()));
+  const [hanging, edited, plain] = await Promise.all(
+    ['09:00', '10:00', '11:00'].map((clock) => team.book(clock)),
+  );
+  const app = launch(undefined, (send, { id }) =>
+    id === hanging.id ? new Promise(() => {}) : send(),
+  );
   for (const visit of [hanging, edited, plain]) await app.service(visit);
   const current = await team.api.updateVisit({ id: edited.id, version: 1, notes: 'Side door' });
 
   void app.flush();
   await vi.waitFor(async () => {
     expect(await statusOf(plain)).toBe('completed');
-    expect((await app.steps()).flatMap(({ refusal }) => refusal ?? [])).toMatchObject([{ current }]);
+    expect((await app.steps()).flatMap(({ refusal }) => refusal ?? [])).toMatchObject([
+      { current },
+    ]);
   }, 30_000);
 });
 
@@ -128,7 +139,10 @@ test('a reviewed record goes on top of the newer version', async () => {
 
   await app.accept(current);
   await app.flush();
-  expect(await team.api.getVisit({ id: visit.id })).toMatchObject({ status: 'completed', notes: 'Side door' });
+  expect(await team.api.getVisit({ id: visit.id })).toMatchObject({
+    status: 'completed',
+    notes: 'Side door',
+  });
 });
 
 test('a crewmate who tapped Start first, or a move that was undone, asks for no review', async () => {
@@ -184,7 +198,9 @@ test('a step that the device cannot store is reported, stored once it can be, an
 
 test('a stored value that is damaged, or from a later release, is left alone', async () => {
   const storage = createStorage();
-  storage.values.set('outbox.damaged', '{"format":1,"val').set('outbox.later', '{"format":2,"value":{}}');
+  storage.values
+    .set('outbox.damaged', '{"format":1,"val')
+    .set('outbox.later', '{"format":2,"value":{}}');
   const visit = await team.book('09:00');
   const app = launch(storage);
   await app.service(visit);
