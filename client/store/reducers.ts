@@ -1,15 +1,12 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { sessionSlice } from './session';
+import { unsentSlice } from './unsent';
 import { visitDraftSlice } from './visit-draft';
 
 export const reducer = combineReducers({
   session: sessionSlice.reducer,
-  visitDraft: visitDraftSlice.reducer,
-import { unsentSlice } from './unsent';
-
-export const reducer = combineReducers({
-  session: sessionSlice.reducer,
   unsent: unsentSlice.reducer,
+  visitDraft: visitDraftSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;
