@@ -45,7 +45,11 @@ export type StackParams = {
     { technicianId?: string; from?: string; to?: string; visitIds?: string[] } | undefined;
   Attention: undefined;
   Plan: undefined;
+  /** Behind the plan gate; otherwise it is a tab. */
+  Settings: undefined;
 };
+
+export type ScreenName = Exclude<keyof StackParams, 'Tabs'> | keyof TabParams;
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
 

@@ -30,5 +30,5 @@ export function useApiMutation<Name extends CallName, Context = unknown>(
     }
   }
 
-  return useMutation({ mutationKey: [name], mutationFn, networkMode: 'always', ...options });
+  return useMutation({ mutationKey: [name], mutationFn, ...options });
 }

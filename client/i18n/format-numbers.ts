@@ -5,6 +5,12 @@ import type { Conventions } from './conventions';
 export function numberFormats({ locale }: Conventions, currency: string) {
   const exact = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
   const rounded = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const wholeMoney = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
   const percent = new Intl.NumberFormat(locale, { style: 'percent' });
   const money = new Intl.NumberFormat(locale, { style: 'currency', currency });
 
@@ -19,6 +25,7 @@ export function numberFormats({ locale }: Conventions, currency: string) {
     hours: (minutes: number): string => t('format.hours', { hours: rounded.format(minutes / 60) }),
     number: (value: number) => exact.format(value),
     percent: (share: number) => percent.format(share),
+    wholeMoney: (cents: number) => wholeMoney.format(cents / 100),
     money: (cents: number) => money.format(cents / 100),
     quantity: (count: number, unit: Unit): string =>
       unit === 'unit'

@@ -7,8 +7,9 @@ import { createFormat, type Format } from './format';
 const formats = new Map<string, Format>();
 
 /** Writes times, dates and amounts in the company's zone and currency, the device's way. */
-export function useFormat(): Format {
-  const { timeZone: zone, currency } = useSession().company;
+export function useFormat(otherCurrency?: string): Format {
+  const { timeZone: zone, currency: ownCurrency } = useSession().company;
+  const currency = otherCurrency ?? ownCurrency;
   const { language } = useTranslation().i18n;
   const thisYear = new Date().getFullYear();
   const key = `${language} ${zone} ${currency} ${thisYear}`;

@@ -2,7 +2,7 @@ import { createApi, type Api } from '@nightjar/domain/api/calls';
 import { API_PREFIX, toRequest, type Call } from '@nightjar/domain/api/define';
 import { ApiError, errorBody } from '@nightjar/domain/api/errors';
 import axios, { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
-import { UnreachableError } from './errors';
+import { isRefusal, UnreachableError } from './errors';
 
 const TIMEOUT_MS = 15_000;
 /** Years of visits take minutes to download. */
@@ -52,7 +52,7 @@ export function createHttpApi(serverUrl: string, { currentToken, onLapsed }: Cre
     if (token && token !== currentToken()) throw new ApiError('unauthenticated', 'Signed out');
     if (isSuccess(call, response)) return call.output && response.data;
     const error = toError(response);
-    if (token && error instanceof ApiError && error.code === 'unauthenticated') onLapsed();
+    if (token && isRefusal(error, 'unauthenticated')) onLapsed();
     throw error;
   });
 }

@@ -1,10 +1,16 @@
 export { problems } from '@nightjar/domain/problems';
+export { auth } from './auth';
 export { booking } from './booking';
 export { common } from './common';
 export { conflict } from './conflict';
 export { errors } from './errors';
 export { format } from './format';
-export { repeats } from './repeats';
+export { plan } from './plan';
 export { record, review, visit } from './record';
+export { repeats } from './repeats';
+export { reports } from './reports';
+export { screens } from './screens';
+export { settings } from './settings';
+export { shell } from './shell';
 export { terms } from './terms';
 export { today } from './today';

@@ -9,3 +9,8 @@ export interface BillingService {
   /** Looks for a payment that was made elsewhere. */
   restore: () => Promise<BillingStatus>;
 }
+
+/** Plans are not sold online here; the operator starts them on request. */
+export class NoCheckoutError extends Error {
+  override readonly name = 'NoCheckoutError';
+}

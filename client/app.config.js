@@ -1,0 +1,46 @@
+const path = require('node:path');
+const { colors } = require('./palette.json');
+const { version } = require('./package.json');
+
+/** Expo reads paths from the root of the project that it runs, which may extend this one. */
+module.exports = ({ projectRoot }) => {
+  const asset = (name) => path.relative(projectRoot, path.join(__dirname, 'assets', name));
+  return {
+    name: 'Nightjar',
+    slug: 'nightjar',
+    scheme: 'nightjar',
+    description: 'Scheduling and service records for pest control companies',
+    version,
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'light',
+    icon: asset('icon.png'),
+    ios: {
+      bundleIdentifier: 'app.nightjar.mobile',
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: 'app.nightjar.mobile',
+      adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: colors.brand },
+      // Cached customers would otherwise be copied to the phone owner's cloud backup.
+      allowBackup: false,
+      blockedPermissions: [
+        'android.permission.ACCESS_COARSE_LOCATION',
+        'android.permission.ACCESS_FINE_LOCATION',
+      ],
+    },
+    web: { output: 'single', favicon: asset('favicon.png'), themeColor: colors.page },
+    plugins: [
+      'expo-font',
+      'expo-localization',
+      ['expo-notifications', { color: colors.brand }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      [
+        'expo-splash-screen',
+        { image: asset('splash.png'), imageWidth: 160, backgroundColor: colors.page },
+      ],
+      'expo-web-browser',
+      '@react-native-community/datetimepicker',
+    ],
+  };
+};

@@ -1,0 +1,36 @@
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
+import { Suspense, type PropsWithChildren } from 'react';
+import { Platform, View } from 'react-native';
+import { Spinner } from '@/components/common/Spinner';
+import { CrashBoundary } from '@/components/crash/CrashBoundary';
+
+const loading = (
+  <View className="flex-1 items-center justify-center">
+    <Spinner />
+  </View>
+);
+
+function ScreenFrame({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  const { key } = useRoute();
+  const isOtherTab = useNavigationState(
+    ({ type, routes, index }) => type === 'tab' && routes[index]?.key !== key,
+  );
+  // In a browser, covered screens stay in the page, where the Tab key would still reach them.
+  const covered = Platform.select({
+    web: { inert: !isFocused, className: isOtherTab ? 'invisible flex-1' : 'flex-1' },
+  });
+
+  return (
+    <View className="flex-1" {...covered}>
+      <CrashBoundary>
+        <Suspense fallback={loading}>{children}</Suspense>
+      </CrashBoundary>
+    </View>
+  );
+}
+
+/** Lets each screen load and fail by itself, leaving the menu and the others usable. */
+export const frameScreen = ({ children }: PropsWithChildren) => (
+  <ScreenFrame>{children}</ScreenFrame>
+);

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { TabParams } from '../routes';
+import { tabScreens } from '../screens';
+import { BottomBar } from './BottomBar';
+import { useMenu } from './menu';
+import { Rail } from './Rail';
+import { listScreens } from './screen-entry';
+import { frameScreen } from './ScreenFrame';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  const isWide = useIsWide();
+  const Menu = isWide ? Rail : BottomBar;
+  const tabs = useMenu().all.flatMap((name) =>
+    listScreens(tabScreens).filter((tab) => tab.name === name),
+  );
+
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenLayout={frameScreen}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      tabBar={({ state }) => <Menu active={state.routes[state.index]?.name} />}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

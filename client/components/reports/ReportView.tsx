@@ -1,0 +1,81 @@
+import type { Report } from '@nightjar/domain/model/report';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/common/Text';
+import { useSession } from '@/hooks/useSession';
+import { useFormat } from '@/i18n/useFormat';
+import { Ranking } from './Ranking';
+import { RevenueChart } from './RevenueChart';
+
+function Figure({ label, value }: { label: string; value: string }) {
+  return (
+    <View role="group" aria-label={label} className="grow basis-40 gap-0.5 rounded-2xl bg-page p-4">
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Text variant="title">{value}</Text>
+    </View>
+  );
+}
+
+/** This is also the shared image, so it names the company and the days. */
+export function ReportView({ report, ref }: { report: Report; ref: Ref<View> }) {
+  const { t } = useTranslation();
+  const f = useFormat();
+  const { company } = useSession();
+  const orDash = (value: number | null, write: (value: number) => string) =>
+    value === null ? t('reports.none') : write(value);
+
+  return (
+    <View ref={ref} collapsable={false} className="gap-3 bg-white p-4 wide:p-6">
+      <View>
+        <Text variant="heading">{company.name}</Text>
+        <Text tone="muted">
+          {t('reports.days', { from: f.date(report.from), to: f.date(report.to) })}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-3">
+        <Figure label={t('reports.completed')} value={f.number(report.completedCount)} />
+        <Figure label={t('reports.revenue')} value={f.money(report.revenueCents)} />
+        <Figure
+          label={t('reports.averageTicket')}
+          value={orDash(report.averageTicketCents, f.money)}
+        />
+        <Figure
+          label={t('reports.completionRate')}
+          value={orDash(report.completionRate, f.percent)}
+        />
+      </View>
+      <RevenueChart days={report.days} />
+      <View className="flex-row flex-wrap gap-3">
+        <Ranking
+          title={t('reports.technicians')}
+          rows={report.technicians.map(({ name, completionRate, completedCount, missedCount }) => ({
+            name,
+            value: orDash(completionRate, f.percent),
+            note: t('reports.outcome', { completedCount, missedCount }),
+            share: completionRate ?? 0,
+          }))}
+        />
+        <Ranking
+          title={t('reports.topPests')}
+          empty={t('reports.noPests')}
+          rows={report.topPests.map(({ name, count }) => ({
+            name,
+            value: t('reports.visits', { count }),
+            share: count / report.completedCount,
+          }))}
+        />
+        <Ranking
+          title={t('reports.products')}
+          empty={t('reports.noProducts')}
+          rows={report.products.map(({ name, quantity, unit }) => ({
+            name,
+            value: f.quantity(quantity, unit),
+          }))}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+/** "New York" for America/New_York. */
+export const zoneCity = (zone: string) => zone.replace(/.*\//, '').replace(/_/g, ' ');

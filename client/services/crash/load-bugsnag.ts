@@ -1,0 +1,1 @@
+export const loadBugsnag = async () => (await import('@bugsnag/expo')).default;

@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/app/App';
+import { connect } from '@/app/connect';
+import { apiUrl, bugsnag } from '@/environment/settings';
+import { createBugsnagCrash } from '@/services/crash/bugsnag-crash';
+import { createLocalBilling } from './app/local-billing';
+
+const connection = connect(apiUrl);
+const services = {
+  ...connection,
+  billing: createLocalBilling(connection),
+  crash: createBugsnagCrash(bugsnag),
+};
+
+registerRootComponent(() => createElement(App, services));
