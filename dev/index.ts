@@ -5,11 +5,13 @@ import { connect } from '@/app/connect';
 import { apiUrl, bugsnag } from '@/environment/settings';
 import { createBugsnagCrash } from '@/services/crash/bugsnag-crash';
 import { createLocalBilling } from './app/local-billing';
+import { createLocalPush } from './app/local-push';
 
 const connection = connect(apiUrl);
 const services = {
   ...connection,
   billing: createLocalBilling(connection),
+  push: createLocalPush(),
   crash: createBugsnagCrash(bugsnag),
 };
 
