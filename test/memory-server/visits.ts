@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { invalid } from '@nightjar/domain/api/errors';
+import { place } from '@nightjar/domain/model/place';
+import type { VisitDetail } from '@nightjar/domain/model/record';
+import { problems } from '@nightjar/domain/problems';
+import { recordLines } from '@nightjar/domain/records/lines';
+import { completedVisit, missedVisit, startedVisit } from '@nightjar/domain/records/steps';
+import { isOffice } from '@nightjar/domain/rights';
+import {
+  assertCrewCanGo,
+  claimsPlace,
+  claimsTime,
+  describeChange,
+  isChange,
+  type VisitChange,
+} from '@nightjar/domain/schedule/changes';
+import { conflictError, findEndStateConflict } from '@nightjar/domain/schedule/conflicts';
+import { crewOf, spanOf, timeOffSpan } from '@nightjar/domain/schedule/diary';
+import { editedVisit, scheduledVisit } from '@nightjar/domain/schedule/edits';
+import { afterStep } from '@nightjar/domain/schedule/status';
+import { toIso } from '@nightjar/domain/time/dates';
+import { overlaps } from '@nightjar/domain/time/spans';
+import { withId, type Caller, type Handlers } from './tenant';
+
+export const visibleVisits = ({ tenant, member }: Caller) =>
+  tenant.visits
+    .filter((visit) => isOffice(member.role) || crewOf(visit).includes(member.id))
+    .sort((a, b) => a.startAt.localeCompare(b.startAt));
+
+function save({ tenant, member, now }: Caller, change: VisitChange): VisitDetail {
+  const { before, after } = change;
+  if (!isChange(change)) return withId(tenant.visits, after.id, 'Visit');
+  const customer = withId(tenant.customers, after.customerId, 'Customer');
+  if (claimsPlace(change) && customer.archived)
+    throw invalid({ customerId: problems.customerArchived });
+  const visit = {
+    pests: [],
+    products: [],
+    techniques: [],
+    technicianNotes: null,
+    licenceNumber: null,
+    siteLabel: null,
+    accessNotes: null,
+    ...after,
+    ...place.parse(customer),
+    customerName: customer.name,
+    customerPhone: customer.phone,
+    version: (before?.version ?? 0) + 1,
+  };
+  if (claimsTime(change)) {
+    assertCrewCanGo(change, tenant.members);
+    const conflict = findEndStateConflict(tenant.visits, tenant.timeOff, [visit]);
+    if (conflict) throw conflictError(conflict);
+  }
+  tenant.visits = [...tenant.visits.filter(({ id }) => id !== visit.id), visit];
+  tenant.events.unshift({
+    ...describeChange(change),
+    id: tenant.events.length,
+    visitId: visit.id,
+    memberId: member.id,
+    at: toIso(now),
+  });
+  return visit;
+}
+
+function alter(caller: Caller, id: string, next: (visit: VisitDetail) => VisitChange['after']) {
+  const before = withId(visibleVisits(caller), id, 'Visit');
+  return save(caller, { before, after: next(before) });
+}
+
+const range = (from?: string, to?: string) => ({
+  start: from ? Date.parse(from) : -Infinity,
+  end: to ? Date.parse(to) : Infinity,
+});
+
+export const visitHandlers: Handlers = {
+  listVisits: (caller, { from, to, technicianId, customerId }) => ({
+    items: visibleVisits(caller)
+      .filter((visit) => overlaps(spanOf(visit), range(from, to)))
+      .filter((visit) => !technicianId || crewOf(visit).includes(technicianId))
+      .filter((visit) => !customerId || visit.customerId === customerId),
+  }),
+  getVisit: (caller, { id }) => withId(visibleVisits(caller), id, 'Visit'),
+  listVisitEvents(caller, input) {
+    const { id } = withId(visibleVisits(caller), input.id, 'Visit');
+    return { items: caller.tenant.events.filter(({ visitId }) => visitId === id) };
+  },
+  createVisit: (caller, input) =>
+    save(caller, {
+      before: null,
+      after: scheduledVisit({ ...input, id: randomUUID(), companyId: caller.member.companyId }),
+    }),
+  updateVisit: (caller, input) =>
+    alter(caller, input.id, (visit) => editedVisit(caller.member.role, visit, input)),
+  cancelVisit: (caller, { id, version }) =>
+    alter(caller, id, (visit) => afterStep('cancel', visit, version)),
+  restoreVisit: (caller, { id, version }) =>
+    alter(caller, id, (visit) => afterStep('restore', visit, version)),
+  startVisit: (caller, input) =>
+    alter(caller, input.id, (visit) => startedVisit(visit, input, caller.now)),
+  missVisit: (caller, input) => alter(caller, input.id, (visit) => missedVisit(visit, input)),
+  completeVisit: (caller, input) =>
+    alter(caller, input.id, (visit) => ({
+      ...completedVisit(visit, input, caller.now),
+      ...recordLines(input, caller.tenant, randomUUID),
+      technicianNotes: input.technicianNotes ?? null,
+    })),
+  listTimeOff: ({ tenant, member }, { from, to }) => ({
+    items: tenant.timeOff
+      .filter((off) => overlaps(timeOffSpan(off), range(from, to)))
+      .filter((off) => isOffice(member.role) || (off.memberId ?? member.id) === member.id),
+  }),
+  createTimeOff({ tenant }, input) {
+    const timeOff = { reason: null, ...input, id: randomUUID(), companyId: tenant.company.id };
+    tenant.timeOff.push(timeOff);
+    return timeOff;
+  },
+};
