@@ -20,3 +20,15 @@ export function toastError(error: unknown) {
   AccessibilityInfo.announceForAccessibility(text);
   Toast.show({ type: 'error', text1: text, position: 'top', visibilityTime: 7000 });
 }
+
+/** Waits for a change and says how it went. Resolves to whether it worked. */
+export async function toastOutcome(change: Promise<unknown>, text: string, action?: Action) {
+  try {
+    await change;
+  } catch (error) {
+    toastError(error);
+    return false;
+  }
+  toast(text, action);
+  return true;
+}

@@ -14,4 +14,12 @@ export const useCustomers = ({ q, archived }: { q?: string; archived?: boolean }
 export const useCustomer = (id: string | null | undefined) =>
   useApiQuery('getCustomer', id ? { id } : skipToken);
 
+export const useCustomerVisits = (id: string, upcoming?: boolean) =>
+  useApiPages('listCustomerHistory', { id, upcoming });
+
 export const useCreateCustomer = () => useApiMutation('createCustomer');
+export const useUpdateCustomer = () => useApiMutation('updateCustomer');
+export const useDeleteCustomer = () => useApiMutation('deleteCustomer');
+export const useCreateSite = () => useApiMutation('createSite');
+export const useUpdateSite = () => useApiMutation('updateSite');
+export const useDeleteSite = () => useApiMutation('deleteSite');

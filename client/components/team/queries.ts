@@ -1,6 +1,14 @@
+import type { Input } from '@nightjar/domain/api/calls';
+import { notFound } from '@nightjar/domain/api/errors';
 import { isBookable, type Member } from '@nightjar/domain/model/member';
+import { toIso } from '@nightjar/domain/time/dates';
+import { toInstant } from '@nightjar/domain/time/zone';
 import { useMemo } from 'react';
+import { useApiMutation } from '@/hooks/useApiMutation';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { useToday } from '@/i18n/useToday';
 
 /** Everyone by name, deactivated members too. */
 export const useMembers = () => useApiQuery('listMembers', {});
@@ -18,3 +26,39 @@ export function useBookableMembers(): Member[] {
   const { data } = useMembers();
   return useMemo(() => data?.items.filter(isBookable) ?? [], [data]);
 }
+
+export function useMember(id: string) {
+  const { data, error, fetchStatus, refetch } = useMembers();
+  const member = data?.items.find((each) => each.id === id);
+  return {
+    data: member,
+    error: data && !member ? notFound('Member') : error,
+    fetchStatus,
+    refetch,
+  };
+}
+
+export const useInvites = () => useApiQuery('listInvites', {});
+
+export function useUpcomingTimeOff(memberId?: string) {
+  const from = toIso(toInstant(useToday(), 0, useSession().company.timeZone));
+  return useApiQuery('listTimeOff', { from, memberId });
+}
+
+/** Asked after a save, so it never fails: when it cannot tell, it is safer to say yes. */
+export function useHasScheduledVisits() {
+  const { api } = useServices();
+  return (filter: Input<'listVisits'>) =>
+    api.listVisits(filter).then(
+      ({ items, nextCursor }) =>
+        nextCursor !== undefined || items.some(({ status }) => status === 'scheduled'),
+      () => true,
+    );
+}
+
+export const useUpdateMember = () => useApiMutation('updateMember');
+export const useSetWorkingHours = () => useApiMutation('setWorkingHours');
+export const useCreateInvite = () => useApiMutation('createInvite');
+export const useRevokeInvite = () => useApiMutation('revokeInvite');
+export const useCreateTimeOff = () => useApiMutation('createTimeOff');
+export const useDeleteTimeOff = () => useApiMutation('deleteTimeOff');

@@ -20,6 +20,8 @@ export const common = {
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches “{{text}}”',
   noOptions: 'There is nothing to choose from yet',
+  editNamed: 'Edit {{name}}',
+  savedNamed: '{{name}} saved',
   removeNamed: 'Remove {{name}}',
   labelled: '{{label}}: {{value}}',
   showPassword: 'Show password',

@@ -1,8 +1,10 @@
 export { problems } from '@nightjar/domain/problems';
 export { auth } from './auth';
 export { booking } from './booking';
+export { catalogs } from './catalogs';
 export { common } from './common';
 export { conflict } from './conflict';
+export { customers } from './customers';
 export { errors } from './errors';
 export { format } from './format';
 export { plan } from './plan';
@@ -12,5 +14,6 @@ export { reports } from './reports';
 export { screens } from './screens';
 export { settings } from './settings';
 export { shell } from './shell';
+export { team } from './team';
 export { terms } from './terms';
 export { today } from './today';
