@@ -5,10 +5,10 @@ import type { StackScreenProps } from '@react-navigation/stack';
 export type TabParams = {
   Today: undefined;
   Schedule: { date?: string; view?: 'day' | 'week'; visitId?: string } | undefined;
-  Customers: undefined;
+  Customers: { id?: string } | undefined;
   Reports: undefined;
-  Catalogs: undefined;
-  Team: undefined;
+  Catalogs: { list?: string } | undefined;
+  Team: { id?: string; list?: string } | undefined;
   Settings: undefined;
   More: undefined;
 };
@@ -37,6 +37,7 @@ export type StackParams = {
   Customer: { id: string };
   CustomerForm: { id?: string } | undefined;
   Member: { id: string };
+  WorkingHours: { memberId: string };
   TimeOffForm: { memberId?: string; date?: string } | undefined;
   Visit: { id: string };
   VisitForm: VisitFormParams | undefined;

@@ -1,6 +1,14 @@
+import { CatalogsScreen } from '@/components/catalogs/CatalogsScreen';
+import { CustomerFormScreen } from '@/components/customers/CustomerFormScreen';
+import { CustomerScreen } from '@/components/customers/CustomerScreen';
+import { CustomersScreen } from '@/components/customers/CustomersScreen';
 import { MoreScreen } from '@/components/more/MoreScreen';
 import { PlanScreen } from '@/components/plan/PlanScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { MemberScreen } from '@/components/team/MemberScreen';
+import { TeamScreen } from '@/components/team/TeamScreen';
+import { TimeOffFormScreen } from '@/components/team/TimeOffFormScreen';
+import { WorkingHoursScreen } from '@/components/team/WorkingHoursScreen';
 import { onDemand, type StackScreens, type TabScreens } from './navigation/screen-entry';
 
 const ReportsScreen = onDemand(
@@ -9,11 +17,29 @@ const ReportsScreen = onDemand(
 
 /** Titles are in `i18n/en/screens.ts`; the order and icons of tabs in `navigation/menu.ts`. */
 export const tabScreens: TabScreens = {
+  Customers: { path: 'customers', access: 'member', component: CustomersScreen },
   Reports: { path: 'reports', access: 'admin', component: ReportsScreen },
+  Catalogs: { path: 'catalogs', access: 'admin', component: CatalogsScreen },
+  Team: { path: 'team', access: 'office', component: TeamScreen },
   Settings: { path: 'settings', access: 'member', component: SettingsScreen },
   More: { path: 'more', access: 'member', component: MoreScreen },
 };
 
 export const stackScreens: StackScreens = {
+  Customer: { path: 'customers/:id', access: 'member', component: CustomerScreen },
+  CustomerForm: {
+    path: 'customers/form',
+    access: 'office',
+    panel: true,
+    component: CustomerFormScreen,
+  },
+  Member: { path: 'team/:id', access: 'office', component: MemberScreen },
+  WorkingHours: {
+    path: 'team/:memberId/hours',
+    access: 'office',
+    panel: true,
+    component: WorkingHoursScreen,
+  },
+  TimeOffForm: { path: 'time-off', access: 'office', panel: true, component: TimeOffFormScreen },
   Plan: { path: 'plan', access: 'member', component: PlanScreen },
 };

@@ -41,7 +41,7 @@ export function TeamScreen({ route: { params }, navigation }: TabProps<'Team'>) 
   const me = useSession().member;
   const isAdmin = me.role === 'admin';
   const [invite, setInvite] = useState<Invite | 'new'>();
-  const view = params?.view === 'time-off' ? 'time-off' : 'members';
+  const view = params?.list === 'time-off' ? 'time-off' : 'members';
   const selectedId = params?.id ?? me.id;
 
   const views = [
@@ -67,7 +67,7 @@ export function TeamScreen({ route: { params }, navigation }: TabProps<'Team'>) 
           label={t('team.title')}
           options={views}
           value={view}
-          onChange={(next) => navigation.setParams({ view: next })}
+          onChange={(next) => navigation.setParams({ list: next })}
         />
       }
     >

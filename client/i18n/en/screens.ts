@@ -14,7 +14,6 @@ export const screens = {
   More: 'More',
   Customer: 'Customer',
   CustomerForm: 'Customer details',
-  SiteForm: 'Site details',
   Member: 'Team member',
   WorkingHours: 'Working hours',
   TimeOffForm: 'Time off',
