@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
-import { instant } from '@nightjar/domain/model/fields';
+import { planTerm, subStatus } from '@nightjar/domain/model/company';
+import { id, instant } from '@nightjar/domain/model/fields';
 import { buildApp } from '@nightjar/server/app';
 import { connect } from '@nightjar/server/db/connect';
 import { migrate } from '@nightjar/server/db/migrate';
@@ -8,6 +9,7 @@ import { runAllChores } from '@nightjar/server/jobs/chores';
 import { startJobs } from '@nightjar/server/jobs/start-jobs';
 import { createCourier } from '@nightjar/server/notifications/courier';
 import type { Mail, Senders } from '@nightjar/server/notifications/senders';
+import { runPlanCommand } from '@nightjar/server/plan/plan-command';
 import { apiSettings, readSettings } from '@nightjar/server/settings';
 import * as z from 'zod';
 import { createClock } from './clock';
@@ -30,6 +32,7 @@ export interface DevServerOptions {
 }
 
 const clockSetting = z.object({ now: instant });
+const planSetting = z.object({ companyId: id, subStatus, planTerm });
 
 /** The real server, migrated and listening, with stand-ins for the clock, mail and push. */
 export async function startDevServer(options: DevServerOptions) {
@@ -71,6 +74,11 @@ export async function startDevServer(options: DevServerOptions) {
     const setting = clockSetting.parse(body);
     await setClock(setting.now);
     return setting;
+  });
+  app.post('/dev/plan', { schema: { hide: true } }, async ({ body }) => {
+    const plan = planSetting.parse(body);
+    await runPlanCommand({ db, now: clock.now() }, [plan.companyId, plan.subStatus, plan.planTerm]);
+    return plan;
   });
   if (webRoot) await serveWebApp(app, webRoot);
 
