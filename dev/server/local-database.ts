@@ -24,12 +24,12 @@ async function run(url: string, statement: string) {
 
 const quotedName = (url: string) => pg.escapeIdentifier(new pg.Client(url).database ?? '');
 
-export async function ensureDatabase(url: string) {
+export async function ensureDatabase(url: string, template = 'template0') {
   try {
     await run(url, 'select 1');
   } catch (error) {
     if (error instanceof DatabaseUnreachable) throw error;
-    const create = `create database ${quotedName(url)} encoding 'UTF8' template template0`;
+    const create = `create database ${quotedName(url)} encoding 'UTF8' template ${template}`;
     await run(siblingUrl(url, 'postgres'), create);
   }
 }
