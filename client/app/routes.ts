@@ -4,7 +4,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParams = {
   Today: undefined;
-  Schedule: { date?: string; view?: 'day' | 'week'; visitId?: string } | undefined;
+  Schedule:
+    { date?: string; view?: 'day' | 'week'; technicianId?: string; visitId?: string } | undefined;
   Customers: { id?: string } | undefined;
   Reports: undefined;
   Catalogs: { list?: string } | undefined;

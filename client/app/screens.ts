@@ -4,6 +4,7 @@ import { CustomerScreen } from '@/components/customers/CustomerScreen';
 import { CustomersScreen } from '@/components/customers/CustomersScreen';
 import { MoreScreen } from '@/components/more/MoreScreen';
 import { PlanScreen } from '@/components/plan/PlanScreen';
+import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { MemberScreen } from '@/components/team/MemberScreen';
 import { TeamScreen } from '@/components/team/TeamScreen';
@@ -18,6 +19,7 @@ const ReportsScreen = onDemand(
 /** Titles are in `i18n/en/screens.ts`; the order and icons of tabs in `navigation/menu.ts`. */
 export const tabScreens: TabScreens = {
   Customers: { path: 'customers', access: 'member', component: CustomersScreen },
+  Schedule: { path: 'schedule', access: 'member', component: ScheduleScreen },
   Reports: { path: 'reports', access: 'admin', component: ReportsScreen },
   Catalogs: { path: 'catalogs', access: 'admin', component: CatalogsScreen },
   Team: { path: 'team', access: 'office', component: TeamScreen },

@@ -2,6 +2,7 @@ import { createListenerMiddleware, type TypedStartListening } from '@reduxjs/too
 import { forgetSharedFiles } from '@/services/files/share-file';
 import { forgetSession, saveSession } from '@/services/saved-session';
 import type { RootState } from './reducers';
+import { keepSchedulePreferences } from './schedule-preferences';
 import { selectSession, sessionEnded } from './session';
 
 export type Listen = TypedStartListening<RootState>;
@@ -21,6 +22,7 @@ function keepSessionOnDevice(listen: Listen) {
 export function createListeners() {
   const { middleware, startListening } = createListenerMiddleware<RootState>();
   keepSessionOnDevice(startListening);
+  keepSchedulePreferences(startListening);
   startListening({ actionCreator: sessionEnded, effect: forgetSharedFiles });
   return middleware;
 }

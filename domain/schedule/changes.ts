@@ -38,7 +38,7 @@ export const claimsPlace = (change: VisitChange) =>
   holdsTime(change.after) && (!wasHeld(change) || touches(change, ['customerId', 'siteId']));
 
 /** Someone who no longer takes visits keeps those they have; a leaver's cannot get a new time. */
-function canGo({ before, after }: VisitChange, member: Member) {
+export function canGo({ before, after }: VisitChange, member: Member) {
   if (!before || !crewOf(before).includes(member.id)) return isBookable(member);
   return member.active || (holdsTime(before) && before.startAt === after.startAt);
 }

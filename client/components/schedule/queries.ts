@@ -4,18 +4,20 @@ import type { Visit } from '@nightjar/domain/model/visit';
 import { createDiary, spanOf } from '@nightjar/domain/schedule/diary';
 import { addDays, datesBetween, toIso } from '@nightjar/domain/time/dates';
 import { overlaps } from '@nightjar/domain/time/spans';
-import { daySpan, toInstant } from '@nightjar/domain/time/zone';
+import { daySpan, daysSpan } from '@nightjar/domain/time/zone';
 import { replaceEqualDeep, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { apiQueryOptions } from '@/hooks/useApiQuery';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useStableList } from '@/hooks/useStableList';
+import { usePendingMoves } from './moves/pending-moves';
 
-const midnights = (from: string, to: string, zone: string) => ({
-  from: toIso(toInstant(from, 0, zone)),
-  to: toIso(toInstant(to, 0, zone)),
-});
+/** From the start of `first` to the end of `last`, as the API takes a range. */
+export function instantsOf(first: string, last: string, zone: string) {
+  const { start, end } = daysSpan(first, last, zone);
+  return { from: toIso(start), to: toIso(end) };
+}
 
 /** Matches by id, not by position, so that one move leaves every other visit the same object. */
 function keepUnchanged(before: unknown, after: unknown): List<Visit> {
@@ -30,7 +32,7 @@ function keepUnchanged(before: unknown, after: unknown): List<Visit> {
 
 /** Every visit that touches one company-time day. All screens share this cache entry. */
 export const dayVisitsQuery = (api: Api, date: string, zone: string) => ({
-  ...apiQueryOptions(api, 'listVisits', midnights(date, addDays(date, 1), zone)),
+  ...apiQueryOptions(api, 'listVisits', instantsOf(date, date, zone)),
   structuralSharing: keepUnchanged,
 });
 
@@ -41,7 +43,7 @@ export async function loadDays(
   { first, last, zone }: { first: string; last: string; zone: string },
 ) {
   const askedAt = Date.now();
-  const { items } = await api.listVisits(midnights(first, addDays(last, 1), zone));
+  const { items } = await api.listVisits(instantsOf(first, last, zone));
   for (const date of datesBetween(first, last)) {
     const { queryKey } = dayVisitsQuery(api, date, zone);
     if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) > askedAt) continue;
@@ -57,8 +59,8 @@ const firstOfMonth = (date: string) => `${date.slice(0, 7)}-01`;
 /** Time off is rare, so it is cached by the month that holds `date`. */
 export function timeOffQuery(api: Api, date: string, zone: string) {
   const first = firstOfMonth(date);
-  const next = firstOfMonth(addDays(first, 31));
-  return apiQueryOptions(api, 'listTimeOff', midnights(first, next, zone));
+  const last = addDays(firstOfMonth(addDays(first, 31)), -1);
+  return apiQueryOptions(api, 'listTimeOff', instantsOf(first, last, zone));
 }
 
 /** `data.items` is in order of start, and includes cancelled visits. */
@@ -66,7 +68,7 @@ export function useDayVisits(date: string) {
   return useQuery(dayVisitsQuery(useServices().api, date, useSession().company.timeZone));
 }
 
-/** A record that crosses midnight comes in more than one list. */
+/** A record that crosses midnight or is being moved is in several lists; the last one counts. */
 function joinLists<Item extends { id: string }>(lists: readonly (List<Item> | undefined)[]) {
   const items = lists.flatMap((list) => list?.items ?? []);
   return [...new Map(items.map((item) => [item.id, item])).values()];
@@ -86,7 +88,8 @@ export function useDiary(first: string | undefined, last = first) {
 
   const visitLists = useStableList(days.map(({ data }) => data));
   const timeOffLists = useStableList(absences.map(({ data }) => data));
-  const visits = useMemo(() => joinLists(visitLists), [visitLists]);
+  const pending = usePendingMoves();
+  const visits = useMemo(() => joinLists([...visitLists, ...pending]), [visitLists, pending]);
   const timeOff = useMemo(() => joinLists(timeOffLists), [timeOffLists]);
   const diary = useMemo(() => createDiary(visits, timeOff), [visits, timeOff]);
 

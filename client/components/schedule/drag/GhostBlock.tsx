@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { colors, memberColor } from '@/components/common/theme';
+import { linesIn, oneLine } from '../grid/block-styles';
+import type { Place } from '../layout/places';
+
+interface Props {
+  place: Place;
+  laneWidth: number;
+  title: string;
+  time: string;
+  /** What speaks against it, in the colour of `tone`. */
+  note?: string;
+  tone?: 'conflict' | 'warning';
+  colorIndex?: number;
+  /** It is being carried, a little to the side so that what lies under it shows. */
+  lifted?: boolean;
+}
+
+const GLIDE = { duration: 70 };
+const frame = { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' } as const;
+
+export function GhostBlock({
+  place,
+  laneWidth,
+  title,
+  time,
+  note,
+  tone,
+  colorIndex,
+  lifted,
+}: Props) {
+  const { index, top, height } = place;
+  const left = index * laneWidth;
+  const gliding = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(left, GLIDE) }, { translateY: withTiming(top, GLIDE) }],
+  }));
+  const { strong, tint } = tone
+    ? { strong: colors[tone], tint: colors[`${tone}-tint`] }
+    : memberColor(colorIndex);
+  const paint = { borderColor: strong, backgroundColor: tint };
+  const lines = linesIn(height);
+  const aside = lifted && tone === 'conflict' ? 'ml-4' : 'ml-1';
+
+  const why = note && (
+    <View className="flex-row gap-1">
+      <Icon name="warning" size={14} color={tone} />
+      <Text
+        {...oneLine}
+        numberOfLines={lines > 2 ? lines - 2 : 3}
+        variant="captionStrong"
+        tone={tone}
+        className="flex-1"
+      >
+        {note}
+      </Text>
+    </View>
+  );
+  return (
+    <Animated.View aria-hidden style={[frame, { width: laneWidth }, gliding]}>
+      <View
+        className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${aside} ${lines > 2 ? 'py-[3px]' : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
+        style={{ height, ...paint }}
+      >
+        <Text {...oneLine} variant="captionStrong" tone={tone}>
+          {lines > 1 ? title : `${time} ${title}`}
+        </Text>
+        {lines > 1 && (
+          <Text {...oneLine} variant="caption" tone={tone}>
+            {time}
+          </Text>
+        )}
+        {lines > 2 && why}
+      </View>
+      {lifted && lines <= 2 && why && (
+        <View
+          className={`mr-0.5 mt-0.5 rounded-lg border px-2 py-1 shadow-lg ${aside}`}
+          style={paint}
+        >
+          {why}
+        </View>
+      )}
+    </Animated.View>
+  );
+}

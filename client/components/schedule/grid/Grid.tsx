@@ -1,0 +1,138 @@
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useFormat } from '@/i18n/useFormat';
+import { useDrag, type DragStore } from '../drag/drag-store';
+import { DragCaption } from '../drag/DragCaption';
+import { Ghost } from '../drag/Ghost';
+import type { Board } from '../layout/board';
+import type { Place } from '../layout/places';
+import { offsetShowing, type Viewport } from '../layout/viewport';
+import type { GridActions } from './grid-actions';
+import { LaneBody } from './LaneBody';
+import { LaneHeader } from './LaneHeader';
+import { DayGutter, DayLines, HourGutter, HourLines, NowLine } from './Rulers';
+import { Scroller } from './Scroller';
+import type { ScrollerHandle } from './scroller-props';
+import { Spotlight, type SpotlightRequest } from './Spotlight';
+import { useBoardInput } from './useBoardInput';
+import { useDrawnPart } from './useDrawnPart';
+import { useScrollHome } from './useScrollHome';
+
+interface Props {
+  board: Board;
+  store: DragStore;
+  today: string;
+  isLoaded: boolean;
+  editable: boolean;
+  spotlight?: SpotlightRequest;
+  actions: GridActions;
+}
+
+/** Lets the end of the board scroll clear of the floating buttons. */
+const END_ROOM = 80;
+
+export const Grid = memo(function Grid({
+  board,
+  store,
+  today,
+  isLoaded,
+  editable,
+  spotlight,
+  actions,
+}: Props) {
+  const { t } = useTranslation();
+  const f = useFormat();
+  const scroller = useRef<ScrollerHandle>(null);
+  const { laneWidth, drawn, isMeasured, onViewport: redraw } = useDrawnPart(board.lanes.length);
+  const noteScroll = useScrollHome(scroller, board, isMeasured);
+  const input = useBoardInput({ board, laneWidth, store, scroller, enabled: editable, actions });
+  const grip = useDrag(store, (drag) => drag?.grip);
+
+  const onViewport = useStableCallback((viewport: Viewport) => {
+    noteScroll(viewport);
+    redraw(viewport);
+  });
+  const reveal = (place: Place) =>
+    scroller.current?.scrollTo(offsetShowing(scroller.current.viewport(), place, laneWidth));
+
+  const listed = board.kind === 'week';
+  const byDate = !listed && board.lanesAre === 'dates';
+  const width = board.lanes.length * laneWidth;
+  const shown = board.lanes
+    .map((lane, index) => ({
+      lane,
+      index,
+      frame: { left: index * laneWidth, width: laneWidth, f },
+    }))
+    .filter(
+      ({ lane, index }) =>
+        (isMeasured && index >= drawn.firstLane && index <= drawn.lastLane) ||
+        lane.key === grip?.lane.key,
+    );
+
+  const header = shown.map(({ lane, frame }) => (
+    <LaneHeader
+      key={lane.key}
+      {...frame}
+      {...lane.load}
+      member={lane.member}
+      date={byDate ? lane.date : undefined}
+      isToday={byDate && lane.date === today}
+      isLoaded={isLoaded}
+      onPress={byDate ? actions.openDay : actions.openMember}
+    />
+  ));
+  const gutter = listed ? (
+    <DayGutter rows={board.rows} onPress={actions.openDay} />
+  ) : (
+    <HourGutter hourHeight={board.hourHeight} />
+  );
+  const bodies = shown.map(({ lane, frame }) => (
+    <LaneBody
+      key={lane.key}
+      {...frame}
+      {...{ lane, listed, editable }}
+      label={byDate ? f.dateLong(lane.date) : lane.member.name}
+      // A day's few blocks are all drawn, so that Tab and a screen reader reach each of them.
+      from={listed ? drawn.top : 0}
+      to={listed ? drawn.bottom : board.height}
+      heldId={lane.key === grip?.lane.key ? grip.block?.id : undefined}
+      onOpen={input.tapVisit}
+      onBook={input.tapGap}
+    />
+  ));
+
+  return (
+    <View className="flex-1">
+      <Scroller
+        ref={scroller}
+        label={t('schedule.board')}
+        height={board.height + END_ROOM}
+        {...{ width, header, gutter, onViewport }}
+      >
+        <GestureDetector gesture={input.gesture} touchAction="manipulation">
+          <View collapsable={false} style={{ width, height: board.height }}>
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              onPress={input.tapEmpty}
+              className={`absolute inset-0 web:outline-none ${editable ? 'web:cursor-cell' : 'web:cursor-default'}`}
+            />
+            {!listed && <HourLines hourHeight={board.hourHeight} />}
+            {bodies}
+            {listed ? <DayLines rows={board.rows} /> : <NowLine {...{ board, laneWidth }} />}
+            {isMeasured && spotlight && (
+              <Spotlight request={spotlight} {...{ board, laneWidth, reveal }} />
+            )}
+            {isMeasured && <Ghost {...{ board, laneWidth, store, reveal }} />}
+          </View>
+        </GestureDetector>
+      </Scroller>
+      <DragCaption store={store} />
+    </View>
+  );
+});

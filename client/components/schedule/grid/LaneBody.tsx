@@ -1,0 +1,132 @@
+import type { Visit } from '@nightjar/domain/model/visit';
+import { toIso } from '@nightjar/domain/time/dates';
+import { t } from 'i18next';
+import { memo } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { dotted } from '@/components/common/dotted';
+import { colors } from '@/components/common/theme';
+import type { Format } from '@/i18n/format';
+import { bottomOf, type Box, type Gap, type Lane, type Shade } from '../layout/board';
+import { blockFrame, blockStyles as styles, oneLine } from './block-styles';
+import type { GridActions } from './grid-actions';
+import { Hatch } from './Hatch';
+import { VisitBlock } from './VisitBlock';
+
+interface Props {
+  lane: Lane;
+  label: string;
+  left: number;
+  width: number;
+  /** Only what lies between these is drawn. */
+  from: number;
+  to: number;
+  /** The block being dragged, which holds the pointer and so must stay wherever it scrolls. */
+  heldId?: string;
+  listed: boolean;
+  editable: boolean;
+  f: Format;
+  onOpen: (visit: Visit) => void;
+  onBook: GridActions['book'];
+}
+
+function shadeLabel({ isBreak, absence }: Shade, f: Format) {
+  if (!absence) return isBreak ? t('schedule.break') : undefined;
+  const { memberId, reason } = absence.timeOff;
+  const kind = t(memberId ? 'schedule.timeOff' : 'schedule.holiday');
+  const time = !absence.allDay && f.timeRange(absence.start, absence.end);
+  return dotted(kind, time, reason);
+}
+
+const Shaded = memo(function Shaded({ top, height, label }: Box & { label?: string }) {
+  return (
+    <View style={[styles.shade, { top, height }]}>
+      <Hatch />
+      {label && (
+        <Text
+          {...oneLine}
+          className="web:sticky web:top-16"
+          style={[styles.detail, styles.shadeLabel]}
+        >
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+type GapProps = Gap & Pick<Props, 'f' | 'onBook'> & { technicianId: string };
+
+const FreeGap = memo(function FreeGap({
+  top,
+  height,
+  start,
+  end,
+  technicianId,
+  f,
+  onBook,
+}: GapProps) {
+  const time = f.timeRange(start, end);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('schedule.bookGap', { day: f.dateShort(start), time })}
+      onPress={() => onBook({ technicianId, startAt: toIso(start) })}
+      style={({ pressed }) => [
+        styles.block,
+        styles.short,
+        styles.gap,
+        blockFrame(top, height),
+        pressed && styles.pressed,
+      ]}
+    >
+      <Text {...oneLine} style={styles.detail}>
+        {t('schedule.gap', { time })}
+      </Text>
+    </Pressable>
+  );
+});
+
+const laneStyles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderLeftWidth: 1,
+    borderColor: colors.grid,
+    pointerEvents: 'box-none',
+  },
+});
+
+export const LaneBody = memo(function LaneBody(props: Props) {
+  const { lane, label, left, width, from, to, heldId, f, onBook, ...blockProps } = props;
+  const isDrawn = (box: Box) => box.top < to && bottomOf(box) > from;
+  return (
+    <View role="group" aria-label={label} style={[laneStyles.frame, { left, width }]}>
+      {lane.shades.map(
+        (shade, index) =>
+          isDrawn(shade) && (
+            <Shaded
+              key={index}
+              top={shade.top}
+              height={shade.height}
+              label={shadeLabel(shade, f)}
+            />
+          ),
+      )}
+      {lane.blocks
+        .filter((block) => isDrawn(block) || block.id === heldId)
+        .map((block) => (
+          <VisitBlock
+            key={block.id}
+            {...block}
+            {...blockProps}
+            f={f}
+            colorIndex={lane.member.colorIndex}
+          />
+        ))}
+      {lane.gaps.filter(isDrawn).map((gap) => (
+        <FreeGap key={gap.start} {...gap} technicianId={lane.member.id} f={f} onBook={onBook} />
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,77 @@
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { GUTTER_WIDTH, HEADER_HEIGHT, NO_VIEWPORT } from '../layout/viewport';
+import type { ScrollerProps } from './scroller-props';
+
+const viewportOf = (element: HTMLElement) => ({
+  x: element.scrollLeft,
+  y: element.scrollTop,
+  width: element.clientWidth - GUTTER_WIDTH,
+  height: element.clientHeight - HEADER_HEIGHT,
+});
+
+/** A browser scrolls both ways in one element, and holds the header and the gutter by itself. */
+export function Scroller({
+  ref,
+  label,
+  width,
+  height,
+  header,
+  gutter,
+  children,
+  onViewport,
+}: ScrollerProps) {
+  const element = useRef<HTMLDivElement>(null);
+  const isLocked = useRef(false);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      viewport: () => (element.current ? viewportOf(element.current) : NO_VIEWPORT),
+      scrollTo: ({ x, y }) => element.current?.scrollTo(x, y),
+      lock: (locked) => (isLocked.current = locked),
+    }),
+    [],
+  );
+
+  useLayoutEffect(() => {
+    const scroller = element.current;
+    if (!scroller) return;
+    const measure = () => scroller.clientWidth > 0 && onViewport(viewportOf(scroller));
+    const observer = new ResizeObserver(measure);
+    observer.observe(scroller);
+    measure();
+    return () => observer.disconnect();
+  }, [onViewport]);
+
+  // `touch-action` is fixed as the finger lands, so a long press has to refuse the scroll instead.
+  useEffect(() => {
+    const listening = new AbortController();
+    const refuse = (event: Event) => isLocked.current && event.cancelable && event.preventDefault();
+    for (const type of ['touchmove', 'contextmenu']) {
+      element.current?.addEventListener(type, refuse, { passive: false, signal: listening.signal });
+    }
+    return () => listening.abort();
+  }, []);
+
+  return (
+    <div
+      ref={element}
+      role="region"
+      aria-label={label}
+      tabIndex={0}
+      className="absolute inset-0 isolate overflow-auto overscroll-none bg-white -outline-offset-2 [overflow-anchor:none] [scrollbar-width:thin]"
+      style={{ scrollPaddingTop: HEADER_HEIGHT, scrollPaddingLeft: GUTTER_WIDTH }}
+      onScroll={({ currentTarget }) => onViewport(viewportOf(currentTarget))}
+    >
+      <div
+        className="grid w-max"
+        style={{ gridTemplate: `${HEADER_HEIGHT}px ${height}px / ${GUTTER_WIDTH}px ${width}px` }}
+      >
+        <div className="sticky left-0 top-0 z-30 border-b border-grid bg-white" />
+        <div className="sticky top-0 z-20 border-b border-grid bg-white">{header}</div>
+        <div className="sticky left-0 z-10 bg-white">{gutter}</div>
+        {children}
+      </div>
+    </div>
+  );
+}

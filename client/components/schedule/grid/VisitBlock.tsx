@@ -1,0 +1,138 @@
+import type { Visit, VisitStatus } from '@nightjar/domain/model/visit';
+import { t } from 'i18next';
+import { memo } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { colors, memberColor } from '@/components/common/theme';
+import type { Format } from '@/i18n/format';
+import { edgeHeight, isMovable } from '../drag/aim';
+import type { Block } from '../layout/board';
+import { blockFrame, blockStyles as styles, linesIn, oneLine } from './block-styles';
+
+interface Props extends Block {
+  f: Format;
+  colorIndex: number;
+  /** A line in the team's week, whose height says nothing of its length. */
+  listed: boolean;
+  editable: boolean;
+  onOpen: (visit: Visit) => void;
+}
+
+const MARK_SIZE = 14;
+
+const statusMarks: Record<VisitStatus, IconName | undefined> = {
+  scheduled: undefined,
+  in_progress: 'timelapse',
+  completed: 'check-circle',
+  missed: 'event-busy',
+  cancelled: 'block',
+};
+
+const looks = StyleSheet.create({
+  completed: { backgroundColor: colors.field },
+  missed: { backgroundColor: colors['warning-tint'] },
+  cancelled: {
+    backgroundColor: colors.white,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderLeftColor: colors.line,
+  },
+  caught: {
+    backgroundColor: colors['conflict-tint'],
+    borderWidth: 1,
+    borderColor: colors.conflict,
+    borderLeftColor: colors.conflict,
+  },
+  caughtText: { color: colors.conflict },
+  cancelledText: { color: colors.muted, textDecorationLine: 'line-through' },
+});
+
+function groundOf({ visit: { status }, caughtBy }: Props) {
+  if (caughtBy) return looks.caught;
+  return status === 'scheduled' || status === 'in_progress' ? null : looks[status];
+}
+
+const marksOf = ({ visit, caughtBy, listed }: Props) =>
+  [
+    visit.helperIds.length > 0 && ('group' as const),
+    !listed && visit.seriesId !== null && isMovable(visit) && ('repeat' as const),
+    caughtBy ? ('warning' as const) : statusMarks[visit.status],
+  ].filter((mark) => typeof mark === 'string');
+
+const share = (track: number, tracks: number) =>
+  ({
+    left: `${(100 * track) / tracks}%`,
+    right: `${100 - (100 * (track + 1)) / tracks}%`,
+  }) as const;
+
+export const VisitBlock = memo(function VisitBlock(props: Props) {
+  const { id, visit, top, height, track, tracks, caughtBy, f, listed, editable, onOpen } = props;
+  const { strong, tint } = memberColor(props.colorIndex);
+  const lines = linesIn(height);
+  const marks = marksOf(props);
+  const time = f.visitTime(visit);
+  const trouble = caughtBy && t(`schedule.caught.${caughtBy}`);
+  const whenAndWhat = lines > 3 ? [time, visit.serviceType] : [`${time} · ${visit.serviceType}`];
+  const details = [trouble, ...whenAndWhat, visit.addressLine].filter(Boolean).slice(0, lines - 1);
+  const spoken = [
+    visit.customerName,
+    listed && f.dateShort(props.date),
+    time,
+    visit.serviceType,
+    visit.addressLine,
+    trouble ?? t(`terms.status.${visit.status}`),
+  ];
+
+  return (
+    <Pressable
+      id={id}
+      role="button"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(visit)}
+      style={({ pressed }) => [
+        styles.block,
+        styles.accent,
+        { ...blockFrame(top, height), backgroundColor: tint, borderLeftColor: strong },
+        tracks > 1 && share(track, tracks),
+        lines < 3 && styles.short,
+        groundOf(props),
+        pressed && styles.pressed,
+      ]}
+    >
+      <Text
+        {...oneLine}
+        style={[
+          styles.name,
+          marks.length > 0 && { marginRight: marks.length * (MARK_SIZE + 2) },
+          caughtBy && looks.caughtText,
+          visit.status === 'cancelled' && looks.cancelledText,
+        ]}
+      >
+        {lines === 1 && (
+          <Text
+            style={[styles.detail, caughtBy && looks.caughtText]}
+          >{`${trouble ?? f.time(props.start)} `}</Text>
+        )}
+        {visit.customerName}
+      </Text>
+      {details.map((detail, index) => (
+        <Text key={index} {...oneLine} style={[styles.detail, caughtBy && looks.caughtText]}>
+          {detail}
+        </Text>
+      ))}
+      {marks.length > 0 && (
+        <View style={[styles.marks, lines > 1 && { top: 5 }]}>
+          {marks.map((mark) => (
+            <Icon key={mark} name={mark} size={MARK_SIZE} color={caughtBy ? 'conflict' : 'ink'} />
+          ))}
+        </View>
+      )}
+      {editable && !listed && isMovable(visit) && (
+        <View
+          className="absolute inset-x-0 bottom-0 web:cursor-ns-resize web:hover:bg-ink/10"
+          style={{ height: edgeHeight(height, 'mouse') - 1 }}
+        />
+      )}
+    </Pressable>
+  );
+});

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { colors, fonts } from '@/components/common/theme';
+
+export const LINE_HEIGHT = 16;
+/** Left clear above and below a block. */
+export const BLOCK_MARGIN = 1;
+
+/** A block's height is its length in time, so its text cannot grow far. */
+export const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
+
+export const linesIn = (height: number) => Math.max(1, Math.floor((height - 6) / LINE_HEIGHT));
+
+export const blockFrame = (top: number, height: number) => ({
+  top: top + BLOCK_MARGIN,
+  height: height - 2 * BLOCK_MARGIN,
+});
+
+const text = { fontSize: 12, lineHeight: LINE_HEIGHT };
+
+// Plain styles: a board draws hundreds of these, and each class list is resolved per element.
+export const blockStyles = StyleSheet.create({
+  block: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    marginHorizontal: 3,
+    paddingLeft: 7,
+    paddingRight: 5,
+    paddingVertical: 4,
+    borderRadius: 8,
+    overflow: 'hidden',
+  },
+  accent: { borderLeftWidth: 3 },
+  short: { paddingVertical: 0, justifyContent: 'center', borderRadius: 6 },
+  pressed: { opacity: 0.6 },
+  name: { ...text, fontFamily: fonts.semibold, color: colors.ink },
+  detail: { ...text, fontFamily: fonts.regular, color: colors.muted },
+  marks: { position: 'absolute', right: 5, flexDirection: 'row', gap: 2 },
+  shade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  shadeLabel: { paddingHorizontal: 10, paddingTop: 4 },
+  gap: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.line, paddingLeft: 9 },
+});

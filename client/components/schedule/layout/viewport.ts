@@ -1,0 +1,45 @@
+/** The part of the board that is on screen, without the header and the gutter. */
+import { bottomOf, clamp, type Point } from './board';
+import type { Place } from './places';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+export type Viewport = Point & Size;
+
+export const NO_VIEWPORT: Viewport = { x: 0, y: 0, width: 0, height: 0 };
+export const GUTTER_WIDTH = 52;
+export const HEADER_HEIGHT = 64;
+
+const BAND = 160;
+const EDGE = 40;
+const REVEAL_MARGIN = 48;
+
+export function laneWidthFor(width: number, lanes: number) {
+  const narrowest = width < 600 ? 150 : 164;
+  return Math.max(narrowest, width / Math.max(1, lanes));
+}
+
+/** What is worth drawing. It moves in steps, so that most scroll frames change nothing. */
+export const drawnPart = ({ x, y, width, height }: Viewport, laneWidth: number) => ({
+  firstLane: Math.max(0, Math.floor(x / laneWidth) - 1),
+  lastLane: Math.floor(x / laneWidth) + Math.ceil(width / laneWidth) + 1,
+  top: (Math.floor(y / BAND) - 1) * BAND,
+  bottom: (Math.floor(y / BAND) + 2) * BAND + height,
+});
+export type DrawnPart = ReturnType<typeof drawnPart>;
+
+/** The least scrolling that shows a place. */
+export function offsetShowing(view: Viewport, place: Place, laneWidth: number): Point {
+  const left = place.index * laneWidth;
+  const x = Math.min(left, Math.max(view.x, left + laneWidth - view.width));
+  const lowest = Math.max(view.y, bottomOf(place) + REVEAL_MARGIN - view.height);
+  return { x, y: Math.max(0, Math.min(place.top - REVEAL_MARGIN, lowest)) };
+}
+
+/** How hard a drag at `position` along a side of `length` pulls at its ends, from -1 to 1. */
+export function edgePull(position: number, length: number) {
+  if (position < EDGE) return -clamp((EDGE - position) / (2 * EDGE), 0, 1);
+  return clamp((position - length + EDGE) / (2 * EDGE), 0, 1);
+}

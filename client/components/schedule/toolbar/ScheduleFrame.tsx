@@ -1,0 +1,166 @@
+import { isOffice } from '@nightjar/domain/rights';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { Fab } from '@/components/common/Fab';
+import { IconButton } from '@/components/common/IconButton';
+import { TabScreen } from '@/components/common/TabScreen';
+import { Text } from '@/components/common/Text';
+import { useOnline } from '@/hooks/useOnline';
+import { useSession } from '@/hooks/useSession';
+import { useFormat } from '@/i18n/useFormat';
+import type { DragStore } from '../drag/drag-store';
+import type { Period } from '../usePeriod';
+import type { Commands } from './commands';
+import { DateTitle, Stepper, TodayButton, ViewSwitch } from './controls';
+import { DayStrip } from './DayStrip';
+import { useFilterLabel } from './useFilterLabel';
+
+interface Parts {
+  period: Period;
+  commands: Commands;
+  store: DragStore;
+  room: 'phone' | 'tablet' | 'monitor';
+  forOffice: boolean;
+}
+
+function roomIn(width: number): Parts['room'] {
+  if (width < 700) return 'phone';
+  return width < 1280 ? 'tablet' : 'monitor';
+}
+
+function Title({ period, commands, room }: Parts) {
+  const f = useFormat();
+  const { date, view, first, last } = period;
+  const pickDate = () => commands.open('date');
+  if (room === 'phone') return <DateTitle text={f.month(date)} onPress={pickDate} />;
+  const day = room === 'monitor' ? f.dateLong(date) : f.dateShort(date);
+  // The arrows come first, so that they stay under the pointer as the title changes length.
+  return (
+    <View className="flex-row items-center gap-2">
+      <Stepper period={period}>
+        <TodayButton period={period} />
+      </Stepper>
+      <View className="ml-1 shrink">
+        <DateTitle text={view === 'day' ? day : f.dateRange(first, last)} onPress={pickDate} />
+      </View>
+    </View>
+  );
+}
+
+function Actions({ period, commands: { open, findTime, addVisit }, room, forOffice }: Parts) {
+  const { t } = useTranslation();
+  const { isFiltered } = useFilterLabel(period);
+  return (
+    <>
+      <ViewSwitch period={period} />
+      {room !== 'phone' && (
+        <IconButton
+          icon="search"
+          label={t('schedule.find.title')}
+          onPress={() => open('customer')}
+        />
+      )}
+      <View>
+        <IconButton
+          icon="tune"
+          label={t('schedule.options.title')}
+          onPress={() => open('options')}
+        />
+        {room === 'phone' && forOffice && isFiltered && (
+          <View className="pointer-events-none absolute right-0 top-0 h-3 w-3 rounded-full bg-brand-end" />
+        )}
+      </View>
+      {room === 'monitor' && forOffice && (
+        <>
+          <Button
+            variant="outline"
+            icon="event-available"
+            label={t('schedule.findTime')}
+            disabled={!findTime}
+            onPress={findTime}
+          />
+          <Button
+            icon="add"
+            label={t('schedule.addVisit')}
+            disabled={!addVisit}
+            onPress={addVisit}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function SecondRow({ period, commands, store, room, forOffice }: Parts) {
+  const f = useFormat();
+  const { label, isFiltered } = useFilterLabel(period);
+  const onPhone = room === 'phone';
+  if (period.view === 'week' && !onPhone && !forOffice) return null;
+  return (
+    <View className="flex-row items-center justify-end gap-2">
+      {period.view === 'day' && <DayStrip period={period} store={store} withArrows={onPhone} />}
+      {period.view === 'week' && onPhone && (
+        <Stepper period={period}>
+          <Text variant="strong" className="flex-1 text-center">
+            {f.dateRange(period.first, period.last)}
+          </Text>
+        </Stepper>
+      )}
+      {forOffice && !onPhone && (
+        <Chip
+          label={label}
+          selected={isFiltered}
+          trailingIcon="expand-more"
+          onPress={() => commands.open('filter')}
+        />
+      )}
+    </View>
+  );
+}
+
+function FloatingButtons({ period, commands: { addVisit }, room, forOffice }: Parts) {
+  const { t } = useTranslation();
+  if (room === 'monitor') return null;
+  return (
+    <>
+      <View className="absolute bottom-5 left-3 flex-row gap-1.5">
+        {room === 'phone' && !period.holds(period.today) && (
+          <TodayButton period={period} className="shadow-md" />
+        )}
+      </View>
+      {addVisit && <Fab label={t('schedule.addVisit')} onPress={addVisit} />}
+    </>
+  );
+}
+
+type Props = Pick<Parts, 'period' | 'commands' | 'store'> & { children: ReactNode };
+
+/** The controls around the board, in as many words as there is room for. */
+export function ScheduleFrame({ children, ...given }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const forOffice = isOffice(useSession().member.role);
+  const parts = { ...given, forOffice, room: roomIn(useWindowDimensions().width) };
+  const above = (
+    <>
+      <SecondRow {...parts} />
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off"
+          text={t(forOffice ? 'schedule.offline.office' : 'schedule.offline.own')}
+        />
+      )}
+    </>
+  );
+  return (
+    <TabScreen title={<Title {...parts} />} actions={<Actions {...parts} />} above={above}>
+      {children}
+      <FloatingButtons {...parts} />
+    </TabScreen>
+  );
+}
