@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Session } from '@nightjar/domain/model/account';
 import { expect, type Page } from '@playwright/test';
 import { PASSWORD } from '../../support/company';
@@ -29,3 +30,15 @@ export async function signOut(page: Page) {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 }
+
+/** Presses a button and returns the file that the browser saves. */
+export async function download(page: Page, button: string) {
+  const started = page.waitForEvent('download');
+  await page.getByRole('button', { name: button }).click();
+  const file = await started;
+  return { name: file.suggestedFilename(), content: await readFile(await file.path()) };
+}
+
+/** Waits until the service worker holds the whole app. Needs `serviceWorkers: 'allow'`. */
+export const waitUntilInstalled = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
