@@ -33,11 +33,11 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       'expo-font',
       'expo-localization',
-      ['expo-notifications', { color: colors.brand }],
+      ['expo-notifications', { icon: asset('notification-icon.png'), color: colors.brand }],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
-        { image: asset('splash.png'), imageWidth: 160, backgroundColor: colors.page },
+        { image: asset('splash.png'), imageWidth: 120, backgroundColor: colors.page },
       ],
       'expo-web-browser',
       '@react-native-community/datetimepicker',

@@ -18,6 +18,8 @@ const expo = spawn(
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Otherwise each screen that loads on demand waits for a bundle of its own.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_API_URL: server.origin,
       ...process.env,
     },

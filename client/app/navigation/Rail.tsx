@@ -31,7 +31,7 @@ export function Rail({ active }: { active?: string }) {
   return (
     <View
       role="navigation"
-      className="w-[200px] bg-white"
+      className="w-[200px] border-r border-grid bg-white"
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
       <ScrollView contentContainerClassName="grow p-3">
