@@ -1,6 +1,9 @@
 import { pruneLapsed } from '../auth/prune';
 import { purgeCompanies } from '../company/purge';
 import type { PublicContext } from '../context';
+import { sendDigests } from '../notifications/digests';
+import { sendReminders } from '../notifications/reminders';
+import { sweepMissed } from '../records/sweep-missed';
 import { extendSeries } from '../series/extend-series';
 
 /**
@@ -16,6 +19,9 @@ interface Chore {
 export const chores: Record<string, Chore> = {
   purgeCompanies: { when: '30 * * * *', run: purgeCompanies },
   pruneLapsed: { when: '40 * * * *', run: pruneLapsed },
+  sendReminders: { when: '* * * * *', run: sendReminders },
+  sendDigests: { when: '* * * * *', run: sendDigests },
+  sweepMissed: { when: '0 * * * *', run: sweepMissed },
   extendSeries: { when: '20 * * * *', run: extendSeries },
 };
 

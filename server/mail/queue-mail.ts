@@ -1,9 +1,7 @@
 import { DAY, toIso } from '@nightjar/domain/time/dates';
 import type { PublicContext } from '../context';
-import { queueMessages } from '../notifications/outbox';
+import { queueMessages, type NewMessage } from '../notifications/outbox';
 import type { Mail } from '../notifications/senders';
-
-export const MAIL_LIFETIME = 3 * DAY;
 
 interface CompanyMail extends Mail {
   companyId: string;
@@ -11,18 +9,18 @@ interface CompanyMail extends Mail {
   expiresAt?: number;
 }
 
+export const mailMessage = (
+  now: number,
+  { companyId, to, subject, text, expiresAt = now + 3 * DAY }: CompanyMail,
+): NewMessage => ({
+  companyId,
+  kind: 'mail',
+  address: to,
+  title: subject,
+  body: text,
+  expiresAt: toIso(expiresAt),
+});
+
 /** Sends a mail once the caller's transaction commits, retrying while the mail server is away. */
-export const queueMail = (
-  context: PublicContext,
-  { companyId, to, subject, text, expiresAt = context.now + MAIL_LIFETIME }: CompanyMail,
-) =>
-  queueMessages(context, [
-    {
-      companyId,
-      kind: 'mail',
-      address: to,
-      title: subject,
-      body: text,
-      expiresAt: toIso(expiresAt),
-    },
-  ]);
+export const queueMail = (context: PublicContext, mail: CompanyMail) =>
+  queueMessages(context, [mailMessage(context.now, mail)]);

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { groupBy } from '@nightjar/domain/group-by';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Services } from '../context';
 import { deliver } from './deliver';
@@ -30,11 +31,16 @@ export function createCourier(
     return removeMessage(context(), message);
   }
 
+  async function attemptInOrder(messages: Message[]) {
+    for (const message of messages) await attempt(message);
+  }
+
   async function round() {
     while (!stopping.signal.aborted) {
       const messages = await claimMessages(context(), AT_ONCE);
       if (messages.length === 0) return;
-      await Promise.all(messages.map(attempt));
+      const byRecipient = groupBy(messages, ({ memberId, address }) => memberId ?? address);
+      await Promise.all([...byRecipient.values()].map(attemptInOrder));
     }
   }
 

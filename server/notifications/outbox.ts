@@ -19,8 +19,8 @@ export async function queueMessages(context: PublicContext, messages: readonly N
 }
 
 /**
- * Takes due messages by putting them off, so that no lock or connection is held while a slow
- * server is spoken to, and so that they come due again by themselves if this process dies.
+ * Takes the most pressing of the due messages by putting them off. That way no lock is held while
+ * a slow server is spoken to, and they come due again by themselves if this process dies.
  */
 export async function claimMessages({ db, now }: PublicContext, most: number) {
   const claimed = await db
@@ -31,7 +31,7 @@ export async function claimMessages({ db, now }: PublicContext, most: number) {
           .selectFrom('messages')
           .select('id')
           .where('dueAt', '<=', toIso(now))
-          .orderBy('dueAt')
+          .orderBy('expiresAt')
           .orderBy('id')
           .limit(most)
           .forUpdate()

@@ -5,6 +5,7 @@ import { toIso } from '@nightjar/domain/time/dates';
 import { cover } from '@nightjar/domain/time/spans';
 import type { CompanyContext } from '../context';
 import { publish } from '../live/publish';
+import { notifyOfChanges } from '../notifications/notify-of-changes';
 import { byId, findVisits } from '../visits/find-visits';
 import { checkPlaces } from './check-places';
 import { checkTimes } from './check-times';
@@ -42,6 +43,7 @@ export async function writeSchedule(
   await checkTimes(context, changes);
   await storeChanges(context, changes, options);
   const saved = await findVisits(context, ids);
+  await notifyOfChanges(context, changes, saved, options.notifyCustomer);
   await publishChanges(context, changes);
   return saved;
 }

@@ -13,6 +13,9 @@ create table reminders (
 );
 create index on reminders (send_at) where sent_at is null;
 
+-- For the sweep of missed visits.
+create index on visits (start_at) where status = 'scheduled';
+
 -- The days whose digest has been written.
 create table digests (
   company_id uuid not null references companies on delete cascade,

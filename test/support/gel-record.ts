@@ -1,0 +1,22 @@
+import type { Visit } from '@nightjar/domain/model/visit';
+import type { Team } from './company';
+
+export const ref = ({ id, version }: Pick<Visit, 'id' | 'version'>) => ({ id, version });
+
+/** Stocks a gel, and returns a whole record: cockroaches, baited with 20 g of it, for 150.00. */
+export async function createRecord({ api }: Pick<Team, 'api'>) {
+  const idOf = (wanted: string, { items }: { items: { id: string; name: string }[] }) =>
+    items.find(({ name }) => name === wanted)?.id ?? '';
+  const gel = await api.createProduct({
+    name: 'Roach gel',
+    activeIngredient: 'Indoxacarb',
+    registrationNumber: '100-1',
+    unit: 'g',
+  });
+  return {
+    pests: [{ pestId: idOf('Cockroach', await api.listPests({})) }],
+    products: [{ productId: gel.id, quantity: 20, unit: gel.unit, area: 'Kitchen' }],
+    techniqueIds: [idOf('Baiting', await api.listTechniques({}))],
+    priceCents: 15_000,
+  };
+}
