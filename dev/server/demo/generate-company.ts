@@ -10,6 +10,7 @@ import { addCustomers } from './customers';
 import type { Generation } from './generation';
 import { demoLogins } from './logins';
 import { planStops, type Stop } from './plan-stops';
+import { addRepeats } from './repeats';
 import { storeStops } from './store-stops';
 import { addTeam, addTimeOff } from './team';
 
@@ -21,8 +22,9 @@ const demoShape = {
   mailDomain: 'example.com',
   technicians: 5,
   customers: 480,
-  /** Met to within a few percent, up to ten a day for each technician. */
+  /** Beside those of repeats. Met to within a few percent, up to ten a day for each technician. */
   visits: 2700,
+  repeats: 24,
   daysBack: 120,
   daysAhead: 42,
 };
@@ -57,6 +59,7 @@ export async function generateCompany(
   const timeOff = await addTimeOff(generation, team);
   const services = await addCatalogs(generation);
   const customers = await addCustomers(generation, shape.customers);
+  await addRepeats(generation, team, services, customers.slice(0, shape.repeats));
 
   const diary = createDiary(await selectVisits(generation).execute(), timeOff);
   const dates = datesBetween(addDays(today, -shape.daysBack), addDays(today, shape.daysAhead));
