@@ -78,6 +78,7 @@ export const serverSettings = z
     HOST: z.string().default('127.0.0.1'),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
     PUSH_GATEWAY_URL: address(/^https?$/, 'http://localhost:8088/api/push').optional(),
+    IOS_BUNDLE_ID: z.string().default('app.nightjar.mobile'),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TRUST_PROXY: proxies.default(false),

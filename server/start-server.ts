@@ -8,6 +8,7 @@ import { serveWebApp } from './http/web-app';
 import { startJobs } from './jobs/start-jobs';
 import { smtpSender } from './mail/smtp';
 import { createCourier } from './notifications/courier';
+import { relaySender } from './notifications/push-relay';
 import type { Settings } from './settings';
 
 /** Migrates, starts the jobs, and serves the API and the web app in `webRoot`. */
@@ -22,7 +23,11 @@ export async function startServer(settings: Settings, webRoot: string) {
   refusePlainHttp(app, settings);
   await serveWebApp(app, webRoot);
 
-  const senders = { sendMail: smtpSender(settings.SMTP_URL, settings.MAIL_FROM) };
+  const { PUSH_GATEWAY_URL: relayUrl } = settings;
+  const senders = {
+    sendMail: smtpSender(settings.SMTP_URL, settings.MAIL_FROM),
+    sendPush: relayUrl ? relaySender(relayUrl, settings.IOS_BUNDLE_ID) : undefined,
+  };
   const stopJobs = await startJobs(services, createCourier(services, senders, app.log), app.log);
   await app.listen({ host: settings.HOST, port: settings.PORT });
 

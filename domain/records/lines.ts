@@ -58,8 +58,10 @@ export function recordLines(
       };
     },
   );
+  const chosen = new Set(pests.flatMap(({ pestId, name }) => (pestId ? name.toLowerCase() : [])));
+  const notRetyped = pests.filter(({ pestId, name }) => pestId ?? !chosen.has(name.toLowerCase()));
   return {
-    pests: onceEach(pests, ({ pestId, name }) => pestId ?? name.toLowerCase()),
+    pests: onceEach(notRetyped, ({ pestId, name }) => pestId ?? name.toLowerCase()),
     techniques: onceEach(techniques, ({ techniqueId }) => techniqueId),
     products,
   };

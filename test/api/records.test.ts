@@ -29,7 +29,12 @@ test('check 5: a record without a pest is refused, and the visit stays in progre
 });
 
 test('check 6: a completed visit holds all that was recorded', async () => {
-  const pests = [...record.pests, { freeText: ' Drain fly ' }, ...record.pests];
+  const pests = [
+    ...record.pests,
+    { freeText: ' Drain fly ' },
+    { freeText: 'cockroach' },
+    ...record.pests,
+  ];
   const completed = await complete({ pests, paymentStatus: 'paid', technicianNotes: 'Damp' });
   expect(completed).toMatchObject({
     status: 'completed',
