@@ -1,7 +1,7 @@
 import { calls, type CallName, type Input } from '@nightjar/domain/api/calls';
 import type { Call } from '@nightjar/domain/api/define';
 import type { Hint } from '@nightjar/domain/api/live';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { noop, type Query, type QueryClient } from '@tanstack/react-query';
 
 const endsBy = (end?: string, start?: string) =>
   end !== undefined && start !== undefined && Date.parse(end) <= Date.parse(start);
@@ -15,12 +15,20 @@ function isTouched({ queryKey: [name, input = {}] }: Query, hint: Hint) {
 }
 
 /** Marks stale every query that depends on the hint's topics, and refreshes those on screen. */
-export async function invalidateTopics(queryClient: QueryClient, hint: Hint) {
+export function invalidateTopics(queryClient: QueryClient, hint: Hint) {
   const predicate = (query: Query) => isTouched(query, hint);
-  // A first load that is under way may predate the change, and invalidating alone would keep it.
-  await queryClient.cancelQueries({
-    type: 'active',
-    predicate: (query) => query.state.data === undefined && predicate(query),
-  });
-  await queryClient.invalidateQueries({ predicate });
+
+  // A load under way may predate the change. React Query restarts only the refresh of a query on
+  // screen, and would take any other's answer for fresh.
+  for (const query of queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' })) {
+    if (query.isActive() && query.state.data !== undefined) continue;
+    const again = () =>
+      queryClient.invalidateQueries(
+        { queryKey: query.queryKey, exact: true },
+        { cancelRefetch: false },
+      );
+    query.promise?.then(again, noop);
+  }
+
+  return queryClient.invalidateQueries({ predicate });
 }

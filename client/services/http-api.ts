@@ -23,9 +23,10 @@ function toError({ data }: AxiosResponse<unknown>) {
 
 const isExport = (call: Call) => call.path.endsWith('.csv');
 
-function isSuccess(call: Call, { status, data }: AxiosResponse<unknown>) {
+function isSuccess(call: Call, { status, headers, data }: AxiosResponse<unknown>) {
   if (!call.output) return status === 204;
-  return status < 300 && (isExport(call) || typeof data === 'object');
+  if (isExport(call)) return status === 200 && String(headers['content-type']).includes('csv');
+  return status < 300 && typeof data === 'object';
 }
 
 export function createHttpApi(serverUrl: string, { currentToken, onLapsed }: Credentials): Api {
