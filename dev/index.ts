@@ -15,4 +15,7 @@ const services = {
   crash: createBugsnagCrash(bugsnag),
 };
 
+// For the browser's console: `localPush.fire({ visitId, tapped: true })`.
+Object.assign(globalThis, { localPush: services.push });
+
 registerRootComponent(() => createElement(App, services));

@@ -1,6 +1,6 @@
 import type { Identity } from '@nightjar/domain/model/account';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import { OfflineScope } from '@/components/service-record/offline/OfflineScope';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { SessionContext } from '@/hooks/useSession';
 import { createQueryClient } from './query-client';
@@ -18,15 +18,14 @@ function BackgroundWork() {
 /** Each session gets a query client of its own, so nothing loaded in one can show in the next. */
 export function MemberScope({ member, company, children }: PropsWithChildren<Identity>) {
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
   const identity = useMemo(() => ({ member, company }), [member, company]);
 
   return (
-    <QueryClientProvider client={queryClient}>
-      <SessionContext value={identity}>
+    <SessionContext value={identity}>
+      <OfflineScope queryClient={queryClient}>
         <BackgroundWork />
         {children}
-      </SessionContext>
-    </QueryClientProvider>
+      </OfflineScope>
+    </SessionContext>
   );
 }

@@ -1,5 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '@/services/errors';
+import { storedCalls } from '@/services/offline/stored-cache';
 
 /** Saves and live hints mark data stale at once; this only bounds a hint that was lost. */
 const STALE_AFTER_MS = 30_000;
@@ -22,5 +23,7 @@ export function createQueryClient() {
       mutations: { networkMode: 'always' },
     },
   });
+  // What is dropped from memory is dropped from the device too.
+  for (const name of storedCalls) queryClient.setQueryDefaults([name], { gcTime: Infinity });
   return queryClient;
 }

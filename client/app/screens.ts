@@ -5,11 +5,13 @@ import { CustomersScreen } from '@/components/customers/CustomersScreen';
 import { MoreScreen } from '@/components/more/MoreScreen';
 import { PlanScreen } from '@/components/plan/PlanScreen';
 import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
+import { VisitScreen } from '@/components/service-record/VisitScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { MemberScreen } from '@/components/team/MemberScreen';
 import { TeamScreen } from '@/components/team/TeamScreen';
 import { TimeOffFormScreen } from '@/components/team/TimeOffFormScreen';
 import { WorkingHoursScreen } from '@/components/team/WorkingHoursScreen';
+import { TodayScreen } from '@/components/today/TodayScreen';
 import { onDemand, type StackScreens, type TabScreens } from './navigation/screen-entry';
 
 const ReportsScreen = onDemand(
@@ -20,6 +22,7 @@ const ReportsScreen = onDemand(
 export const tabScreens: TabScreens = {
   Customers: { path: 'customers', access: 'member', component: CustomersScreen },
   Schedule: { path: 'schedule', access: 'member', component: ScheduleScreen },
+  Today: { path: '', access: 'member', component: TodayScreen },
   Reports: { path: 'reports', access: 'admin', component: ReportsScreen },
   Catalogs: { path: 'catalogs', access: 'admin', component: CatalogsScreen },
   Team: { path: 'team', access: 'office', component: TeamScreen },
@@ -44,4 +47,5 @@ export const stackScreens: StackScreens = {
   },
   TimeOffForm: { path: 'time-off', access: 'office', panel: true, component: TimeOffFormScreen },
   Plan: { path: 'plan', access: 'member', component: PlanScreen },
+  Visit: { path: 'visits/:id', access: 'member', component: VisitScreen },
 };

@@ -1,5 +1,6 @@
 import { createListenerMiddleware, type TypedStartListening } from '@reduxjs/toolkit';
 import { forgetSharedFiles } from '@/services/files/share-file';
+import { wipeStoredCache } from '@/services/offline/stored-cache';
 import { forgetSession, saveSession } from '@/services/saved-session';
 import type { RootState } from './reducers';
 import { keepSchedulePreferences } from './schedule-preferences';
@@ -24,5 +25,6 @@ export function createListeners() {
   keepSessionOnDevice(startListening);
   keepSchedulePreferences(startListening);
   startListening({ actionCreator: sessionEnded, effect: forgetSharedFiles });
+  startListening({ actionCreator: sessionEnded, effect: wipeStoredCache });
   return middleware;
 }

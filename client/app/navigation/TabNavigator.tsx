@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { usePush } from '@/components/today/usePush';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { TabParams } from '../routes';
 import { tabScreens } from '../screens';
@@ -11,6 +12,7 @@ import { frameScreen } from './ScreenFrame';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  usePush();
   const isWide = useIsWide();
   const Menu = isWide ? Rail : BottomBar;
   const tabs = useMenu().all.flatMap((name) =>
