@@ -33,7 +33,10 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       'expo-font',
       'expo-localization',
-      ['expo-notifications', { icon: asset('notification-icon.png'), color: colors.brand }],
+      [
+        'expo-notifications',
+        { icon: asset('notification-icon.png'), color: colors.brand, defaultChannel: 'visits' },
+      ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',

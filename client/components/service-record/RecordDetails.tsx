@@ -1,10 +1,11 @@
 import type { VisitDetail } from '@nightjar/domain/model/record';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { dotted } from '@/components/common/dotted';
+import { Fact } from '@/components/common/Fact';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
 import type { NamedRecord } from '@/services/outbox/named-record';
-import { dotted, Fact } from './Fact';
 import { namesOf } from './RecordSummary';
 
 function ProductUse({ use }: { use: NamedRecord['products'][number] }) {

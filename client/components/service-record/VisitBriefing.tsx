@@ -1,8 +1,9 @@
 import { addressText } from '@nightjar/domain/model/place';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '@/components/common/dotted';
+import { Fact } from '@/components/common/Fact';
 import { useCustomer } from '@/components/customers/queries';
-import { dotted, Fact } from './Fact';
 
 /** What the crew should know before they knock. */
 export function VisitBriefing({ visit }: { visit: Visit }) {

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ContactActions } from '@/components/common/ContactActions';
+import { dotted } from '@/components/common/dotted';
+import { Fact } from '@/components/common/Fact';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { Crew } from './Crew';
-import { dotted, Fact } from './Fact';
 import { VisitBriefing } from './VisitBriefing';
 import { VisitStatus } from './VisitStatus';
 

@@ -3,6 +3,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { DetailScreen } from '@/components/common/DetailScreen';
+import { Section } from '@/components/common/Section';
+import { VisitHistory } from '@/components/schedule/history/VisitHistory';
 import { useSession } from '@/hooks/useSession';
 import { useAppSelector } from '@/store/hooks';
 import { selectHasUnsaved } from '@/store/unsent';
@@ -34,6 +36,11 @@ export function VisitPage({ known, footer, children }: PropsWithChildren<VisitPa
       </VisitOverview>
       {office && !next && <OfficeActions visit={visit} />}
       {children}
+      {office && (
+        <Section title={t('visit.history')}>
+          <VisitHistory visitId={visit.id} />
+        </Section>
+      )}
     </DetailScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { canTake } from '@nightjar/domain/schedule/status';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { DetailScreen } from '@/components/common/DetailScreen';
@@ -9,7 +10,6 @@ import { RecordingPage } from './form/RecordingPage';
 import { useVisit } from './queries';
 import { StartButtons } from './StartButtons';
 import { VisitPage } from './VisitPage';
-import { canTake } from '@nightjar/domain/schedule/status';
 
 export function VisitScreen({ route }: ScreenProps<'Visit'>) {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { Visit } from '@nightjar/domain/model/visit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
+import { dotted } from '@/components/common/dotted';
 import { Text } from '@/components/common/Text';
 import { Crew } from '@/components/service-record/Crew';
-import { dotted } from '@/components/service-record/Fact';
 import { VisitStatus } from '@/components/service-record/VisitStatus';
 import { useFormat } from '@/i18n/useFormat';
 

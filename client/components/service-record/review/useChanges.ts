@@ -2,9 +2,9 @@ import { addressText } from '@nightjar/domain/model/place';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { crewOf } from '@nightjar/domain/schedule/diary';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '@/components/common/dotted';
 import { useMemberLookup } from '@/components/team/queries';
 import { useFormat } from '@/i18n/useFormat';
-import { dotted } from '../Fact';
 import { namesOf } from '../RecordSummary';
 
 /** In words, how the visit as it now is differs from the one that the member saw. */

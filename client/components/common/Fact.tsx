@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/common/Text';
+import { Text } from './Text';
 
 /** A label over its value, or nothing where there is no value. */
 export function Fact({ label, children }: { label: string; children: ReactNode }) {
   if (!children) return null;
   return (
-    <View className="gap-0.5">
+    <View className="max-w-full">
       <Text variant="small" tone="muted">
         {label}
       </Text>
@@ -14,6 +14,3 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
     </View>
   );
 }
-
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
