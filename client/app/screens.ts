@@ -2,6 +2,8 @@ import { CatalogsScreen } from '@/components/catalogs/CatalogsScreen';
 import { CustomerFormScreen } from '@/components/customers/CustomerFormScreen';
 import { CustomerScreen } from '@/components/customers/CustomerScreen';
 import { CustomersScreen } from '@/components/customers/CustomersScreen';
+import { FindTimeScreen } from '@/components/booking/FindTimeScreen';
+import { VisitFormScreen } from '@/components/booking/VisitFormScreen';
 import { MoreScreen } from '@/components/more/MoreScreen';
 import { PlanScreen } from '@/components/plan/PlanScreen';
 import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
@@ -46,6 +48,8 @@ export const stackScreens: StackScreens = {
     component: WorkingHoursScreen,
   },
   TimeOffForm: { path: 'time-off', access: 'office', panel: true, component: TimeOffFormScreen },
+  VisitForm: { path: 'book', access: 'office', panel: true, component: VisitFormScreen },
+  FindTime: { path: 'find-time', access: 'office', panel: true, component: FindTimeScreen },
   Plan: { path: 'plan', access: 'member', component: PlanScreen },
   Visit: { path: 'visits/:id', access: 'member', component: VisitScreen },
 };

@@ -6,14 +6,12 @@ import { useSourceVisit } from './queries';
 import { useDefaults } from './useDefaults';
 import { WhenLoaded } from './WhenLoaded';
 
-const copies = ['duplicate', 'followUp', 'rebook'] as const;
-
 export function VisitFormScreen({ route: { params = {} } }: ScreenProps<'VisitForm'>) {
   const { t } = useTranslation();
   const { defaults, queries } = useDefaults();
   const sourceId = params.visitId ?? params.sourceId;
   const source = useSourceVisit(sourceId);
-  const purpose = params.visitId ? 'edit' : (copies.find((kind) => kind === params.as) ?? 'new');
+  const purpose = params.visitId ? 'edit' : (params.as ?? 'new');
   const title = t(`booking.title.${purpose}`);
   const makesUp = purpose === 'rebook' && source.data?.status === 'missed';
 

@@ -2,6 +2,7 @@ import type { Clash } from '@nightjar/domain/model/series';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
+import { dotted } from '@/components/common/dotted';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
@@ -20,7 +21,7 @@ export function ClashCard({ clash }: { clash: Clash & { overlapMin?: number } })
       <Lines
         when={overlapMin ? t('conflict.overlap', { time, length: f.duration(overlapMin) }) : time}
         what={visit.customerName}
-        detail={[visit.serviceType, visit.addressLine].filter(Boolean).join(' · ')}
+        detail={dotted(visit.serviceType, visit.addressLine)}
       />
     );
   }

@@ -3,6 +3,7 @@ import { addressText } from '@nightjar/domain/model/place';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { dotted } from '@/components/common/dotted';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
@@ -23,9 +24,7 @@ function VisitLine({ label, visit }: { label: string; visit: Visit | null }) {
         {label}
       </Text>
       <Text variant="small" className="flex-1">
-        {[f.dateShort(visit.startAt), visit.serviceType, words.name(visit.technicianId)].join(
-          ' · ',
-        )}
+        {dotted(f.dateShort(visit.startAt), visit.serviceType, words.name(visit.technicianId))}
       </Text>
     </View>
   );
@@ -35,7 +34,7 @@ function VisitLine({ label, visit }: { label: string; visit: Visit | null }) {
 export function CustomerCard({ customer, onClear }: Props) {
   const { t } = useTranslation();
   const { lastVisit, nextVisit } = customer;
-  const contact = [addressText(customer), customer.phone].filter(Boolean).join(' · ');
+  const contact = dotted(addressText(customer), customer.phone);
 
   return (
     <View className="rounded-3xl bg-field px-4 py-1">

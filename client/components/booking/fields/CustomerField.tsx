@@ -3,6 +3,7 @@ import { addressText } from '@nightjar/domain/model/place';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
+import { dotted } from '@/components/common/dotted';
 import { Field } from '@/components/common/fields/Field';
 import { PickerField } from '@/components/common/fields/PickerField';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -31,7 +32,7 @@ function SiteField({ customer, value, onChange }: Props & { customer: CustomerDe
     ...customer.sites,
   ];
   const chosen = sites.find(({ id }) => id === (value.siteId ?? MAIN));
-  const text = chosen && [chosen.label, chosen.addressLine].filter(Boolean).join(' · ');
+  const text = chosen && dotted(chosen.label, chosen.addressLine);
   return (
     <PickerField
       label={t('booking.customer.site')}
@@ -54,7 +55,7 @@ export function CustomerField(props: Props) {
   const { data: customer, error: failure, refetch } = useCustomer(value.customerId);
   const choose = (customerId: string) => onChange({ customerId, siteId: null });
 
-  if (!value.customerId || isRefusal(failure, 'not_found')) {
+  if (!value.customerId || isRefusal(failure, 'not_found', 'invalid')) {
     return <CustomerSearch error={error} onPick={choose} />;
   }
   return (

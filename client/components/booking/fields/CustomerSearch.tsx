@@ -3,6 +3,7 @@ import type { Customer } from '@nightjar/domain/model/customer';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
+import { dotted } from '@/components/common/dotted';
 import { ErrorState } from '@/components/common/ErrorState';
 import { TextField } from '@/components/common/fields/TextField';
 import { ListRow } from '@/components/common/ListRow';
@@ -19,8 +20,7 @@ interface Props {
   onPick: (customerId: string) => void;
 }
 
-const describe = ({ addressLine, city, phone }: Customer) =>
-  [addressLine ?? city, phone].filter(Boolean).join(' · ');
+const describe = ({ addressLine, city, phone }: Customer) => dotted(addressLine ?? city, phone);
 
 /** Matches appear under the field as it is typed in. Enter takes the only one. */
 export function CustomerSearch({ error, onPick }: Props) {

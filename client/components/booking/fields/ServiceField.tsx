@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServiceTypes } from '@/components/catalogs/queries';
+import { dotted } from '@/components/common/dotted';
 import { PickerField } from '@/components/common/fields/PickerField';
 import { useFormat } from '@/i18n/useFormat';
 import { switchService, type Service } from '../service-values';
@@ -21,7 +22,7 @@ export function ServiceField({ value, onChange, ...field }: Props) {
   const options = catalog.map(({ name, durationMin, priceCents }) => ({
     value: name,
     label: name,
-    hint: f.duration(durationMin) + (priceCents === null ? '' : ` · ${f.money(priceCents)}`),
+    hint: dotted(f.duration(durationMin), priceCents !== null && f.money(priceCents)),
   }));
   return (
     <PickerField

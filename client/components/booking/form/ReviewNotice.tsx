@@ -1,6 +1,7 @@
 import type { Visit } from '@nightjar/domain/model/visit';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
+import { dotted } from '@/components/common/dotted';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { usePlaceWords } from '../usePlaceWords';
@@ -14,7 +15,7 @@ export function ReviewNotice({ review, visit }: { review: Review; visit: Visit }
   const { name } = usePlaceWords();
 
   const theirs: Record<Part, string | null> = {
-    customerId: [visit.customerName, visit.siteLabel].filter(Boolean).join(' · '),
+    customerId: dotted(visit.customerName, visit.siteLabel),
     serviceType: visit.serviceType,
     durationMin: f.duration(visit.durationMin),
     technicianId: name(visit.technicianId),

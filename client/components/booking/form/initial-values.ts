@@ -1,6 +1,5 @@
 import type { ServiceType } from '@nightjar/domain/model/catalog';
-import { date } from '@nightjar/domain/model/fields';
-import { visitFields, type Visit } from '@nightjar/domain/model/visit';
+import type { Visit } from '@nightjar/domain/model/visit';
 import { addDays } from '@nightjar/domain/time/dates';
 import type { VisitFormParams } from '@/app/routes';
 import { hasFollowing } from '../repeats/scope';
@@ -46,19 +45,16 @@ function copyOf(source: Visit, isFollowUp: boolean, defaults: Defaults): VisitVa
   };
 }
 
-/** The params may come from an address that someone typed, so each counts only if it is valid. */
 function withParams(values: VisitValues, params: VisitFormParams, { zone, catalog }: Defaults) {
-  const { shape } = visitFields;
-  const service = shape.serviceType.safeParse(params.serviceType).data;
-  const startAt = shape.startAt.safeParse(params.startAt).data;
-  const served = service ? { ...values, ...serviceValues(catalog, service) } : values;
+  const { serviceType, startAt } = params;
+  const served = serviceType ? { ...values, ...serviceValues(catalog, serviceType) } : values;
   return {
     ...served,
-    customerId: shape.customerId.safeParse(params.customerId).data ?? values.customerId,
-    siteId: shape.siteId.safeParse(params.siteId).data ?? values.siteId,
+    customerId: params.customerId ?? values.customerId,
+    siteId: params.siteId ?? values.siteId,
     technicianId: params.technicianId ?? values.technicianId,
-    durationMin: shape.durationMin.safeParse(params.durationMin).data ?? served.durationMin,
-    startDate: date.safeParse(params.date).data ?? values.startDate,
+    durationMin: params.durationMin ?? served.durationMin,
+    startDate: params.date ?? values.startDate,
     ...(startAt && wallStart(startAt, zone)),
   };
 }

@@ -6,6 +6,7 @@ import { isWithinHours } from '@nightjar/domain/schedule/hours';
 import { minutesOf } from '@nightjar/domain/time/spans';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
+import { dotted } from '@/components/common/dotted';
 import { useFormat } from '@/i18n/useFormat';
 import type { Draft } from './useVisitForm';
 
@@ -51,7 +52,7 @@ export function useCrewOptions({ team, placement, values, day, customer }: Draft
       return {
         value: member.id,
         label: member.name,
-        hint: [text, usual && t('booking.crew.usual')].filter(Boolean).join(' · '),
+        hint: dotted(text, usual && t('booking.crew.usual')),
         hintTone,
         leading: <Avatar name={member.name} colorIndex={member.colorIndex} size={36} />,
         rank: 2 * bestFirst.indexOf(hintTone) - Number(usual),

@@ -6,6 +6,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { confirm } from '@/components/common/confirm';
+import { dotted } from '@/components/common/dotted';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { toast, toastError } from '@/components/common/toast';
@@ -44,11 +45,11 @@ export function PlanCard({ plan }: { plan: SeriesSummary }) {
   const { end, ending } = useEndPlan(plan);
   const { nextVisit, priceCents, serviceType: service } = plan;
 
-  const terms = [
+  const terms = dotted(
     t('repeats.plans.at', { time: f.clock(plan.startTime), name: words.name(plan.technicianId) }),
     f.duration(plan.durationMin),
-    ...(priceCents === null ? [] : [f.money(priceCents)]),
-  ];
+    priceCents !== null && f.money(priceCents),
+  );
   return (
     <Card aria-label={service}>
       <View className="gap-3">
@@ -60,7 +61,7 @@ export function PlanCard({ plan }: { plan: SeriesSummary }) {
             </Text>
           </View>
           <Text>{rule}</Text>
-          <Text tone="muted">{terms.join(' · ')}</Text>
+          <Text tone="muted">{terms}</Text>
           <Text tone="muted">
             {nextVisit
               ? t('repeats.plans.next', { when: f.dateTime(nextVisit.startAt) })
