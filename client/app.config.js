@@ -21,6 +21,7 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: 'app.nightjar.mobile',
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: colors.brand },
       // Cached customers would otherwise be copied to the phone owner's cloud backup.
       allowBackup: false,
