@@ -24,10 +24,10 @@ export async function startJobs(
     maxPoolSize: 4,
     concurrency: 4,
     noHandleSignals: true,
-    logger: new Logger(({ taskIdentifier: chore }) => (level, message, meta) => {
+    logger: new Logger(() => (level, message, meta) => {
       // The library quotes an error's own words in its message, and those can hold users' data.
       const err = meta?.error;
-      log[logLevels[level]]({ err, chore }, err ? 'jobs interrupted' : message);
+      log[logLevels[level]]({ err }, err ? 'jobs interrupted' : message);
     }),
     taskList: Object.fromEntries(
       named.map(([name, chore]): [string, Task] => [
