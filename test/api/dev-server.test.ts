@@ -94,7 +94,6 @@ test('a generated company follows from its seed, and has about as many visits as
       visits: 500,
       daysBack: 14,
       daysAhead: 7,
-      repeats: 0,
     };
     const { company } = await generateCompany({ db, now: clock() }, shape);
     const visits = await db

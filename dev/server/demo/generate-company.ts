@@ -14,7 +14,7 @@ import { addRepeats } from './repeats';
 import { storeStops } from './store-stops';
 import { addTeam, addTimeOff } from './team';
 
-const demoShape = {
+const usualShape = {
   seed: 1,
   name: 'Port Alder Pest Control',
   timeZone: 'America/New_York',
@@ -24,11 +24,11 @@ const demoShape = {
   customers: 480,
   /** Beside those of repeats. Met to within a few percent, up to ten a day for each technician. */
   visits: 2700,
-  repeats: 24,
+  repeats: 0,
   daysBack: 120,
   daysAhead: 42,
 };
-export type CompanyShape = typeof demoShape;
+export type CompanyShape = typeof usualShape;
 
 const VISITS_PER_INSERT = 2000;
 
@@ -37,7 +37,7 @@ export async function generateCompany(
   { db, now }: PublicContext,
   given: Partial<CompanyShape> = {},
 ) {
-  const shape = { ...demoShape, ...given };
+  const shape = { ...usualShape, ...given };
   const founded = now - (shape.daysBack + 14) * DAY;
   const company = await db
     .insertInto('companies')

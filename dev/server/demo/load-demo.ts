@@ -37,6 +37,6 @@ export const loadDemo = ({ db: pool, now }: PublicContext) =>
     await sql`select pg_advisory_xact_lock(hashtext('demo'))`.execute(db);
     const owner = db.selectFrom('users').select('id').where('email', '=', demoLogins().admin);
     if (await owner.executeTakeFirst()) return;
-    const { company } = await generateCompany({ db, now }, { timeZone: homeZone() });
+    const { company } = await generateCompany({ db, now }, { timeZone: homeZone(), repeats: 24 });
     await addLateTimeOff({ db, now, company });
   });
