@@ -64,7 +64,7 @@ export function ScheduleScreen(props: TabProps<'Schedule'>) {
       <ScheduleFrame {...{ period, commands, store }}>
         <BoardStatus {...status} isEmpty={board.lanes.length === 0}>
           <Grid
-            {...{ board, store, today, editable, actions }}
+            {...{ board, store, date, today, editable, actions }}
             isLoaded={status.isLoaded}
             spotlight={period.visitId ? route.params : undefined}
           />

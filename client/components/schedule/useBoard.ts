@@ -17,7 +17,7 @@ import { weekBoard } from './layout/week-board';
 import type { Period } from './usePeriod';
 import { usePreferences } from './usePreferences';
 
-const LINE_FOR_MOUSE = 27;
+const LINE_FOR_MOUSE = 26;
 const LINE_FOR_THUMB = 46;
 
 /** Whose visits the schedule is narrowed to; empty for everyone's. */

@@ -59,7 +59,11 @@ export function GhostBlock({
     </View>
   );
   return (
-    <Animated.View aria-hidden style={[frame, { width: laneWidth }, gliding]}>
+    <Animated.View
+      aria-hidden
+      testID={lifted ? 'ghost' : 'in-the-way'}
+      style={[frame, { width: laneWidth }, gliding]}
+    >
       <View
         className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${aside} ${lines > 2 ? 'py-[3px]' : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
         style={{ height, ...paint }}

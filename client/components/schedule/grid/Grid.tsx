@@ -24,6 +24,7 @@ import { useScrollHome } from './useScrollHome';
 interface Props {
   board: Board;
   store: DragStore;
+  date: string;
   today: string;
   isLoaded: boolean;
   editable: boolean;
@@ -37,6 +38,7 @@ const END_ROOM = 80;
 export const Grid = memo(function Grid({
   board,
   store,
+  date,
   today,
   isLoaded,
   editable,
@@ -47,7 +49,13 @@ export const Grid = memo(function Grid({
   const f = useFormat();
   const scroller = useRef<ScrollerHandle>(null);
   const { laneWidth, drawn, isMeasured, onViewport: redraw } = useDrawnPart(board.lanes.length);
-  const noteScroll = useScrollHome(scroller, board, isMeasured);
+  const noteScroll = useScrollHome({
+    scroller,
+    board,
+    laneWidth,
+    date,
+    isReady: isMeasured && isLoaded,
+  });
   const input = useBoardInput({ board, laneWidth, store, scroller, enabled: editable, actions });
   const grip = useDrag(store, (drag) => drag?.grip);
 

@@ -2,7 +2,7 @@ import { colors } from '@/components/common/theme';
 
 const { page, line } = colors;
 const stripes = {
-  background: `linear-gradient(135deg, ${page} 45%, ${line} 50%, ${page} 55%) 0 0 / 10px 10px`,
+  background: `linear-gradient(135deg, ${page} 46%, ${line} 50%, ${page} 54%) 0 0 / 12px 12px`,
 };
 
 /** One element and a repeated tile, which a browser paints far faster than an SVG pattern. */

@@ -15,15 +15,19 @@ type Days = Pick<WeekBoard, 'rows'>;
 
 const hours = Array.from({ length: 23 }, (_, index) => index + 1);
 
-const lineAt = (top: number) => (
-  <View key={top} className="pointer-events-none absolute inset-x-0 h-px bg-grid" style={{ top }} />
+const ruleAt = (top: number, color: string) => (
+  <View
+    key={top}
+    className={`pointer-events-none absolute inset-x-0 h-px ${color}`}
+    style={{ top }}
+  />
 );
 
 export const HourLines = memo(function HourLines({ hourHeight }: Hours) {
-  return hours.map((hour) => lineAt(hour * hourHeight));
+  return hours.map((hour) => ruleAt(hour * hourHeight, 'bg-grid'));
 });
 
-export const DayLines = ({ rows }: Days) => rows.map((row) => lineAt(bottomOf(row) - 1));
+export const DayLines = ({ rows }: Days) => rows.map((row) => ruleAt(bottomOf(row) - 1, 'bg-line'));
 
 export const HourGutter = memo(function HourGutter({ hourHeight }: Hours) {
   const f = useFormat();
@@ -53,7 +57,7 @@ export const DayGutter = memo(function DayGutter({
       key={date}
       aria-label={f.dateLong(date)}
       onPress={() => onPress(date)}
-      className="absolute w-full border-b border-grid web:hover:bg-page"
+      className="absolute w-full border-b border-line web:hover:bg-page"
       style={{ top, height }}
     >
       <View className="items-center py-1 web:sticky web:top-16">

@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import type { Point } from '../layout/board';
 import { GUTTER_WIDTH, HEADER_HEIGHT, NO_VIEWPORT } from '../layout/viewport';
 import type { ScrollerProps } from './scroller-props';
 
@@ -22,12 +23,16 @@ export function Scroller({
 }: ScrollerProps) {
   const element = useRef<HTMLDivElement>(null);
   const isLocked = useRef(false);
+  const scrolled = useRef<Point>(undefined);
 
   useImperativeHandle(
     ref,
     () => ({
       viewport: () => (element.current ? viewportOf(element.current) : NO_VIEWPORT),
-      scrollTo: ({ x, y }) => element.current?.scrollTo(x, y),
+      scrollTo(offset) {
+        scrolled.current = offset;
+        element.current?.scrollTo(offset.x, offset.y);
+      },
       lock: (locked) => (isLocked.current = locked),
     }),
     [],
@@ -36,7 +41,13 @@ export function Scroller({
   useLayoutEffect(() => {
     const scroller = element.current;
     if (!scroller) return;
-    const measure = () => scroller.clientWidth > 0 && onViewport(viewportOf(scroller));
+    const measure = () => {
+      if (scroller.clientWidth === 0) return;
+      // When the tab bar becomes a rail the screen is moved in the page, which resets its scroll.
+      const isReset = scroller.scrollTop === 0 && scroller.scrollLeft === 0;
+      if (isReset && scrolled.current) scroller.scrollTo(scrolled.current.x, scrolled.current.y);
+      onViewport(viewportOf(scroller));
+    };
     const observer = new ResizeObserver(measure);
     observer.observe(scroller);
     measure();
@@ -61,7 +72,7 @@ export function Scroller({
       tabIndex={0}
       className="absolute inset-0 isolate overflow-auto overscroll-none bg-white -outline-offset-2 [overflow-anchor:none] [scrollbar-width:thin]"
       style={{ scrollPaddingTop: HEADER_HEIGHT, scrollPaddingLeft: GUTTER_WIDTH }}
-      onScroll={({ currentTarget }) => onViewport(viewportOf(currentTarget))}
+      onScroll={({ currentTarget }) => onViewport((scrolled.current = viewportOf(currentTarget)))}
     >
       <div
         className="grid w-max"

@@ -29,7 +29,7 @@ const statusMarks: Record<VisitStatus, IconName | undefined> = {
 };
 
 const looks = StyleSheet.create({
-  completed: { backgroundColor: colors.field },
+  completed: { backgroundColor: colors.grid },
   missed: { backgroundColor: colors['warning-tint'] },
   cancelled: {
     backgroundColor: colors.white,
@@ -111,7 +111,7 @@ export const VisitBlock = memo(function VisitBlock(props: Props) {
         {lines === 1 && (
           <Text
             style={[styles.detail, caughtBy && looks.caughtText]}
-          >{`${trouble ?? f.time(props.start)} `}</Text>
+          >{`${trouble ? `${trouble} ·` : f.time(props.start)} `}</Text>
         )}
         {visit.customerName}
       </Text>

@@ -38,5 +38,5 @@ export const blockStyles = StyleSheet.create({
   marks: { position: 'absolute', right: 5, flexDirection: 'row', gap: 2 },
   shade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   shadeLabel: { paddingHorizontal: 10, paddingTop: 4 },
-  gap: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.line, paddingLeft: 9 },
+  gap: { borderWidth: 1, borderStyle: 'dashed', borderColor: `${colors.muted}66`, paddingLeft: 9 },
 });

@@ -12,13 +12,16 @@ export const NO_VIEWPORT: Viewport = { x: 0, y: 0, width: 0, height: 0 };
 export const GUTTER_WIDTH = 52;
 export const HEADER_HEIGHT = 64;
 
+const TIGHTEST_LANE = 136;
 const BAND = 160;
 const EDGE = 40;
 const REVEAL_MARGIN = 48;
 
+/** Lanes squeeze to fit where they can; once the board scrolls anyway, they take more room. */
 export function laneWidthFor(width: number, lanes: number) {
-  const narrowest = width < 600 ? 150 : 164;
-  return Math.max(narrowest, width / Math.max(1, lanes));
+  const share = width / Math.max(1, lanes);
+  if (share >= TIGHTEST_LANE) return share;
+  return width < 600 ? 150 : 176;
 }
 
 /** What is worth drawing. It moves in steps, so that most scroll frames change nothing. */

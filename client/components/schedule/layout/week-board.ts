@@ -6,8 +6,8 @@ import { loadOf, memberDay, type MemberDay, type Source } from './member-day';
 
 /** Anything shorter is mostly the drive between two visits. */
 const SHORTEST_GAP_MIN = 60;
-const ROW_PADDING = 3;
-const LOWEST_ROW = 52;
+const ROW_PADDING = 5;
+const LOWEST_ROW = 56;
 
 interface WeekOptions {
   /** The height of one line in a cell. */

@@ -1,0 +1,145 @@
+import type { WebSocketRoute } from '@playwright/test';
+import { at } from '../support/company';
+import { expect, test } from './fixtures';
+import { block, board, ghost, handOn, holdMoves, pointAt } from './support/board';
+
+test('two browsers race for one slot: one wins, and the other sees the winner', async ({
+  page,
+  team,
+  open,
+  newDevice,
+  isMobile,
+}) => {
+  const flats = await team.addCustomer('Pine Court Flats');
+  const bakery = await team.book('09:00');
+  await team.book('10:00', { customerId: flats.id });
+  await open(team.admin, '/schedule');
+  const rival = await open(
+    await team.addMember('Sam Desk', 'scheduler'),
+    '/schedule',
+    await newDevice(),
+  );
+
+  const releases = [];
+  for (const [where, clock] of [
+    [page, '09:20'],
+    [rival, '10:20'],
+  ] as const) {
+    releases.push(await holdMoves(where));
+    const hand = await handOn(where, isMobile);
+    await hand.drag(await pointAt(where, 'Ana', clock), await pointAt(where, 'Ben', '12:20'));
+    await expect(block(where, 'Ben', '12:00–1:00 pm')).toBeVisible();
+  }
+  releases.pop()?.();
+  await expect(rival.getByText('Pine Court Flats moved to 12:00 pm with Ben')).toBeVisible();
+  releases.pop()?.();
+
+  const sheet = page.getByRole('dialog', { name: 'Ben is already booked then' });
+  await expect(sheet.getByText('Pine Court Flats', { exact: true })).toBeVisible();
+  await sheet.getByRole('button', { name: 'Cancel' }).click();
+  await expect(block(page, 'Ben', 'Pine Court Flats, 12:00')).toBeVisible();
+  await expect(block(page, 'Ana', 'Harbor Bakery, 9:00')).toBeVisible();
+  expect(await team.api.getVisit({ id: bakery.id })).toMatchObject(bakery);
+});
+
+test('a drop goes back with the reason when the visit was changed meanwhile', async ({
+  page,
+  team,
+  open,
+  isMobile,
+}) => {
+  const { id, version } = await team.book('09:00');
+  await open(team.admin, '/schedule');
+  const release = await holdMoves(page);
+  const hand = await handOn(page, isMobile);
+
+  await hand.drag(await pointAt(page, 'Ana', '09:20'), await pointAt(page, 'Ben', '11:20'));
+  await expect(block(page, 'Ben', 'Harbor Bakery')).toBeVisible();
+  await team.ana.api.startVisit({ id, version });
+  release();
+
+  await expect(page.getByText('Not moved. Someone else changed this visit.')).toBeVisible();
+  await expect(block(page, 'Ana', /9:00–10:00 am.*In progress/)).toBeVisible();
+  await expect(block(page, 'Ben', 'Harbor Bakery')).toBeHidden();
+});
+
+test('changes appear live, and are caught up on after a lost or silent connection', async ({
+  page,
+  team,
+  open,
+}) => {
+  const sockets: WebSocketRoute[] = [];
+  const muted = new Set<WebSocketRoute>();
+  await page.routeWebSocket(/\/live/, (socket) => {
+    sockets.push(socket);
+    socket.connectToServer().onMessage((message) => muted.has(socket) || socket.send(message));
+  });
+  const mute = () => sockets.forEach((socket) => muted.add(socket));
+  await open(team.admin, '/schedule');
+  await expect(board(page)).toBeVisible();
+
+  const { id, version } = await team.book('09:00');
+  await expect(block(page, 'Ana', /9:00.*Scheduled/)).toBeVisible();
+  await team.ana.api.startVisit({ id, version });
+  await expect(block(page, 'Ana', /9:00.*In progress/)).toBeVisible();
+
+  mute();
+  await team.book('10:30');
+  await sockets.at(-1)?.close();
+  await expect(block(page, 'Ana', '10:30')).toBeVisible();
+
+  mute();
+  await team.book('12:00');
+  await page.clock.fastForward(60_000);
+  await expect(block(page, 'Ana', '12:00')).toBeVisible();
+  expect(sockets.map((socket) => new URL(socket.url()).search).join('')).toBe('');
+});
+
+test('a technician has only their own column, read-only, until their session ends', async ({
+  page,
+  team,
+  open,
+  isMobile,
+}) => {
+  await team.book('09:00');
+  await team.book('11:00', { technicianId: team.ben.id });
+  await open(team.ana, '/schedule');
+  const hand = await handOn(page, isMobile);
+
+  await block(page, 'Ana', '9:00').press('ArrowDown');
+  await hand.tap(await pointAt(page, 'Ana', '12:10'));
+  await expect(ghost(page)).toBeHidden();
+  await expect(board(page).getByRole('group')).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Add visit' })).toBeHidden();
+  await block(page, 'Ana', '9:00').click();
+  await expect(page.getByRole('button', { name: 'Open record' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Edit|Move|Cancel visit)$/ })).toHaveCount(0);
+
+  await team.api.updateMember({ id: team.ana.id, active: false });
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('offline, the loaded days can be read but not changed', async ({
+  page,
+  context,
+  team,
+  open,
+}) => {
+  await team.book('09:00', { startAt: at('09:00', '2027-06-16') });
+  await open(team.admin, '/schedule');
+  const tomorrow = page.getByRole('button', { name: 'Wednesday, June 16, 1 visit' });
+  await expect(tomorrow).toBeVisible();
+
+  await context.setOffline(true);
+  const notice = page.getByText('booking needs a connection');
+  await expect(notice).toBeVisible();
+  await tomorrow.click();
+  await block(page, 'Ana', '9:00').press('ArrowRight');
+  await expect(ghost(page)).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Add visit', disabled: false })).toHaveCount(0);
+
+  await context.setOffline(false);
+  await expect(notice).toBeHidden();
+  await block(page, 'Ana', '9:00').press('ArrowRight');
+  await expect(ghost(page)).toBeVisible();
+});

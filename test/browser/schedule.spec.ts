@@ -1,0 +1,156 @@
+import { at } from '../support/company';
+import { expect, test } from './fixtures';
+import { block, board, column, columnHeader, handOn, pointAt, rowsOf } from './support/board';
+
+const hours = (from: number, to: number) => [from * 60, to * 60];
+const paramsOf = (url: string) => Object.fromEntries(new URL(url).searchParams);
+
+test('the day opens at working hours with a column each, and an empty slot opens the form', async ({
+  page,
+  team,
+  open,
+  isMobile,
+}) => {
+  await team.book('09:00', { helperIds: [team.ben.id] });
+  await team.book('10:00', { durationMin: 15 });
+  await open(team.admin, '/schedule');
+
+  await expect(columnHeader(page, 'Ana Ruiz')).toContainText('2 visits · 1.25 h');
+  const name = 'Harbor Bakery, 9:00–10:00 am, Cockroach, 12 Quay St, Scheduled';
+  await expect(block(page, 'Ana', name)).toBeInViewport();
+  await expect(block(page, 'Ben', name)).toBeInViewport();
+  await expect(block(page, 'Ana', '10:00–10:15')).toContainText('10:00 am Harbor Bakery');
+  await expect(page.getByTestId('now-line')).toBeInViewport();
+
+  await board(page).evaluate((element) => element.scrollBy(0, 200));
+  await expect(columnHeader(page, 'Ana Ruiz')).toBeInViewport();
+  await (await handOn(page, isMobile)).tap(await pointAt(page, 'Ben', '13:40'));
+  await expect(page).toHaveURL(/\/book/);
+  expect(paramsOf(page.url())).toEqual({ technicianId: team.ben.id, startAt: at('13:30') });
+});
+
+test('the team’s week offers free gaps, and one technician’s has a column a day', async ({
+  page,
+  team,
+  open,
+}) => {
+  await team.book('08:00', { startAt: at('08:00', '2027-06-16'), durationMin: 150 });
+  await open(team.admin, '/schedule');
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await expect(page).toHaveURL(/view=week/);
+  await expect(block(page, 'Ana', 'Harbor Bakery, Wed, Jun 16')).toBeVisible();
+
+  await block(page, 'Ana', 'Free 10:30 am–5:00 pm').click();
+  await expect(page).toHaveURL(/\/book/);
+  expect(paramsOf(page.url())).toEqual({
+    technicianId: team.ana.id,
+    startAt: at('10:30', '2027-06-16'),
+  });
+  await page.goBack();
+
+  await columnHeader(page, 'Ana Ruiz').click();
+  await page.getByRole('button', { name: 'See the week' }).click();
+  await expect(block(page, 'Wednesday, June 16', 'Harbor Bakery')).toBeInViewport();
+  await expect(page).toHaveURL(/technicianId/);
+  await page.reload();
+  expect(await rowsOf(page, 'Wednesday, June 16', 'Harbor Bakery')).toEqual(hours(8, 10.5));
+});
+
+test('the filter, the zoom and cancelled visits are remembered', async ({ page, team, open }) => {
+  const { id, version } = await team.book('09:00', { technicianId: team.ben.id });
+  await team.api.cancelVisit({ id, version });
+  await open(team.admin, '/schedule');
+  const dayHeight = () => column(page, 'Ben').evaluate(({ clientHeight }) => clientHeight);
+  const before = await dayHeight();
+  await expect(block(page, 'Ben', 'Cancelled')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Schedule options' }).click();
+  await page.getByRole('switch', { name: 'Show cancelled visits' }).click();
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Technicians' }).click();
+  await page.getByRole('checkbox', { name: 'Ben Okafor' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(block(page, 'Ben', 'Cancelled')).toBeInViewport();
+
+  await page.reload();
+  await block(page, 'Ben', 'Cancelled').click();
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await expect(block(page, 'Ben', 'Scheduled')).toBeVisible();
+  await expect(board(page).getByRole('group')).toHaveCount(1);
+  expect(await dayHeight()).toBeGreaterThan(before);
+});
+
+test('finding a customer turns to their next visit', async ({ page, team, open }) => {
+  await team.book('20:00', { technicianId: team.admin.id, startAt: at('20:00', '2027-08-03') });
+  await open(team.admin, '/schedule');
+
+  await page.getByRole('button', { name: 'Schedule options' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'next visit' }).click();
+  await page.getByRole('radio', { name: 'Harbor Bakery' }).click();
+  await expect(page).toHaveURL(/date=2027-08-03/);
+  await expect(block(page, 'Olive', '8:00–9:00 pm')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('visits caught by time off or a deactivation say so, and a leaver keeps a column', async ({
+  page,
+  team,
+  open,
+}) => {
+  await team.book('09:00');
+  await team.book('09:00', { technicianId: team.ben.id });
+  await team.api.createTimeOff({
+    memberId: team.ana.id,
+    startAt: at('08:00'),
+    endAt: at('12:00'),
+    reason: 'Dentist',
+  });
+  await team.api.createTimeOff({
+    memberId: null,
+    startAt: at('00:00', '2027-06-16'),
+    endAt: at('00:00', '2027-06-17'),
+  });
+  await team.api.updateMember({ id: team.ben.id, active: false });
+  await open(team.admin, '/schedule');
+
+  await expect(block(page, 'Ana', 'Harbor Bakery')).toContainText('In time off');
+  await expect(column(page, 'Ana')).toContainText('Time off · 8:00 am–12:00 pm · Dentist');
+  await expect(block(page, 'Ben', 'Harbor Bakery')).toContainText('Deactivated');
+
+  await page.getByRole('button', { name: 'Wednesday, June 16' }).click();
+  await expect(column(page, 'Ana').getByText('Holiday')).toBeInViewport();
+  await expect(column(page, 'Ben')).toBeHidden();
+});
+
+test.describe('on a device in another zone', () => {
+  test.use({ timezoneId: 'Asia/Kathmandu' });
+
+  test('9:00 is on the 9:00 row on both clock-change days', async ({ page, team, open }) => {
+    for (const startAt of ['2027-03-14T13:00:00Z', '2027-11-07T14:00:00Z']) {
+      await team.book('09:00', { startAt });
+      await open(team.admin, `/schedule?date=${startAt.slice(0, 10)}`);
+      expect(await rowsOf(page, 'Ana', '9:00–10:00 am')).toEqual(hours(9, 10));
+    }
+  });
+
+  test('days are cut, and slots are booked, in the company’s time', async ({
+    page,
+    team,
+    open,
+    isMobile,
+  }) => {
+    await team.book('21:30', { startAt: '2027-06-16T01:30:00Z' });
+    await team.book('23:00');
+    await team.book('23:00', { technicianId: team.ben.id, durationMin: 120 });
+    await open(team.admin, '/schedule');
+    expect(await rowsOf(page, 'Ana', '9:30–10:30 pm')).toEqual(hours(21.5, 22.5));
+    expect(await rowsOf(page, 'Ben', '11:00 pm–1:00 am')).toEqual(hours(23, 24));
+
+    await page.getByRole('button', { name: 'Wednesday, June 16' }).click();
+    await expect(block(page, 'Ana', 'Harbor Bakery')).toHaveCount(0);
+    expect(await rowsOf(page, 'Ben', '11:00 pm–1:00 am')).toEqual(hours(0, 1));
+
+    await (await handOn(page, isMobile)).tap(await pointAt(page, 'Ana', '09:10'));
+    await expect(page).toHaveURL(/\/book/);
+    expect(paramsOf(page.url()).startAt).toBe('2027-06-16T13:00:00.000Z');
+  });
+});
