@@ -1,3 +1,4 @@
+import { VisitFormScreen } from '@/components/booking/VisitFormScreen';
 import { CatalogsScreen } from '@/components/catalogs/CatalogsScreen';
 import { CustomerFormScreen } from '@/components/customers/CustomerFormScreen';
 import { CustomerScreen } from '@/components/customers/CustomerScreen';
@@ -47,6 +48,7 @@ export const stackScreens: StackScreens = {
     panel: true,
     component: WorkingHoursScreen,
   },
+  VisitForm: { path: 'book', access: 'office', panel: true, component: VisitFormScreen },
   TimeOffForm: { path: 'time-off', access: 'office', panel: true, component: TimeOffFormScreen },
   VisitForm: { path: 'book', access: 'office', panel: true, component: VisitFormScreen },
   FindTime: { path: 'find-time', access: 'office', panel: true, component: FindTimeScreen },
