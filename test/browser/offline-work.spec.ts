@@ -1,0 +1,316 @@
+import { randomUUID } from 'node:crypto';
+import { at } from '../support/company';
+import { expect, test } from './fixtures';
+import { fillIn, openTab, signIn, signOut } from './support/actions';
+import {
+  addProduct,
+  expectCached,
+  expectOnServer,
+  loseSignal,
+  press,
+  service,
+  shown,
+  storedValues,
+  tick,
+  visitCard,
+} from './support/field';
+
+const REVIEW = 'Updated elsewhere — review';
+
+/** A customer's history is the last thing to be fetched ahead. */
+const readyForOffline = (page) => expectCached(page, 'listCustomerHistory');
+
+test('check 8: a record completed offline syncs on reconnect', async ({
+  page,
+  context,
+  open,
+  team,
+}) => {
+  const visit = await team.book('08:00');
+  await open(team.ana);
+  await readyForOffline(page);
+  await press(page, 'Start');
+  await expectOnServer(team, visit, { status: 'in_progress' });
+
+  await context.setOffline(true);
+  await tick(page, 'Pests', 'Cockroach');
+  await tick(page, 'Techniques', 'Baiting');
+  await fillIn(page, { Price: '150' });
+  await press(page, 'Complete');
+  await expect(shown(page, 'It goes to the office as soon as')).toBeVisible();
+  await press(page, 'Back');
+  await expect(shown(page, 'Offline · 1 record saved on this device')).toBeVisible();
+  await expect(visitCard(page, 'Harbor Bakery')).toContainText(/Waiting.*Completed/);
+  await expectOnServer(team, visit, { status: 'in_progress' });
+
+  await context.setOffline(false);
+  await expectOnServer(team, visit, { status: 'completed', priceCents: 15_000 });
+  await expect(visitCard(page, 'Harbor Bakery')).not.toContainText('Waiting');
+  expect(Object.keys(await storedValues(page)).join()).not.toContain('unsent');
+});
+
+test('a record whose request hung outlives a kill and 62 hours offline', async ({
+  page,
+  context,
+  open,
+  team,
+  setClock,
+}) => {
+  const visit = await team.book('08:00');
+  await team.book('09:00', { serviceType: 'Moths', startAt: at('09:00', '2027-06-17') });
+  await page.route('**/complete', () => {});
+  await open(team.ana);
+  await readyForOffline(page);
+  await service(page, 'Harbor Bakery');
+  const regainSignal = await loseSignal(page);
+  await page.close();
+
+  await setClock(at('22:00', '2027-06-17'));
+  const reopened = await context.newPage();
+  await reopened.goto('/');
+  await expect(visitCard(reopened, 'Moths')).toBeVisible();
+  await expect(shown(reopened, 'Offline · 1 record saved on this device')).toBeVisible();
+  await expectOnServer(team, visit, { status: 'in_progress' });
+
+  await regainSignal();
+  await expectOnServer(team, visit, {
+    status: 'completed',
+    completedAt: expect.stringMatching(/^2027-06-15T12:/),
+  });
+});
+
+test('a visit 14 days ahead opens with its customer after a restart with no signal', async ({
+  page,
+  open,
+  team,
+  setClock,
+  server,
+}) => {
+  const school = await team.addCustomer('Oakfield School', { notes: 'Sign in at reception' });
+  await team.book('09:00', { customerId: school.id, startAt: at('09:00', '2027-06-29') });
+  await server.setPlan(team.id, { subStatus: 'active', planTerm: 'annual' });
+  await open(team.ana);
+  await readyForOffline(page);
+  await loseSignal(page);
+
+  await setClock(at('08:00', '2027-06-29'));
+  await page.reload();
+  await service(page, 'Oakfield School');
+  await page.reload();
+  await visitCard(page, 'Oakfield School').click();
+  await press(page, 'Customer');
+  await expect(page).toHaveURL(/\/customers\//);
+  await expect(shown(page, 'Sign in at reception')).toBeVisible();
+});
+
+test('a lost reply is resent and takes effect once, with no review', async ({
+  page,
+  open,
+  team,
+}) => {
+  await team.api.createProduct({ name: 'Roach gel', unit: 'g' });
+  const visit = await team.book('08:00', { priceCents: 0 });
+  await page.route('**/complete', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await open(team.ana);
+  await press(page, 'Start');
+  await tick(page, 'Pests', 'Cockroach');
+  await tick(page, 'Techniques', 'Baiting');
+  await addProduct(page, 'Roach gel', { Quantity: '20' });
+  await press(page, 'Complete');
+
+  await expect(shown(page, 'This record is locked')).toBeVisible();
+  await expect(shown(page, REVIEW)).toBeHidden();
+  await expectOnServer(team, visit, { version: 3, priceCents: 0, products: [{ quantity: 20 }] });
+});
+
+test('of two queued records across a lapsed session, one syncs and the edited one awaits review', async ({
+  page,
+  open,
+  team,
+}) => {
+  const plain = await team.book('08:00', { serviceType: 'Ants' });
+  const edited = await team.book('10:00', { serviceType: 'Wasps' });
+  await open(team.ana);
+  await readyForOffline(page);
+  const regainSignal = await loseSignal(page);
+  await service(page, 'Wasps', '275.50');
+  await service(page, 'Ants');
+  await team.api.updateVisit({ id: edited.id, version: 1, notes: 'Use the side door' });
+  await team.ana.api.signOut({});
+  await regainSignal();
+
+  await signIn(page, team.ana);
+  await expectOnServer(team, plain, { status: 'completed' });
+  await expect(shown(page, REVIEW)).toBeVisible();
+  await expectOnServer(team, edited, { status: 'scheduled' });
+  await press(page, 'Review');
+  await expect(page.getByRole('group', { name: 'What changed' })).toContainText(
+    'Use the side door',
+  );
+  await expect(page.getByRole('group', { name: 'Your record' })).toContainText(
+    /Cockroach.*Baiting.*\$275\.50/,
+  );
+
+  await press(page, 'Send again');
+  await expectOnServer(team, edited, { status: 'completed', priceCents: 27_550 });
+});
+
+test('a visit completed offline and swept as missed ends up completed, with no review', async ({
+  page,
+  open,
+  team,
+  setClock,
+}) => {
+  const visit = await team.book('08:00');
+  await open(team.ana);
+  await readyForOffline(page);
+  const regainSignal = await loseSignal(page);
+  await service(page, 'Harbor Bakery');
+  await setClock(at('22:30'));
+  await expectOnServer(team, visit, { status: 'missed' });
+
+  await regainSignal();
+  await expectOnServer(team, visit, { status: 'completed' });
+  await expect(visitCard(page, 'Completed')).not.toContainText('Waiting');
+  await expect(shown(page, REVIEW)).toBeHidden();
+});
+
+const meanwhile = {
+  'was cancelled': (team, visit) => team.api.cancelVisit(visit),
+  'was given to someone else': (team, visit) =>
+    team.api.updateVisit({ ...visit, technicianId: team.ben.id }),
+  async 'Someone else completed'({ api }, { id }) {
+    const [technique] = (await api.listTechniques({})).items;
+    await api.startVisit({ id, version: 1 });
+    await api.completeVisit({
+      id,
+      version: 2,
+      pests: [{ freeText: 'Moths' }],
+      techniqueIds: [technique.id],
+      priceCents: 0,
+    });
+  },
+};
+
+for (const [why, happen] of Object.entries(meanwhile)) {
+  test(`a record is handed to the office the next day, on "${why}"`, async ({
+    page,
+    open,
+    team,
+    setClock,
+  }) => {
+    const { id, version } = await team.book('08:00');
+    await open(team.ana);
+    await readyForOffline(page);
+    const regainSignal = await loseSignal(page);
+    await service(page, 'Harbor Bakery');
+    await happen(team, { id, version });
+    await setClock(at('08:00', '2027-06-16'));
+    await regainSignal();
+    await page.reload();
+
+    await press(page, 'Review');
+    await expect(shown(page, why)).toBeVisible();
+    await press(page, 'Hand to office');
+    await expect(shown(page, 'The office has your record')).toBeVisible();
+    await expect(shown(page, REVIEW)).toBeHidden();
+    const { items } = await team.api.listAttention({});
+    expect(items.filter(({ kind }) => kind === 'handed_record')).toMatchObject([
+      { memberId: team.ana.id, record: { pests: [{ name: 'Cockroach' }], priceCents: 15_000 } },
+    ]);
+  });
+}
+
+test('two tabs share one outbox, which outlives a sign-out and is not the next member’s to send', async ({
+  page,
+  context,
+  open,
+  team,
+}) => {
+  const visits = [
+    await team.book('08:00', { serviceType: 'Ants' }),
+    await team.book('10:00', { serviceType: 'Wasps' }),
+  ];
+  await open(team.ana);
+  await readyForOffline(page);
+  const regainSignal = await loseSignal(page);
+  const second = await context.newPage();
+  await second.goto('/');
+  await service(second, 'Wasps');
+  await service(page, 'Ants');
+  await expect(shown(second, '2 records')).toBeVisible();
+  await second.close();
+  await signOut(page);
+  await regainSignal();
+
+  await signIn(page, team.admin);
+  await expect(visitCard(page, 'Scheduled')).toHaveCount(2);
+  await signOut(page);
+  await signIn(page, team.ana);
+  for (const visit of visits)
+    await expectOnServer(team, visit, { status: 'completed', version: 3 });
+});
+
+test('nothing of the last member’s stays on screen or in storage', async ({ page, open, team }) => {
+  const secret = await team.addCustomer('Lotus Kitchen');
+  await team.book('09:00', { customerId: secret.id, technicianId: team.ben.id });
+  await team.book('09:00');
+  await open(team.admin);
+  await expectCached(page, 'Lotus Kitchen');
+  const pending = new Promise((hold) =>
+    page.route(
+      '**/api/v1/customers',
+      async (route) => hold({ route, response: await route.fetch() }),
+      { times: 1 },
+    ),
+  );
+  await openTab(page, 'Customers');
+  const { route, response } = await pending;
+  await signOut(page);
+  expect(await storedValues(page)).not.toHaveProperty(['nightjar.cache']);
+
+  await signIn(page, team.ana);
+  await expect(visitCard(page, 'Harbor Bakery')).toBeVisible();
+  await route.fulfill({ response });
+  await openTab(page, 'Customers');
+  await readyForOffline(page);
+  await expect(shown(page, 'Harbor Bakery').first()).toBeVisible();
+  await expect(page.getByText('Lotus Kitchen')).toHaveCount(0);
+  const stored = JSON.stringify(await storedValues(page));
+  for (const trace of ['Lotus Kitchen', secret.id, team.admin.token])
+    expect(stored).not.toContain(trace);
+});
+
+test('after 5,000 customers are browsed, every stored value is small enough for Android', async ({
+  page,
+  open,
+  team,
+}) => {
+  await team.book('09:00');
+  // A stand-in for a large company's list: 500 long entries answer each search.
+  await page.route(/\/api\/v1\/customers\?q=/, async (route) => {
+    const q = new URL(route.request().url()).searchParams.get('q');
+    const items = Array.from({ length: 500 }, (_, index) => ({
+      ...team.customer,
+      id: randomUUID(),
+      name: `${q} no. ${index}`,
+      notes: 'é'.repeat(100),
+    }));
+    await route.fulfill({ response: await route.fetch(), json: { items } });
+  });
+  await open(team.admin);
+  await expectCached(page, 'Harbor Bakery');
+  await openTab(page, 'Customers');
+  for (let street = 0; street < 10; street++) {
+    await page.getByRole('searchbox').fill(`Street ${street}`);
+    await expect(shown(page, `Street ${street} no. 0`).first()).toBeVisible();
+  }
+  await expectCached(page, 'Street 9 no. 499');
+
+  for (const value of Object.values(await storedValues(page))) {
+    expect(Buffer.byteLength(value)).toBeLessThan(1_600_000);
+  }
+  await loseSignal(page);
+  await page.goto('/');
+  await expect(visitCard(page, 'Harbor Bakery')).toBeVisible();
+});

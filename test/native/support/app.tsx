@@ -1,0 +1,71 @@
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { createLocalPush } from '@nightjar/dev/app/local-push';
+import { calls } from '@nightjar/domain/api/calls';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { UnreachableError } from '@/services/errors';
+import { saveSession } from '@/services/saved-session';
+import { selectToken } from '@/store/session';
+import { createStore } from '@/store/store';
+import { createMemoryServer } from '../../memory-server/memory-server';
+import { at, createTeam } from '../../support/company';
+
+jest.mock('expo-secure-store', () => {
+  const storage = require('@react-native-async-storage/async-storage');
+  return { getItemAsync: storage.getItem, setItemAsync: storage.setItem, deleteItemAsync: storage.removeItem };
+});
+
+// The clock is fake, so this bounds the number of tries and not the machine's speed.
+configure({ asyncUtilTimeout: 10_000 });
+
+/** Gives each test a new phone and company. A warning or an error on the console fails it. */
+export function setUpPhone() {
+  const phone = { server: undefined, team: undefined, launch, setSignal };
+  let complaints;
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: Date.parse(at('08:00')) });
+    complaints = ['warn', 'error'].map((level) => jest.spyOn(console, level).mockClear());
+    await AsyncStorage.clear();
+    onlineManager.setOnline(true);
+    phone.server = createMemoryServer(at('08:00'));
+    phone.team = await createTeam(phone.server);
+  });
+  afterEach(() => expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]));
+
+  /** Starts the app, with `session` or else with whatever the phone has stored. */
+  async function launch(session, { push = createLocalPush() } = {}) {
+    if (session) await saveSession(session);
+    const store = createStore();
+    const api = Object.fromEntries(
+      Object.keys(calls).map((name) => [
+        name,
+        async (input) => {
+          if (!onlineManager.isOnline()) throw new UnreachableError();
+          return phone.server.api(selectToken(store.getState()))[name](input);
+        },
+      ]),
+    );
+    const billing = { getStatus: async () => (await api.getMe({})).company };
+    const crash = { allow() {}, forbid() {}, report: console.error };
+    render(<App {...{ store, api, billing, push, crash }} apiUrl="" />);
+  }
+
+  function setSignal(online) {
+    act(() => onlineManager.setOnline(online));
+  }
+
+  return phone;
+}
+
+export const find = (role, name) => screen.findByRole(role, { name });
+
+export const press = async (name, role = 'button') => userEvent.press(await find(role, name));
+
+export async function fillIn(fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+  }
+}

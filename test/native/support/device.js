@@ -1,0 +1,28 @@
+/** The parts of a phone that the presets leave out, from each library's own mock where it has one. */
+import { jest } from '@jest/globals';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US' }],
+  getCalendars: () => [{ firstWeekday: 1, uses24hourClock: false, timeZone: 'America/New_York' }],
+}));
+
+// Nothing is laid out here, and a list with no height would draw no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(800),
+    measureFirstChildLayout: sized(800),
+    measureItemLayout: sized(100),
+  };
+});
+
+// Only Metro can compile the style sheet, and the in-memory server has no socket.
+jest.mock('@/global.css', () => ({}));
+jest.mock('@/services/live-connection', () => ({ connectLive: () => ({ close() {}, wake() {} }) }));
