@@ -11,18 +11,24 @@ export interface Draft extends Team {
 
 export function createDraft(team: Team): Draft {
   const pencilled = new Map<string, HeldTime<Booked>[]>();
+  const knownDays: Team['knownDays'] = new Map(team.members.map(({ id }) => [id, new Map()]));
   const blockOut = (memberId: string, span: Span) => {
     const visit: Booked = {
-      id: '',
+      id: 'pencilled',
       status: 'scheduled',
       technicianId: memberId,
       startAt: toIso(span.start),
       durationMin: minutesOf(span),
     };
-    pencilled.set(memberId, [...(pencilled.get(memberId) ?? []), { ...span, visit }]);
+    pencilled.set(memberId, [
+      ...(pencilled.get(memberId) ?? []),
+      { start: span.start, end: span.end, visit },
+    ]);
+    knownDays.get(memberId)?.clear();
   };
   return {
     ...team,
+    knownDays,
     diary: {
       ...team.diary,
       visitsOf: (memberId, during) =>

@@ -5,7 +5,7 @@ import { crewOf, spanOf, type Booked, type Diary, type Placement } from '../sche
 import { freeSpans } from '../schedule/hours';
 import { addDays, MINUTE, toIso } from '../time/dates';
 import { contains, overlaps, type Span } from '../time/spans';
-import { dateOf, toInstant, toWall } from '../time/zone';
+import { dateOf, daySpan, toInstant, toWall } from '../time/zone';
 
 export type Teammate = Pick<Member, 'id' | 'workingHours' | 'active' | 'takesVisits'>;
 
@@ -15,6 +15,13 @@ export interface Team<V extends Booked = Booked> {
   members: readonly Teammate[];
   zone: string;
   now: number;
+  /** Kept by a planner that asks about the same days many times: by member, then by date. */
+  knownDays?: Map<string, Map<string, KnownDay>>;
+}
+
+interface KnownDay {
+  visitIds: string[];
+  free: Span[];
 }
 
 type Crewed = Omit<Placement, 'startAt'>;
@@ -39,52 +46,69 @@ const intersect = (some: readonly Span[], others: readonly Span[]): Span[] =>
       .map((b) => ({ start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) })),
   );
 
-/** The diary as if the visits with these ids were not there. */
-export const without = <V extends Booked>(diary: Diary<V>, ids: ReadonlySet<string>): Diary<V> => ({
+const without = (diary: Diary, visitId?: string): Diary => ({
   ...diary,
   visitsOf: (memberId, during) =>
-    diary.visitsOf(memberId, during).filter(({ visit }) => !ids.has(visit.id)),
+    diary.visitsOf(memberId, during).filter(({ visit }) => visit.id !== visitId),
 });
 
-/** The stretches of one date, long enough for the visit, in which its whole crew is free. */
-export function gapsFor({ diary, members, zone, now }: Team, visit: Crewed, date: string): Span[] {
-  const others = visit.id ? without(diary, new Set([visit.id])) : diary;
-  let shared = [{ start: roundUp(now, QUARTER_HOUR), end: Infinity }];
-  for (const memberId of crewOf(visit)) {
-    const member = members.find(({ id }) => id === memberId);
-    if (!member || !isBookable(member)) return [];
-    shared = intersect(shared, freeSpans(others, member, date, zone));
-  }
-  return shared
-    .map(({ start, end }) => ({ start: roundUp(start, MINUTE), end: roundDown(end, MINUTE) }))
-    .filter(({ start, end }) => end - start >= visit.durationMin * MINUTE);
+function findFreeTime(
+  { diary, members, zone, now }: Team,
+  memberId: string,
+  date: string,
+  visitId?: string,
+) {
+  const member = members.find(({ id }) => id === memberId);
+  if (!member || !isBookable(member)) return [];
+  return freeSpans(without(diary, visitId), member, date, zone).map(({ start, end }) => ({
+    start: Math.max(roundUp(start, MINUTE), roundUp(now, QUARTER_HOUR)),
+    end: roundDown(end, MINUTE),
+  }));
 }
+
+/** A member's free time on a date, counting as free the time of the visit that is being moved. */
+function freeTimeOf(team: Team, memberId: string, date: string, visitId = ''): Span[] {
+  const known = team.knownDays?.get(memberId);
+  if (known && !known.has(date)) {
+    const held = team.diary.visitsOf(memberId, daySpan(date, team.zone));
+    const visitIds = held.map(({ visit }) => visit.id);
+    known.set(date, { visitIds, free: findFreeTime(team, memberId, date) });
+  }
+  const day = known?.get(date);
+  return day && !day.visitIds.includes(visitId)
+    ? day.free
+    : findFreeTime(team, memberId, date, visitId);
+}
+
+/** The stretches of one date, long enough for the visit, in which its whole crew is free. */
+export const gapsFor = (team: Team, visit: Crewed, date: string): Span[] =>
+  crewOf(visit)
+    .map((memberId) => freeTimeOf(team, memberId, date, visit.id))
+    .reduce(intersect)
+    .filter(({ start, end }) => end - start >= visit.durationMin * MINUTE);
 
 export function isOpen(team: Team, placement: Placement): boolean {
   const span = spanOf(placement);
   return gapsFor(team, placement, dateOf(span.start, team.zone)).some((gap) => contains(gap, span));
 }
 
-export interface NearStart {
-  start: number;
-  /** From the wanted time of day; negative when earlier. */
-  offset: number;
-}
-
-export const byCloseness = (a: NearStart, b: NearStart) =>
-  Math.abs(a.offset) - Math.abs(b.offset) || b.offset - a.offset;
-
-/** For each gap on `date`, the start closest to the placement's time of day; closest first. */
-export function nearestStarts(team: Team, placement: Placement, date: string): NearStart[] {
-  const wanted = toInstant(
-    date,
-    toWall(Date.parse(placement.startAt), team.zone).minute,
-    team.zone,
-  );
-  return gapsFor(team, placement, date)
+/**
+ * For each of the gaps on `date`, the start closest to the placement's time of day; closest first.
+ * `offset` is how much later than that time it is.
+ */
+export function nearestStarts(
+  team: Team,
+  placement: Placement,
+  date: string,
+  gaps = gapsFor(team, placement, date),
+) {
+  if (gaps.length === 0) return [];
+  const { minute } = toWall(Date.parse(placement.startAt), team.zone);
+  const wanted = toInstant(date, minute, team.zone);
+  return gaps
     .map((gap) => Math.min(Math.max(wanted, gap.start), gap.end - placement.durationMin * MINUTE))
     .map((start) => ({ start, offset: start - wanted }))
-    .sort(byCloseness);
+    .sort((a, b) => Math.abs(a.offset) - Math.abs(b.offset) || b.offset - a.offset);
 }
 
 /** `date`, the day after, the day before, and so on outwards. */

@@ -17,7 +17,9 @@ import {
 import { fillSeats } from './seating';
 import { findNearbyPlace, freeColleagues, substitute } from './substitutes';
 
-type Wishes = Omit<ProposalRequest, 'visitIds'>;
+interface Wishes extends Omit<ProposalRequest, 'visitIds'> {
+  nearbyDays?: number;
+}
 type Movable = Booked & { customerId: string };
 export type Places = Map<string, Placement>;
 
@@ -65,7 +67,8 @@ function placeInTurn(
 }
 
 /** Keeps customers' times with substitutes, and takes the nearest opening where nobody is free. */
-function cover(team: Team, visits: readonly Movable[], { away, technicianIds }: Wishes): Places {
+function cover(team: Team, visits: readonly Movable[], wishes: Wishes): Places {
+  const { away, technicianIds, nearbyDays = NEARBY_DAYS } = wishes;
   const draft = draftWithout(team, away);
   const candidates = technicianIds ?? idsOf(team.members);
   const vacancies = visits.map((visit) => {
@@ -107,7 +110,7 @@ function cover(team: Team, visits: readonly Movable[], { away, technicianIds }: 
     findNearbyPlace(
       draft,
       visit,
-      datesAround(dateOfVisit(visit, team.zone), NEARBY_DAYS),
+      datesAround(dateOfVisit(visit, team.zone), nearbyDays),
       candidates,
     );
   return placeInTurn(draft, visits, [nearby], places);

@@ -58,10 +58,8 @@ export function checkDates<D extends Due, V extends Booked>(
 }
 
 /** The days on which to look for another place; from today on for a date that has gone by. */
-export function leewayOf(due: Due, today: string): string[] {
-  return datesAround(due.date > today ? due.date : today, LEEWAY_DAYS).filter(
-    (date) => date >= today,
-  );
+export function leewayOf(due: Due, today: string, days: number): string[] {
+  return datesAround(due.date > today ? due.date : today, days).filter((date) => date >= today);
 }
 
 /** What suggestions must keep clear of, besides the diary. */
@@ -72,12 +70,12 @@ export interface Spoken {
 }
 
 /** A free place near each of `homeless` that has one. All of them can be taken together. */
-export function suggestPlaces(team: Team, homeless: readonly Due[], spoken: Spoken) {
+export function suggestPlaces(team: Team, homeless: readonly Due[], spoken: Spoken, days: number) {
   const draft = createDraft(team);
   spoken.places.forEach((place) => draft.pencilIn(place));
   const suggestions = new Map<Due, Placement>();
   for (const due of homeless) {
-    const dates = leewayOf(due, dateOf(team.now, team.zone)).filter(
+    const dates = leewayOf(due, dateOf(team.now, team.zone), days).filter(
       (date) => date === due.date || !spoken.dates.includes(date),
     );
     const place = findNearbyPlace(draft, due, dates);

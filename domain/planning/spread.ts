@@ -7,7 +7,7 @@ export interface Choice {
   travelMin: number | null;
 }
 
-const MOST_IN_A_DAY = 4;
+export const MOST_IN_A_DAY = 4;
 
 const apart = (a: Choice, b: Choice) => Math.abs(a.start - b.start);
 

@@ -1,32 +1,33 @@
-import { crewOf, type Placement } from '../schedule/diary';
+import { crewOf, spanOf, type Placement } from '../schedule/diary';
 import { toIso } from '../time/dates';
-import { minutesOf } from '../time/spans';
+import { contains, minutesOf } from '../time/spans';
 import { daySpan } from '../time/zone';
 import {
-  byCloseness,
   dateOfVisit,
   findNearestFree,
+  gapsFor,
   idsOf,
-  isOpen,
   nearestStarts,
   type Team,
 } from './free-time';
 
-const alone = (placement: Placement, technicianId: string): Placement => ({
-  id: placement.id,
-  startAt: placement.startAt,
-  durationMin: placement.durationMin,
-  technicianId,
-});
+const gapsOf = (team: Team, technicianId: string, { id, durationMin }: Placement, date: string) =>
+  gapsFor(team, { id, durationMin, technicianId }, date);
+
+function freeAmong(team: Team, placement: Placement, memberIds: readonly string[]) {
+  const [span, date] = [spanOf(placement), dateOfVisit(placement, team.zone)];
+  return memberIds.filter((id) =>
+    gapsOf(team, id, placement, date).some((gap) => contains(gap, span)),
+  );
+}
 
 /** Those of `candidates` who could join a visit where it stands, the least busy that day first. */
 export function freeColleagues(team: Team, placement: Placement, candidates: readonly string[]) {
   const day = daySpan(dateOfVisit(placement, team.zone), team.zone);
-  const crew = crewOf(placement);
   const loadOf = (id: string) =>
     team.diary.visitsOf(id, day).reduce((sum, time) => sum + minutesOf(time), 0);
-  return candidates
-    .filter((id) => !crew.includes(id) && isOpen(team, alone(placement, id)))
+  return freeAmong(team, placement, candidates)
+    .filter((id) => !crewOf(placement).includes(id))
     .map((id) => ({ id, load: loadOf(id) }))
     .sort((a, b) => a.load - b.load)
     .map(({ id }) => id);
@@ -47,19 +48,19 @@ export function substitute(
 }
 
 /** The closest time on `date` at which a full crew can be had, keeping those who are free then. */
-export function nearestWithSubstitutes(
+function nearestWithSubstitutes(
   team: Team,
   placement: Placement,
   date: string,
   candidates: readonly string[],
 ): Placement | null {
   const crew = crewOf(placement);
-  const starts = [...crew, ...candidates]
-    .flatMap((id) => nearestStarts(team, alone(placement, id), date))
-    .sort(byCloseness);
-  for (const start of new Set(starts.map((near) => near.start))) {
+  const gaps = [...crew, ...candidates].flatMap((id) => gapsOf(team, id, placement, date));
+  const starts = new Set(nearestStarts(team, placement, date, gaps).map(({ start }) => start));
+  for (const start of starts) {
     const moved = { ...placement, startAt: toIso(start) };
-    const leaving = crew.filter((id) => !isOpen(team, alone(moved, id)));
+    const staying = freeAmong(team, moved, crew);
+    const leaving = crew.filter((id) => !staying.includes(id));
     const substitutes = freeColleagues(team, moved, candidates);
     if (substitutes.length >= leaving.length) return substitute(moved, leaving, substitutes);
   }

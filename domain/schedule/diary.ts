@@ -1,3 +1,4 @@
+import { limits } from '../limits';
 import type { TimeOff } from '../model/time-off';
 import type { Visit } from '../model/visit';
 import { MINUTE } from '../time/dates';
@@ -41,12 +42,34 @@ export interface Diary<V extends Booked = Booked> {
 
 const byStart = (a: Span, b: Span) => a.start - b.start;
 
+function firstStartingFrom(sorted: readonly Span[], instant: number): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((sorted[middle]?.start ?? instant) < instant) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Since a visit's length is bounded, only a short run of a long diary can overlap. */
+const heldDuring = <Time extends Span>(sorted: readonly Time[], during: Span) =>
+  sorted
+    .slice(
+      firstStartingFrom(sorted, during.start - limits.durationMin.max * MINUTE),
+      firstStartingFrom(sorted, during.end),
+    )
+    .filter((time) => overlaps(time, during));
+
 export function createDiary<V extends Booked>(
   visits: readonly V[],
   timeOff: readonly TimeOff[],
 ): Diary<V> {
-  const absences = timeOff.map((off) => ({ ...timeOffSpan(off), timeOff: off })).sort(byStart);
-  const held = visits.filter(holdsTime).map((visit) => ({ ...spanOf(visit), visit }));
+  const absences = timeOff.map((off) => ({ timeOff: off, ...timeOffSpan(off) })).sort(byStart);
+  const held = visits.filter(holdsTime).map((visit) => {
+    const { start, end } = spanOf(visit);
+    return { start, end, visit };
+  });
   const byMember = new Map<string, HeldTime<V>[]>();
   for (const time of held.sort(byStart)) {
     for (const memberId of crewOf(time.visit)) {
@@ -56,11 +79,10 @@ export function createDiary<V extends Booked>(
     }
   }
   return {
-    visitsOf: (memberId, during) =>
-      byMember.get(memberId)?.filter((time) => overlaps(time, during)) ?? [],
+    visitsOf: (memberId, during) => heldDuring(byMember.get(memberId) ?? [], during),
     timeOffOf: (memberId, during) =>
       absences.filter(
-        (time) => overlaps(time, during) && (time.timeOff.memberId ?? memberId) === memberId,
+        (time) => (time.timeOff.memberId ?? memberId) === memberId && overlaps(time, during),
       ),
   };
 }

@@ -6,6 +6,7 @@ import { readCursor, toCursor } from '../db/pages';
 import type { Action } from '../http/router';
 import { selectOpenConcerns } from './concerns';
 import { describeCaught, describeUnplaced, describeVisits } from './describe';
+import { describeHandedRecords } from './handed-records';
 
 export const countAttention: Action<'countAttention'> = (context) =>
   selectOpenConcerns(context)
@@ -29,6 +30,7 @@ export const listAttention: Action<'listAttention'> = async (context, { cursor }
     items: [
       ...(await describeCaught(context, page('caught'))),
       ...(await describeUnplaced(context, page('unplaced'))),
+      ...(await describeHandedRecords(context, page('handed_record'))),
       ...(await describeVisits(context, 'missed', page('missed'))),
       ...(await describeVisits(context, 'left_in_progress', page('left_in_progress'))),
     ],

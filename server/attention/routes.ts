@@ -1,5 +1,6 @@
 import type { Routes } from '../http/router';
 import { dismissAttention, restoreAttention } from './dismiss';
+import { applyHandedRecord } from './handed-records';
 import { countAttention, listAttention } from './list-attention';
 import { placeRepeat } from './place-repeat';
 
@@ -9,4 +10,5 @@ export const attentionRoutes = {
   dismissAttention,
   restoreAttention,
   placeRepeat,
+  applyHandedRecord,
 } satisfies Routes;

@@ -1,7 +1,11 @@
 import { notFound } from '@nightjar/domain/api/errors';
-import { findOpenings, searchSpan } from '@nightjar/domain/planning/openings';
+import { limits } from '@nightjar/domain/limits';
+import { dateOfVisit } from '@nightjar/domain/planning/free-time';
+import { findOpenings, searchSpan, type OpeningsSearch } from '@nightjar/domain/planning/openings';
+import { MOST_IN_A_DAY } from '@nightjar/domain/planning/spread';
 import type { Whereabouts } from '@nightjar/domain/schedule/travel';
-import { dateOf, daysSpan } from '@nightjar/domain/time/zone';
+import { addDays } from '@nightjar/domain/time/dates';
+import { dateOf, daysSpan, toInstant } from '@nightjar/domain/time/zone';
 import type { Context } from '../context';
 import type { Action } from '../http/router';
 import { hasOnCrew, overlapping, placeColumn, selectVisits } from '../visits/select-visits';
@@ -27,12 +31,12 @@ function findPlace(
         .executeTakeFirstOrThrow(() => notFound('Customer', 'customerId'));
 }
 
-export const listOpenings: Action<'listOpenings'> = async (context, query) => {
-  const { customerId, siteId, technicianId, helperIds = [] } = query;
+/** The team and its visits, with where they are, on the whole days that a search touches. */
+async function loadLocatedTeam(
+  context: Context,
+  { during, technicianId, helperIds = [] }: OpeningsSearch,
+) {
   const zone = context.company.timeZone;
-  const during = searchSpan(query, zone, context.now);
-  const place = customerId ? await findPlace(context, customerId, siteId) : undefined;
-
   const days = daysSpan(dateOf(during.start, zone), dateOf(during.end - 1, zone), zone);
   let visits = selectVisits(context)
     .clearSelect()
@@ -40,10 +44,27 @@ export const listOpenings: Action<'listOpenings'> = async (context, query) => {
     .select([placeColumn('lat'), placeColumn('lng'), placeColumn('postalCode')])
     .where('v.status', '<>', 'cancelled')
     .where(overlapping(days));
-  if (technicianId)
+  if (technicianId) {
     visits = visits.where((eb) => eb.or([technicianId, ...helperIds].map(hasOnCrew)));
-
+  }
   const team = await teamWith(context, await visits.execute(), days);
   assertMembers(team.members, { technicianId, helperIds });
-  return { items: findOpenings(team, { ...query, during, place }) };
+  return team;
+}
+
+export const listOpenings: Action<'listOpenings'> = async (context, query) => {
+  const { customerId, siteId, order, limit } = query;
+  const zone = context.company.timeZone;
+  const { start, end } = searchSpan(query, zone, context.now);
+  const place = customerId ? await findPlace(context, customerId, siteId) : undefined;
+
+  // The soonest openings are nearly always in the first few days, so the search widens as needed.
+  const daysToOffer = Math.ceil(limit / MOST_IN_A_DAY);
+  for (let days = order === 'soonest' ? daysToOffer : limits.openingsDays; ; days *= 2) {
+    const until = Math.min(end, toInstant(addDays(dateOf(start, zone), days), 0, zone));
+    const search = { ...query, place, during: { start, end: until } };
+    const items = findOpenings(await loadLocatedTeam(context, search), search);
+    const daysOffered = new Set(items.map((opening) => dateOfVisit(opening, zone))).size;
+    if (until === end || (items.length === limit && daysOffered >= daysToOffer)) return { items };
+  }
 };

@@ -4,7 +4,7 @@ import type { Visit } from '@nightjar/domain/model/visit';
 import { detailsOf, type Wanted } from '@nightjar/domain/planning/following';
 import { idsOf, slotOf } from '@nightjar/domain/planning/free-time';
 import {
-  checkDates,
+  checkDates, LEEWAY_DAYS,
   leewayOf,
   staysPut,
   suggestPlaces,
@@ -70,16 +70,20 @@ export async function findSuggestions(
 ) {
   const today = dateOf(context.now, context.company.timeZone);
   const found = new Map<Due, Placement>();
-  for (const memberIds of [[...new Set(homeless.flatMap(crewOf))], undefined]) {
+  const crews = [...new Set(homeless.flatMap(crewOf))];
+  const searches = [{ days: LEEWAY_DAYS, memberIds: crews }, { days: 0 }, { days: LEEWAY_DAYS }];
+  for (const { days, memberIds } of searches) {
     const left = homeless.filter((due) => !found.has(due));
     if (left.length === 0) break;
     const team = await loadTeam(
       context,
-      left.flatMap((due) => leewayOf(due, today)),
+      left.flatMap((due) => leewayOf(due, today, days)),
       memberIds,
     );
     const places = [...spoken.places, ...found.values()];
-    suggestPlaces(team, left, { ...spoken, places }).forEach((place, due) => found.set(due, place));
+    suggestPlaces(team, left, { ...spoken, places }, days).forEach((place, due) =>
+      found.set(due, place),
+    );
   }
   return (due: Due) => {
     const place = found.get(due);
