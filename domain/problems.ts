@@ -62,6 +62,7 @@ export const problems = {
   repeatBackdated: 'A repeat can start at most a year ago',
   notARepeatDate: 'This is not one of the dates of the repeat',
   beforeEarlierRepeat: 'Choose a date after the previous visit of this repeat',
+  nothingToUndo: 'The last thing that happened to this visit was not a move',
   notARepeat: 'This visit is not part of a repeat',
   pestNeeded: 'Record at least one pest',
   pestUnnamed: 'Choose a pest or type its name',

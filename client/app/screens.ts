@@ -20,6 +20,12 @@ import { onDemand, type StackScreens, type TabScreens } from './navigation/scree
 const ReportsScreen = onDemand(
   async () => (await import('@/components/reports/ReportsScreen')).ReportsScreen,
 );
+const MoveVisitsScreen = onDemand(
+  async () => (await import('@/components/move-visits/MoveVisitsScreen')).MoveVisitsScreen,
+);
+const AttentionScreen = onDemand(
+  async () => (await import('@/components/attention/AttentionScreen')).AttentionScreen,
+);
 
 /** Titles are in `i18n/en/screens.ts`; the order and icons of tabs in `navigation/menu.ts`. */
 export const tabScreens: TabScreens = {
@@ -50,8 +56,13 @@ export const stackScreens: StackScreens = {
   },
   VisitForm: { path: 'book', access: 'office', panel: true, component: VisitFormScreen },
   TimeOffForm: { path: 'time-off', access: 'office', panel: true, component: TimeOffFormScreen },
+<<<<<<< HEAD
   VisitForm: { path: 'book', access: 'office', panel: true, component: VisitFormScreen },
   FindTime: { path: 'find-time', access: 'office', panel: true, component: FindTimeScreen },
+=======
+  MoveVisits: { path: 'move-visits', access: 'office', panel: true, component: MoveVisitsScreen },
+  Attention: { path: 'attention', access: 'office', panel: true, component: AttentionScreen },
+>>>>>>> 956c9cb (Add the Move visits and Needs attention screens)
   Plan: { path: 'plan', access: 'member', component: PlanScreen },
   Visit: { path: 'visits/:id', access: 'member', component: VisitScreen },
 };

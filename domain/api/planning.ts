@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { attentionItem, attentionKind } from '../model/attention';
 import { cursor, id, operationId } from '../model/fields';
-import { proposalRequest, proposedMove } from '../model/move-proposal';
+import { proposalRequest, proposedMove, undoRequest } from '../model/move-proposal';
 import { opening, openingsQuery } from '../model/opening';
 import { visitDetail } from '../model/record';
 import {
@@ -35,6 +35,13 @@ export const planningCalls = defineCalls({
     path: '/move-proposals',
     input: proposalRequest,
     output: listOf(proposedMove),
+  },
+  undoMoves: {
+    summary: 'Take back the last change to each visit, all or none, also if time off had caught it',
+    ...write,
+    path: '/visits/moves/undo',
+    input: undoRequest,
+    output: listOf(visit),
   },
 
   previewSeries: {
@@ -100,16 +107,13 @@ export const planningCalls = defineCalls({
     ...read,
     path: '/attention',
     input: z.object({ cursor }),
-    output: listOf(attentionItem).extend({
-      count: z.int(),
-      counts: z.record(attentionKind, z.int()),
-    }),
+    output: listOf(attentionItem).extend({ count: z.int() }),
   },
   countAttention: {
     summary: 'How many things need the office',
     ...read,
     path: '/attention/count',
-    output: z.object({ count: z.int() }),
+    output: z.object({ count: z.int(), byKind: z.partialRecord(attentionKind, z.int()) }),
   },
   dismissAttention: {
     summary: 'Take an item off the list without fixing it',

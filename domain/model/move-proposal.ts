@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { limits } from '../limits';
 import { problems } from '../problems';
-import { date, id, ids, instant } from './fields';
+import { date, id, ids, instant, isDistinct, version } from './fields';
 import { slot } from './series';
-import { visit } from './visit';
+import { moves, visit } from './visit';
 
 export const proposalRequest = z.object({
   visitIds: ids(limits.moves).min(1, problems.required),
@@ -26,3 +26,11 @@ export const proposedMove = z.object({
   to: slot.nullable().describe('null where no place was found'),
 });
 export type ProposedMove = z.infer<typeof proposedMove>;
+
+export const undoRequest = moves.omit({ moves: true }).extend({
+  visits: z
+    .array(z.object({ id, version }))
+    .min(1, problems.required)
+    .max(limits.moves)
+    .refine((visits) => isDistinct(visits.map((entry) => entry.id)), problems.listedTwice),
+});

@@ -8,10 +8,16 @@ import { selectOpenConcerns } from './concerns';
 import { describeCaught, describeUnplaced, describeVisits } from './describe';
 import { describeHandedRecords } from './handed-records';
 
-export const countAttention: Action<'countAttention'> = (context) =>
-  selectOpenConcerns(context)
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
+export const countAttention: Action<'countAttention'> = async (context) => {
+  const kinds = await selectOpenConcerns(context)
+    .select(({ fn }) => ['kind', fn.countAll<number>().as('count')])
+    .groupBy('kind')
+    .execute();
+  return {
+    count: kinds.reduce((sum, { count }) => sum + count, 0),
+    byKind: Object.fromEntries(kinds.map(({ kind, count }) => [kind, count])),
+  };
+};
 
 /** Each kind is paged alongside the others, so that a flood of one cannot bury another. */
 export const listAttention: Action<'listAttention'> = async (context, { cursor }) => {
@@ -22,8 +28,6 @@ export const listAttention: Action<'listAttention'> = async (context, { cursor }
     .groupBy('kind')
     .execute();
 
-  const counts = { caught: 0, unplaced: 0, handed_record: 0, missed: 0, left_in_progress: 0 };
-  for (const { kind, ids } of kinds) counts[kind] = ids.length;
   const page = (kind: AttentionKind) =>
     kinds.find((row) => row.kind === kind)?.ids.slice(seen, upTo) ?? [];
   return {
@@ -34,7 +38,6 @@ export const listAttention: Action<'listAttention'> = async (context, { cursor }
       ...(await describeVisits(context, 'missed', page('missed'))),
       ...(await describeVisits(context, 'left_in_progress', page('left_in_progress'))),
     ],
-    counts,
     count: kinds.reduce((sum, { ids }) => sum + ids.length, 0),
     nextCursor: kinds.some(({ ids }) => ids.length > upTo) ? toCursor(upTo) : undefined,
   };

@@ -36,17 +36,26 @@ export async function visitsInTheWay(
   return rows;
 }
 
+export interface CheckOptions {
+  /** The visits return to where they were. If an absence had caught them there, it does again. */
+  puttingBack?: boolean;
+}
+
 /** Throws unless everyone is free, once all of `changes` has taken effect. */
-export async function checkTimes(context: CompanyContext, changes: readonly VisitChange[]) {
+export async function checkTimes(
+  context: CompanyContext,
+  changes: readonly VisitChange[],
+  { puttingBack }: CheckOptions,
+) {
   const claims = changes.filter(claimsTime);
   if (claims.length === 0) return;
   const placed = claims.map(({ after }) => after);
 
   const members = await lockMembers(context, [...new Set(placed.flatMap(crewOf))]);
-  for (const change of claims) assertCrewCanGo(change, members);
+  if (!puttingBack) for (const change of claims) assertCrewCanGo(change, members);
 
   const others = await visitsInTheWay(context, placed);
-  const timeOff = await timeOffDuring(context, cover(placed.map(spanOf)));
+  const timeOff = puttingBack ? [] : await timeOffDuring(context, cover(placed.map(spanOf)));
   const conflict = findEndStateConflict<Booked>(others, timeOff, placed);
   if (!conflict) return;
   if (conflict.code === 'time_off') throw conflictError(conflict);

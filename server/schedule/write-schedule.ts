@@ -8,10 +8,10 @@ import { publish } from '../live/publish';
 import { notifyOfChanges } from '../notifications/notify-of-changes';
 import { byId, findVisits } from '../visits/find-visits';
 import { checkPlaces } from './check-places';
-import { checkTimes } from './check-times';
+import { checkTimes, type CheckOptions } from './check-times';
 import { storeChanges, type StoreOptions } from './store-changes';
 
-export interface WriteOptions extends StoreOptions {
+export interface WriteOptions extends CheckOptions, StoreOptions {
   notifyCustomer?: boolean;
 }
 
@@ -40,7 +40,7 @@ export async function writeSchedule(
     context,
     changes.filter(claimsPlace).map(({ after }) => after),
   );
-  await checkTimes(context, changes);
+  await checkTimes(context, changes, options);
   await storeChanges(context, changes, options);
   const saved = await findVisits(context, ids);
   await notifyOfChanges(context, changes, saved, options.notifyCustomer);

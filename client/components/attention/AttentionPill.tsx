@@ -7,7 +7,7 @@ import { useAttentionCount } from './queries';
 export function AttentionPill({ compact, className }: { compact?: boolean; className?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useAttentionCount();
+  const count = useAttentionCount()?.count ?? 0;
   if (count === 0) return null;
 
   const words = t('attention.count', { count });

@@ -5,6 +5,6 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 const RECOUNT_MS = 5 * 60_000;
 
 export const useAttentionCount = () =>
-  useApiQuery('countAttention', {}, { refetchInterval: RECOUNT_MS }).data?.count ?? 0;
+  useApiQuery('countAttention', {}, { refetchInterval: RECOUNT_MS }).data;
 
 export const useAttention = () => useApiPages('listAttention', {});

@@ -1,4 +1,5 @@
 export { problems } from '@nightjar/domain/problems';
+export { attention } from './attention';
 export { auth } from './auth';
 export { booking } from './booking';
 export { catalogs } from './catalogs';
@@ -8,6 +9,7 @@ export { customers } from './customers';
 export { errors } from './errors';
 export { format } from './format';
 export { history } from './history';
+export { moves } from './moves';
 export { plan } from './plan';
 export { record, review, visit } from './record';
 export { repeats } from './repeats';

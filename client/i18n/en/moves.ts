@@ -1,9 +1,9 @@
 export const moves = {
   everyone: 'Whole team',
-  onwards: 'All visits to come',
   empty: {
     title: 'Nothing to move',
-    message: 'There are no scheduled visits here. Started and completed visits stay where they are.',
+    message:
+      'There are no scheduled visits here. Started and completed visits stay where they are.',
   },
   way: { label: 'How to move them', cover: 'Someone else', days: 'Other days' },
   takers: 'Who takes them',
@@ -32,8 +32,7 @@ export const moves = {
   outcome: { sameTime: 'Same time', newTime: 'New time', newDay: 'New day', stays: 'Not moved' },
   was: 'Was {{place}}',
   withHelpers: '{{place}}, helped by {{names}}',
-  noPlace: 'No free place was found. Choose one yourself',
-  leftAlone: 'Stays where it is',
+  noPlace: 'It has no new place. Choose one, or it stays here',
   notify: 'Email customers their new time',
   apply_zero: 'Nothing to move',
   apply_one: 'Move {{count}} visit',
@@ -45,8 +44,7 @@ export const moves = {
   undone_one: 'The visit is back where it was',
   undone_other: 'The {{count}} visits are back where they were',
   adjust: {
-    technician: 'Technician',
-    helpers: 'Helpers',
+    free: 'free',
     date: 'Date',
     start: 'Start',
     leave: 'Leave it',

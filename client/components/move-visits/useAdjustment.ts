@@ -1,0 +1,63 @@
+import { clock, date } from '@nightjar/domain/model/fields';
+import type { ProposedMove } from '@nightjar/domain/model/move-proposal';
+import type { Slot } from '@nightjar/domain/model/series';
+import { visitFields, type Visit } from '@nightjar/domain/model/visit';
+import { findAlternatives } from '@nightjar/domain/planning/alternatives';
+import { idsOf } from '@nightjar/domain/planning/free-time';
+import { findClash } from '@nightjar/domain/planning/occurrences';
+import { createDiary } from '@nightjar/domain/schedule/diary';
+import { findWarnings } from '@nightjar/domain/schedule/warnings';
+import { clockToMinute, minuteToClock, toIso } from '@nightjar/domain/time/dates';
+import { toInstant, toWall } from '@nightjar/domain/time/zone';
+import { useWatch } from 'react-hook-form';
+import type * as z from 'zod';
+import { useTeamDays } from '@/components/booking/queries';
+import { useZodForm } from '@/components/common/fields/useZodForm';
+import { useFormat } from '@/i18n/useFormat';
+
+const adjustment = visitFields
+  .pick({ technicianId: true, helperIds: true })
+  .extend({ date, time: clock });
+
+const toSlot = (values: z.infer<typeof adjustment>, zone: string): Slot => ({
+  technicianId: values.technicianId,
+  helperIds: values.helperIds?.filter((id) => id !== values.technicianId) ?? [],
+  startAt: toIso(toInstant(values.date, clockToMinute(values.time), zone)),
+});
+
+/** One row's form, checked as it is typed against the schedule as the proposal would leave it. */
+export function useAdjustment(
+  { visit, to }: ProposedMove,
+  others: Visit[],
+  onDone: (to: Slot) => void,
+) {
+  const { zone } = useFormat();
+  const { technicianId, helperIds, startAt } = to ?? visit;
+  const start = toWall(Date.parse(startAt), zone);
+  const form = useZodForm(
+    adjustment,
+    { technicianId, helperIds, date: start.date, time: minuteToClock(start.minute) },
+    (clean): void => {
+      if (!clash) onDone(toSlot(clean, zone));
+    },
+  );
+
+  const values = adjustment.safeParse(useWatch({ control: form.control })).data;
+  const placement = values && { ...visit, ...toSlot(values, zone) };
+  const day = useTeamDays(values?.date);
+  const moving = new Set(idsOf([visit, ...others]));
+  const staying = day.visits.filter(({ id }) => !moving.has(id));
+  const team = { ...day, diary: createDiary([...staying, ...others], day.timeOff) };
+  const clash = placement && findClash(team, placement);
+  return {
+    form,
+    placement,
+    clash,
+    date: values?.date,
+    members: day.members,
+    alternatives: clash && day.isLoaded ? findAlternatives(team, placement) : [],
+    warnings: placement && !clash ? findWarnings(team, placement, visit) : [],
+  };
+}
+
+export type Adjustment = ReturnType<typeof useAdjustment>;
