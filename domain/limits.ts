@@ -33,11 +33,12 @@ export const limits = {
   inviteDays: 7,
   resetCodeMinutes: 30,
   attemptWindowMinutes: 15,
-  /** Within that window. A person is one email address at one network address. */
+  /** Within that window. A person is one email address from one source, such as an office. */
   attempts: {
-    wrongPassword: { perPerson: 10, perAddress: 200, perEmail: 50 },
-    wrongCode: { perPerson: 10, perAddress: 200, perEmail: 50 },
-    resetMail: { perPerson: 3, perAddress: 100, perEmail: 10 },
-    signUp: { perPerson: 10, perAddress: 60, perEmail: 50 },
+    wrongPassword: { perPerson: 10, perSource: 200, perEmail: 50 },
+    wrongCode: { perPerson: 10, perSource: 200, perEmail: 50 },
+    resetMail: { perPerson: 3, perSource: 100, perEmail: 10 },
+    inviteMail: { perPerson: 10, perSource: 200, perEmail: 20 },
+    signUp: { perPerson: 10, perSource: 60, perEmail: 50 },
   },
 } as const;

@@ -14,7 +14,7 @@ export function authRoutes({ throttle }: Services) {
       action: (context: VisitorContext, input: Input) => Promise<Answer>,
     ) =>
     async (context: VisitorContext, input: Input) => {
-      const forgive = await throttle?.({ kind, ip: context.ip, email: input.email });
+      const forgive = await throttle?.({ kind, source: context.ip, email: input.email });
       const answer = await action(context, input);
       // A guess is counted before it is judged, or many sent at once would all get through.
       if (kind === 'wrongPassword' || kind === 'wrongCode') await forgive?.();

@@ -8,7 +8,8 @@ export type AttemptKind = keyof typeof limits.attempts;
 
 interface Attempt {
   kind: AttemptKind;
-  ip: string;
+  /** The network address, or for an invite the company. */
+  source: string;
   email: string;
 }
 
@@ -28,13 +29,13 @@ export function createThrottle(pool: pg.Pool): Throttle {
       points,
     });
 
-  return async ({ kind, ip, email }) => {
-    const { perPerson, perAddress, perEmail } = limits.attempts[kind];
+  return async ({ kind, source, email }) => {
+    const { perPerson, perSource, perEmail } = limits.attempts[kind];
     // Narrowest first, stopping at a refusal: one person who keeps on trying uses up neither the
     // allowance of their office's address nor that of the account's owner elsewhere.
     const counts = [
-      { points: perPerson, of: { ip, email } },
-      { points: perAddress, of: { ip } },
+      { points: perPerson, of: { source, email } },
+      { points: perSource, of: { source } },
       { points: perEmail, of: { email } },
     ].map(({ points, of }) => ({
       limiter: counter(points),

@@ -4,7 +4,7 @@ import { createInvite, listInvites, revokeInvite } from './invites';
 import { mailInvite } from './mail-invite';
 import { getMe, listMembers, setWorkingHours, updateMe, updateMember } from './members';
 
-export const teamRoutes = ({ settings }: Services) =>
+export const teamRoutes = ({ settings, throttle }: Services) =>
   ({
     getMe,
     updateMe,
@@ -14,6 +14,7 @@ export const teamRoutes = ({ settings }: Services) =>
     listInvites,
     revokeInvite,
     async createInvite(context, input) {
+      await throttle?.({ kind: 'inviteMail', source: context.company.id, email: input.email });
       const invite = await createInvite(context, input);
       await mailInvite(context, invite, settings.PUBLIC_URL);
       return invite;

@@ -1,0 +1,68 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { refusal } from '../support/client';
+import { at, createTeam, TODAY } from '../support/company';
+import { carryOut, named } from '../support/carry-out';
+import { startServer } from '../support/server';
+
+let server, team;
+beforeAll(async () => void (server = await startServer({ now: at('20:00') })));
+afterAll(() => server.stop());
+beforeEach(async () => void (team = await createTeam(server)));
+
+const complete = async (clock, record, booking) => carryOut(team.api, await team.book(clock, booking), record);
+const lastWeek = () => team.api.getReport({ from: '2027-06-09', to: TODAY });
+
+test('check 9: a waived visit is counted, but is not in revenue or the average', async () => {
+  await complete('09:00', { priceCents: 10_000, paymentStatus: 'paid' });
+  await complete('10:00', { priceCents: 20_000, paymentStatus: 'unpaid' });
+  await complete('11:00', { priceCents: 5000, paymentStatus: 'waived' });
+  expect(await lastWeek()).toMatchObject({ revenueCents: 30_000, averageTicketCents: 15_000, completedCount: 3 });
+});
+
+test('without completed or missed visits there is no average and no rate', async () => {
+  await team.book('09:00', { priceCents: 100 });
+  await team.api.cancelVisit(await team.book('10:00', { priceCents: 100 }));
+  expect(await lastWeek()).toMatchObject({ revenueCents: 0, averageTicketCents: null, completionRate: null, days: { length: 7 }, technicians: [] });
+});
+
+test('completion counts for the lead, and not for a helper', async () => {
+  await complete('09:00', {}, { helperIds: [team.ben.id] });
+  for (const { id: technicianId } of [team.ana, team.ben]) {
+    const visit = await team.book('10:00', { technicianId, priceCents: 100 });
+    await team.api.missVisit({ ...visit, reason: 'Locked' });
+  }
+  expect((await lastWeek()).technicians).toMatchObject([
+    { name: 'Ana Ruiz', completionRate: 0.5, revenueCents: 15_000 },
+    { name: 'Ben Okafor', completionRate: 0, revenueCents: 0 },
+  ]);
+});
+
+test("a visit counts on the company's day of its start, also when the clocks change", async () => {
+  const starts = ['13T04:45', '13T05:00', '14T04:45', '14T05:00', '15T03:45', '15T04:00'];
+  for (const [index, start] of starts.entries()) {
+    await complete('09:00', { priceCents: 10 ** index }, { startAt: `2027-03-${start}:00Z`, durationMin: 15 });
+  }
+  expect((await team.api.getReport({ from: '2027-03-13', to: '2027-03-14' })).days).toMatchObject([
+    { date: '2027-03-13', revenueCents: 110 },
+    { date: '2027-03-14', revenueCents: 11_000 },
+  ]);
+});
+
+test('products add up within a kind of measure, and pests under their present name', async () => {
+  const { id: productId } = await team.api.createProduct({ name: 'Spray', unit: 'l' });
+  const { id: pestId } = named(await team.api.listPests({}), 'Ant');
+  const use = (quantity, unit) => ({ productId, quantity, unit });
+  await complete('09:00', { pests: [{ pestId }], products: [use(0.1, 'l'), use(20, 'g')] });
+  await team.api.updatePest({ id: pestId, name: 'Black ant' });
+  await complete('10:00', { pests: [{ pestId }, { freeText: 'Bat' }], products: [use(200, 'ml')] });
+  await complete('11:00', { pests: [{ freeText: 'black ant' }] });
+  await complete('12:00', { pests: [{ pestId }, { pestId }, { freeText: 'BLACK ANT' }] });
+  expect(await lastWeek()).toMatchObject({
+    topPests: [{ name: 'Black ant', count: 4 }, { name: 'Bat', count: 1 }],
+    products: [use(20, 'g'), use(0.3, 'l')],
+  });
+});
+
+test.each([['2027-06-16'], ['2020-01-01']])('a range from %s to today is refused', async (from) => {
+  expect((await refusal(team.api.getReport({ from, to: TODAY }))).fields).toHaveProperty('to');
+});
