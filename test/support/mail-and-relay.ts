@@ -1,20 +1,7 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo, Server } from 'node:net';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-
-/** Listens on a free loopback port, and can go down and come back up on the same one. */
-async function onLoopback(server: Server) {
-  const listen = (port: number) => once(server.listen(port, '127.0.0.1'), 'listening');
-  await listen(0);
-  const { port } = server.address() as AddressInfo;
-  return {
-    host: `127.0.0.1:${port}`,
-    up: () => listen(port),
-    down: () => new Promise((resolve) => server.close(resolve)),
-  };
-}
+import { onLoopback } from './loopback';
 
 /** A real SMTP server that keeps what it receives, and knows no mailbox named "unknown". */
 export async function startMailServer() {
