@@ -1,4 +1,3 @@
-import { VisitFormScreen } from '@/components/booking/VisitFormScreen';
 import { CatalogsScreen } from '@/components/catalogs/CatalogsScreen';
 import { CustomerFormScreen } from '@/components/customers/CustomerFormScreen';
 import { CustomerScreen } from '@/components/customers/CustomerScreen';
@@ -54,15 +53,11 @@ export const stackScreens: StackScreens = {
     panel: true,
     component: WorkingHoursScreen,
   },
-  VisitForm: { path: 'book', access: 'office', panel: true, component: VisitFormScreen },
   TimeOffForm: { path: 'time-off', access: 'office', panel: true, component: TimeOffFormScreen },
-<<<<<<< HEAD
   VisitForm: { path: 'book', access: 'office', panel: true, component: VisitFormScreen },
   FindTime: { path: 'find-time', access: 'office', panel: true, component: FindTimeScreen },
-=======
   MoveVisits: { path: 'move-visits', access: 'office', panel: true, component: MoveVisitsScreen },
   Attention: { path: 'attention', access: 'office', panel: true, component: AttentionScreen },
->>>>>>> 956c9cb (Add the Move visits and Needs attention screens)
   Plan: { path: 'plan', access: 'member', component: PlanScreen },
   Visit: { path: 'visits/:id', access: 'member', component: VisitScreen },
 };
