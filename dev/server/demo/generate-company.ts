@@ -5,6 +5,7 @@ import { addDays, datesBetween, DAY, toIso } from '@nightjar/domain/time/dates';
 import { dateOf } from '@nightjar/domain/time/zone';
 import type { PublicContext } from '@nightjar/server/context';
 import { selectVisits } from '@nightjar/server/visits/select-visits';
+import { addAfterHoursVisit } from './after-hours-visit';
 import { addCatalogs } from './catalogs';
 import { addCustomers } from './customers';
 import type { Generation } from './generation';
@@ -14,7 +15,7 @@ import { addRepeats } from './repeats';
 import { storeStops } from './store-stops';
 import { addTeam, addTimeOff } from './team';
 
-const usualShape = {
+const defaultShape = {
   seed: 1,
   name: 'Port Alder Pest Control',
   timeZone: 'America/New_York',
@@ -28,16 +29,16 @@ const usualShape = {
   daysBack: 120,
   daysAhead: 42,
 };
-export type CompanyShape = typeof usualShape;
+export type CompanyShape = typeof defaultShape;
 
 const VISITS_PER_INSERT = 2000;
 
-/** Makes up a company with its past and coming work around `now`, in the caller's transaction. */
+/** Generates a company with past and future visits around `now`, in the caller's transaction. */
 export async function generateCompany(
   { db, now }: PublicContext,
-  given: Partial<CompanyShape> = {},
+  overrides: Partial<CompanyShape> = {},
 ) {
-  const shape = { ...usualShape, ...given };
+  const shape = { ...defaultShape, ...overrides };
   const founded = now - (shape.daysBack + 14) * DAY;
   const company = await db
     .insertInto('companies')
@@ -65,10 +66,11 @@ export async function generateCompany(
   const dates = datesBetween(addDays(today, -shape.daysBack), addDays(today, shape.daysAhead));
   const workload = { ...team, customers, services, diary, dates, visits: shape.visits };
   const batch: Stop[] = [];
-  const flush = () => storeStops(generation, batch.splice(0), team.scheduler.id);
+  const flushBatch = () => storeStops(generation, batch.splice(0), team.scheduler.id);
   for (const stops of planStops(generation, workload)) {
-    if (batch.push(...stops) >= VISITS_PER_INSERT) await flush();
+    if (batch.push(...stops) >= VISITS_PER_INSERT) await flushBatch();
   }
-  await flush();
+  await flushBatch();
+  await addAfterHoursVisit(generation, { ...team, customers, services });
   return { company, ...team, logins: demoLogins(shape.mailDomain) };
 }
