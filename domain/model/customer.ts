@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { clearable, email, name, notes, operationId, phone, stored } from './fields';
-import { pairedCoordinates, place, placeFields } from './place';
+import { checkChangedCoordinates, checkNewCoordinates, place, placeFields } from './place';
 import { visit } from './visit';
 
 export const customerType = z.enum(['residential', 'commercial']);
@@ -51,14 +51,14 @@ const customerFields = z.object({
 
 export const newCustomer = customerFields
   .extend({ type: customerType.default('residential'), operationId })
-  .superRefine(pairedCoordinates);
+  .superRefine(checkNewCoordinates);
 
 export const customerChanges = customerFields
   .extend({ archived: z.boolean() })
   .partial()
-  .superRefine(pairedCoordinates);
+  .superRefine(checkChangedCoordinates);
 
 const siteFields = z.object({ label: name, ...placeFields, accessNotes: clearable(notes) });
 
-export const newSite = siteFields.extend({ operationId }).superRefine(pairedCoordinates);
-export const siteChanges = siteFields.partial().superRefine(pairedCoordinates);
+export const newSite = siteFields.extend({ operationId }).superRefine(checkNewCoordinates);
+export const siteChanges = siteFields.partial().superRefine(checkChangedCoordinates);

@@ -35,6 +35,10 @@ export const clearable = <Schema extends z.ZodType<string, string>>(schema: Sche
     .pipe(z.nullable<z.ZodType<string, string>>(schema))
     .optional();
 
+/** An optional field for which null, as many serializers write an unset value, means omitted. */
+export const allowOmitted = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value: z.input<Schema>) => value ?? undefined, schema.optional()).optional();
+
 export const email = text(limits.emailLength, problems.email)
   .toLowerCase()
   .pipe(z.email(orRequired(problems.email)));
@@ -57,13 +61,28 @@ function inYearRange(value: string) {
   return year >= limits.year.min && year <= limits.year.max;
 }
 
-/** Comes out in UTC with milliseconds, so equal instants are equal strings and sort as text. */
-export const instant = z.iso
-  .datetime({ offset: true, ...orRequired(problems.instant) })
-  .refine(inYearRange, problems.year)
-  .transform((value) => toIso(Date.parse(value)));
+const ISO_INSTANT = /^(\d{4}-\d\d-\d\dT\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/;
+
+/** Expands the ISO 8601 forms that zod rejects: no seconds, and offsets such as -0400 or -04. */
+function toRfc3339(value: string) {
+  const match = typeof value === 'string' && ISO_INSTANT.exec(value);
+  if (!match) return value;
+  const [, dateTime, seconds = ':00', offsetHours = '+00', offsetMinutes = '00'] = match;
+  return `${dateTime}${seconds}${offsetHours}:${offsetMinutes}`;
+}
+
+/** The output is UTC with milliseconds, so equal instants are equal strings and sort as text. */
+export const instant = z.preprocess(
+  toRfc3339,
+  z.iso
+    .datetime({ offset: true, ...orRequired(problems.instant) })
+    .refine(inYearRange, problems.year)
+    .transform((value) => toIso(Date.parse(value))),
+);
 
 export const date = z.iso.date(orRequired(problems.date)).refine(inYearRange, problems.year);
+
+export const dateOrInstant = z.union([date, instant], problems.dateOrInstant);
 
 export const clock = z.iso.time({ precision: -1, ...orRequired(problems.clock) });
 
@@ -80,7 +99,7 @@ export const priceCents = z
 export const version = z.int32(orRequired()).nonnegative();
 
 /** Chosen by the caller; a write sent again with the same one takes effect once. */
-export const operationId = name.optional();
+export const operationId = allowOmitted(name);
 
 export const cursor = z.string().max(1000, problems.cursor).optional();
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { limits } from '../limits';
 import { problems } from '../problems';
-import { date, durationMin, id, ids, instant, stored } from './fields';
+import { dateOrInstant, durationMin, id, ids, stored } from './fields';
 
 export const opening = z.object({
   technicianId: stored.id,
@@ -12,8 +12,6 @@ export const opening = z.object({
     .describe("An estimate of the driving that it adds to the technician's day; null if unknown"),
 });
 export type Opening = z.infer<typeof opening>;
-
-const dateOrInstant = z.union([date, instant], problems.dateOrInstant);
 
 const inQuery = (number: z.ZodType<number, number>) =>
   z.preprocess((value: number | string) => (value ? Number(value) : value), number);

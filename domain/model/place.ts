@@ -22,15 +22,20 @@ export const placeFields = {
   lng: degrees(180, problems.longitude),
 };
 
-/** Coordinates are set, cleared or left alone as a pair. */
-export function pairedCoordinates(
-  { lat, lng }: Partial<Pick<Place, 'lat' | 'lng'>>,
-  context: z.RefinementCtx,
-) {
+type Coordinates = Partial<Pick<Place, 'lat' | 'lng'>>;
+
+/** On update, `lat` and `lng` are both numbers, both null or both omitted. */
+export function checkChangedCoordinates({ lat, lng }: Coordinates, context: z.RefinementCtx) {
   if (typeof lat === typeof lng) return;
   const path = [typeof lat === 'number' || lng === undefined ? 'lng' : 'lat'];
   context.addIssue({ code: 'custom', path, message: problems.halfCoordinates });
 }
+
+/** On creation, an omitted coordinate equals null. */
+export const checkNewCoordinates = (
+  { lat = null, lng = null }: Coordinates,
+  context: z.RefinementCtx,
+) => checkChangedCoordinates({ lat, lng }, context);
 
 export const addressText = ({ addressLine, city, postalCode }: Omit<Place, 'lat' | 'lng'>) =>
   [addressLine, [city, postalCode].filter(Boolean).join(' ')].filter(Boolean).join(', ');

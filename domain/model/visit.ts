@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { problems } from '../problems';
 import {
+  allowOmitted,
   clearable,
   durationMin,
   id,
@@ -57,11 +58,13 @@ export const visit = visitState.extend({
 });
 export type Visit = z.infer<typeof visit>;
 
+const helperIds = ids(limits.helpers);
+
 export const visitFields = z.object({
   customerId: id,
   siteId: id.nullish(),
   technicianId: id,
-  helperIds: ids(limits.helpers).optional(),
+  helperIds: helperIds.optional(),
   startAt: instant,
   durationMin,
   serviceType: name,
@@ -72,7 +75,8 @@ export const visitFields = z.object({
 export const notifyCustomer = z.boolean().optional().describe('Confirm to the customer by email');
 
 export const newVisit = visitFields.extend({
-  rebookedFromId: id.optional().describe('The missed visit that this one makes up for'),
+  helperIds: allowOmitted(helperIds),
+  rebookedFromId: allowOmitted(id).describe('The missed visit that this one makes up for'),
   notifyCustomer,
   operationId,
 });
@@ -84,10 +88,14 @@ export const visitChanges = visitFields
   .partial()
   .extend({ ...versioned.shape, notifyCustomer });
 
-export const move = visitFields
-  .pick({ technicianId: true, helperIds: true, startAt: true, durationMin: true })
-  .partial()
-  .extend({ id, version });
+export const move = z.object({
+  id,
+  version,
+  technicianId: allowOmitted(id),
+  helperIds: allowOmitted(helperIds),
+  startAt: allowOmitted(instant),
+  durationMin: allowOmitted(durationMin),
+});
 export type Move = z.infer<typeof move>;
 
 export const moves = z.object({
