@@ -44,7 +44,8 @@ export type StackParams = {
   VisitForm: VisitFormParams | undefined;
   FindTime: { customerId?: string } | undefined;
   MoveVisits:
-    { technicianId?: string; from?: string; to?: string; visitIds?: string[] } | undefined;
+    | { technicianId?: string; from?: string; to?: string; visitIds?: string[]; step?: 'review' }
+    | undefined;
   Attention: undefined;
   Plan: undefined;
   /** Behind the plan gate; otherwise it is a tab. */

@@ -1,8 +1,10 @@
 import type { AttentionKind } from '@nightjar/domain/model/attention';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/CardList';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormScreen } from '@/components/common/FormScreen';
@@ -10,9 +12,9 @@ import { QueryView } from '@/components/common/QueryView';
 import { Text } from '@/components/common/Text';
 import { HandedCard } from './HandedCard';
 import { useAttention, useAttentionCount } from './queries';
-import { keyOf, toRows, type Row } from './rows';
+import { buildRows, getRowKey, type Row } from './rows';
 import { UnplacedCard } from './UnplacedCard';
-import { Absence, CaughtCard, LeftInProgressCard, MissedCard } from './VisitCards';
+import { AbsenceBanner, CaughtCard, LeftInProgressCard, MissedCard } from './VisitCards';
 
 function Heading({ kind }: { kind: AttentionKind }) {
   const { t } = useTranslation();
@@ -27,13 +29,23 @@ function Heading({ kind }: { kind: AttentionKind }) {
   );
 }
 
-// The keys keep a recycled cell from carrying an open sheet or a spinner over to another item.
-function renderRow({ item: row }: { item: Row }) {
+// Each `key` resets a card's local state when FlashList recycles its cell for another item.
+function AttentionRow({ row, onExpand }: { row: Row; onExpand: () => void }) {
+  const { t } = useTranslation();
   switch (row.kind) {
     case 'heading':
       return <Heading kind={row.id} />;
     case 'absence':
-      return <Absence first={row.first} isAlone={row.isAlone} />;
+      return <AbsenceBanner firstItem={row.firstItem} itemCount={row.itemCount} />;
+    case 'expander':
+      return (
+        <Button
+          variant="quiet"
+          trailingIcon="expand-more"
+          label={t('attention.showAll')}
+          onPress={onExpand}
+        />
+      );
     case 'caught':
       return <CaughtCard key={row.id} item={row} />;
     case 'unplaced':
@@ -50,13 +62,14 @@ function renderRow({ item: row }: { item: Row }) {
 export function AttentionScreen({ navigation }: ScreenProps<'Attention'>) {
   const { t } = useTranslation();
   const query = useAttention();
-  const toSchedule = () => navigation.popTo('Tabs', { screen: 'Schedule' });
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const openSchedule = () => navigation.popTo('Tabs', { screen: 'Schedule' });
   const empty = (
     <EmptyState
       picture="done"
       title={t('attention.empty.title')}
       message={t('attention.empty.message')}
-      action={{ label: t('attention.empty.action'), onPress: toSchedule }}
+      action={{ label: t('attention.empty.action'), onPress: openSchedule }}
     />
   );
   return (
@@ -64,10 +77,12 @@ export function AttentionScreen({ navigation }: ScreenProps<'Attention'>) {
       <QueryView query={query} isEmpty={(items) => items.length === 0} empty={empty}>
         {(items) => (
           <CardList
-            data={toRows(items)}
-            keyExtractor={keyOf}
+            data={buildRows(items, expandedIds)}
+            keyExtractor={getRowKey}
             getItemType={({ kind }) => kind}
-            renderItem={renderRow}
+            renderItem={({ item }) => (
+              <AttentionRow row={item} onExpand={() => setExpandedIds([...expandedIds, item.id])} />
+            )}
             onEndReached={query.loadMore}
           />
         )}

@@ -5,30 +5,34 @@ import { View } from 'react-native';
 import { usePlaceWords } from '@/components/booking/usePlaceWords';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { ContactActions } from '@/components/common/ContactActions';
 import { dotted } from '@/components/common/dotted';
 import { Text } from '@/components/common/Text';
 import { useDismiss } from './useDismiss';
 
 interface Props {
   item: AttentionItem;
-  /** What is wrong, where the heading above does not say it all. */
+  /** Details of the problem that the group heading does not give. */
   note?: string;
+  /** Adds a Call button, for an item whose fix starts with calling the customer. */
+  phone?: string | null;
   fix: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
   children?: ReactNode;
 }
 
-const subjectOf = (item: AttentionItem) =>
+const getSubject = (item: AttentionItem) =>
   item.kind === 'unplaced' ? { ...item.series, ...item, addressLine: null } : item.visit;
 
-export function ItemCard({ item, note, fix, children }: Props) {
+export function ItemCard({ item, note, phone, fix, children }: Props) {
   const { t } = useTranslation();
   const words = usePlaceWords();
-  const subject = subjectOf(item);
+  const subject = getSubject(item);
   const { dismiss, busy } = useDismiss(item, subject.customerName);
 
   const buttons = (
     <View className="flex-row gap-2">
       <Button variant="outline" className="flex-1" {...fix} />
+      <ContactActions phone={phone} />
       <Button
         variant="quiet"
         label={t(item.kind === 'unplaced' ? 'attention.skip' : 'attention.dismiss')}
@@ -42,7 +46,7 @@ export function ItemCard({ item, note, fix, children }: Props) {
       <Text variant="strong">{subject.customerName}</Text>
       <Text>{words.place(subject)}</Text>
       <Text variant="small" tone="muted">
-        {dotted(subject.serviceType, subject.addressLine)}
+        {dotted(subject.serviceType, subject.addressLine, phone)}
       </Text>
       {note ? (
         <Text variant="smallStrong" tone="warning" className="pt-1">

@@ -3,30 +3,36 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useClashWords } from '@/components/booking/conflict/useClashWords';
 import { Banner } from '@/components/common/Banner';
+import { getMoveVisitsParams } from '@/components/team/move-visits-params';
 import { useFormat } from '@/i18n/useFormat';
 import { ItemCard } from './ItemCard';
 
-export function Absence({ first, isAlone }: { first: AttentionOf<'caught'>; isAlone: boolean }) {
+interface AbsenceBannerProps {
+  firstItem: AttentionOf<'caught'>;
+  itemCount: number;
+}
+
+export function AbsenceBanner({ firstItem: { clash, visit }, itemCount }: AbsenceBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { brief } = useClashWords();
-  const { timeOff, memberId } = first.clash;
-  const scope = timeOff
-    ? { technicianId: timeOff.memberId ?? undefined, from: timeOff.startAt, to: timeOff.endAt }
-    : { technicianId: memberId, from: first.visit.startAt };
+  const { timeOff, memberId } = clash;
+  const params = timeOff
+    ? getMoveVisitsParams(timeOff)
+    : ({ technicianId: memberId, from: visit.startAt, step: 'review' } as const);
   const moveAll = {
     label: t('attention.moveAll'),
-    onPress: () => navigation.navigate('MoveVisits', scope),
+    onPress: () => navigation.navigate('MoveVisits', params),
   };
   return (
-    <Banner tone="conflict" text={brief(first.clash)} action={isAlone ? undefined : moveAll} />
+    <Banner tone="conflict" text={brief(clash)} action={itemCount > 1 ? moveAll : undefined} />
   );
 }
 
 export function CaughtCard({ item }: { item: AttentionOf<'caught'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const onPress = () => navigation.navigate('MoveVisits', { visitIds: [item.id] });
+  const onPress = () => navigation.navigate('MoveVisits', { visitIds: [item.id], step: 'review' });
   return <ItemCard item={item} fix={{ label: t('attention.move'), icon: 'swap-horiz', onPress }} />;
 }
 
@@ -37,6 +43,7 @@ export function MissedCard({ item }: { item: AttentionOf<'missed'> }) {
   return (
     <ItemCard
       item={item}
+      phone={item.visit.customerPhone}
       note={item.visit.missedReason ?? t('attention.neverStarted')}
       fix={{ label: t('attention.rebook'), icon: 'event-repeat', onPress }}
     />

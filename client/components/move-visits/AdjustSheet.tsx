@@ -17,18 +17,22 @@ import { MultiPickerField } from '@/components/common/fields/MultiPickerField';
 import { PickerField } from '@/components/common/fields/PickerField';
 import { TimeField } from '@/components/common/fields/TimeField';
 import { Sheet } from '@/components/common/Sheet';
-import { memberOption } from './member-option';
+import { toMemberOption } from '@/components/team/member-option';
 import { useAdjustment, type Adjustment } from './useAdjustment';
 
 interface Props {
-  row: ProposedMove;
-  /** The proposal's other visits, where it would put them. */
-  others: Visit[];
-  onDone: (to: Slot | null) => void;
+  move: ProposedMove;
+  /** The proposal's other visits, with their proposed slots applied. */
+  otherVisits: Visit[];
+  /** `slot` is null to leave the visit unmoved. */
+  onSelect: (slot: Slot | null) => void;
   onClose: () => void;
 }
 
-function Verdict({ adjustment, onDone }: { adjustment: Adjustment } & Pick<Props, 'onDone'>) {
+function ConflictCheck({
+  adjustment,
+  onSelect,
+}: { adjustment: Adjustment } & Pick<Props, 'onSelect'>) {
   const { t } = useTranslation();
   const { brief, warning } = useClashWords();
   const words = usePlaceWords();
@@ -43,7 +47,7 @@ function Verdict({ adjustment, onDone }: { adjustment: Adjustment } & Pick<Props
           key={offer.technicianId + offer.startAt}
           label={words.place(offer, date)}
           note={t('moves.adjust.free')}
-          onPress={() => onDone(slotOf({ ...placement, ...offer }))}
+          onPress={() => onSelect(slotOf({ ...placement, ...offer }))}
         />
       ))}
       {[...new Set(warnings.map(warning))].map((text) => (
@@ -53,13 +57,13 @@ function Verdict({ adjustment, onDone }: { adjustment: Adjustment } & Pick<Props
   );
 }
 
-export function AdjustSheet({ row, others, onDone, onClose }: Props) {
+export function AdjustSheet({ move, otherVisits, onSelect, onClose }: Props) {
   const { t } = useTranslation();
-  const adjustment = useAdjustment(row, others, onDone);
+  const adjustment = useAdjustment(move, otherVisits, onSelect);
   const { form, members, clash } = adjustment;
   const options = members
-    .filter((member) => isBookable(member) || crewOf(row.to ?? row.visit).includes(member.id))
-    .map(memberOption);
+    .filter((member) => isBookable(member) || crewOf(move.to ?? move.visit).includes(member.id))
+    .map(toMemberOption);
 
   const footer = (
     <>
@@ -68,7 +72,7 @@ export function AdjustSheet({ row, others, onDone, onClose }: Props) {
         variant="outline"
         className="flex-1"
         label={t('moves.adjust.leave')}
-        onPress={() => onDone(null)}
+        onPress={() => onSelect(null)}
       />
       <Button
         large
@@ -80,13 +84,13 @@ export function AdjustSheet({ row, others, onDone, onClose }: Props) {
     </>
   );
   return (
-    <Sheet title={row.visit.customerName} onClose={onClose} footer={footer}>
+    <Sheet title={move.visit.customerName} onClose={onClose} footer={footer}>
       <Bound form={form} name="technicianId">
         {(field) => (
           <PickerField {...field} label={t('booking.crew.technician')} options={options} />
         )}
       </Bound>
-      {row.visit.helperIds.length > 0 && (
+      {move.visit.helperIds.length > 0 && (
         <Bound form={form} name="helperIds">
           {(field) => (
             <MultiPickerField
@@ -106,7 +110,7 @@ export function AdjustSheet({ row, others, onDone, onClose }: Props) {
           {(field) => <TimeField {...field} className="flex-1" label={t('moves.adjust.start')} />}
         </Bound>
       </View>
-      <Verdict adjustment={adjustment} onDone={onDone} />
+      <ConflictCheck adjustment={adjustment} onSelect={onSelect} />
     </Sheet>
   );
 }

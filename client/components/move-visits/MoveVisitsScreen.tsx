@@ -1,21 +1,26 @@
+import type { Visit } from '@nightjar/domain/model/visit';
+import { changesStart } from '@nightjar/domain/planning/proposed-move';
 import { dateOf } from '@nightjar/domain/time/zone';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
-import { EmptyState } from '@/components/common/EmptyState';
+import { FormLoader } from '@/components/common/FormLoader';
 import { FormScreen } from '@/components/common/FormScreen';
-import { QueryView } from '@/components/common/QueryView';
+import { toast } from '@/components/common/toast';
 import { instantsOf } from '@/components/schedule/queries';
 import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/i18n/useToday';
-import { useMovableVisits, type Scope } from './queries';
-import { ReviewFooter } from './ReviewFooter';
-import { ReviewList } from './ReviewList';
-import { TickList } from './TickList';
-import { useProposal } from './useProposal';
-import { useWishes } from './useWishes';
+import { NothingToMove } from './NothingToMove';
+import { useMovableVisits, type MoveScope } from './queries';
+import { ResultStep } from './ResultStep';
+import { ReviewStep } from './ReviewStep';
+import { SelectionStep } from './SelectionStep';
+import { useMoveOptions } from './useMoveOptions';
+import { useUndoMoves, type MoveResult } from './useUndoMoves';
 
-/** A technician alone means all their visits to come; the team alone, one day. */
-function useScope({ visitIds, technicianId, from, to }: Scope = {}): Scope {
+/** `from` defaults to today. `to` defaults to the end of that day, unless `technicianId` is set. */
+function useScope({ visitIds, technicianId, from, to }: MoveScope = {}): MoveScope {
   const { zone } = useFormat();
   const today = useToday();
   if (visitIds) return { visitIds };
@@ -24,46 +29,69 @@ function useScope({ visitIds, technicianId, from, to }: Scope = {}): Scope {
   return { technicianId, from: from ?? day.from, to: to ?? (technicianId ? undefined : day.to) };
 }
 
-/** Tick visits and say who or when, then review the proposal and apply it, all or none. */
-export function MoveVisitsScreen({ route }: ScreenProps<'MoveVisits'>) {
-  const { t } = useTranslation();
-  const scope = useScope(route.params);
-  const visits = useMovableVisits(scope);
-  const wishes = useWishes(scope, visits.data ?? []);
-  const proposal = useProposal(wishes.request);
-  const title = t('screens.MoveVisits');
+interface MoveStepsProps {
+  scope: MoveScope;
+  visits: Visit[];
+  startsAtReview: boolean;
+}
 
-  if (proposal.rows) {
+function MoveSteps({ scope, visits, startsAtReview }: MoveStepsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const options = useMoveOptions(scope, visits);
+  const { undoMoves } = useUndoMoves();
+  const [request, setRequest] = useState(
+    startsAtReview && visits.length > 0 ? options.request : null,
+  );
+  const [result, setResult] = useState<MoveResult>();
+
+  /** Skips the result step if no start time changed, since there is no customer to contact. */
+  function showResult(applied: MoveResult) {
+    if (applied.moves.some(changesStart)) return setResult(applied);
+    navigation.goBack();
+    toast(t('moves.moved', { count: applied.savedVisits.length }), {
+      label: t('common.undo'),
+      onPress: () => undoMoves(applied),
+    });
+  }
+
+  if (result) return <ResultStep result={result} />;
+  if (request) {
     return (
-      <FormScreen
-        title={title}
-        scroll={false}
-        form={proposal.applying}
-        onBack={proposal.drop}
-        footer={<ReviewFooter proposal={proposal} />}
-      >
-        <ReviewList rows={proposal.rows} proposal={proposal} />
+      <ReviewStep
+        scope={scope}
+        request={request}
+        isFirstStep={startsAtReview}
+        onEditOptions={() => setRequest(null)}
+        onApplied={showResult}
+      />
+    );
+  }
+  if (visits.length === 0) {
+    return (
+      <FormScreen title={t('screens.MoveVisits')} scroll={false}>
+        <NothingToMove />
       </FormScreen>
     );
   }
-
-  const empty = (
-    <EmptyState
-      picture="calendar"
-      title={t('moves.empty.title')}
-      message={t('moves.empty.message')}
+  return (
+    <SelectionStep
+      scope={scope}
+      visits={visits}
+      options={options}
+      onSubmit={() => setRequest(options.request)}
     />
   );
+}
+
+export function MoveVisitsScreen({ route: { params } }: ScreenProps<'MoveVisits'>) {
+  const { t } = useTranslation();
+  const scope = useScope(params);
   return (
-    <FormScreen
-      title={title}
-      scroll={false}
-      form={visits.data?.length ? proposal.finding : undefined}
-      submitLabel={t('moves.propose')}
-    >
-      <QueryView query={visits} isEmpty={(list) => list.length === 0} empty={empty}>
-        {(list) => <TickList scope={scope} visits={list} wishes={wishes} />}
-      </QueryView>
-    </FormScreen>
+    <FormLoader title={t('screens.MoveVisits')} query={useMovableVisits(scope)}>
+      {({ items }) => (
+        <MoveSteps scope={scope} visits={items} startsAtReview={params?.step === 'review'} />
+      )}
+    </FormLoader>
   );
 }

@@ -1,3 +1,4 @@
+import { changesStart, listMovedVisits } from '@nightjar/domain/planning/proposed-move';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
@@ -7,51 +8,53 @@ import { FormError } from '@/components/common/FormError';
 import { isRefusal } from '@/services/errors';
 import type { Proposal } from './useProposal';
 
-export function ReviewFooter({ proposal }: { proposal: Proposal }) {
+const isOutdatedError = (error: unknown) =>
+  isRefusal(error, 'visit_conflict', 'time_off', 'version_mismatch', 'wrong_status', 'invalid');
+
+interface ReviewFooterProps {
+  proposal: Proposal;
+  onEditOptions: () => void;
+}
+
+export function ReviewFooter({ proposal, onEditOptions }: ReviewFooterProps) {
   const { t } = useTranslation();
-  const { rows, finding, applying, moveCount } = proposal;
-  const hasNewTimes = rows?.some(({ visit, to }) => to && to.startAt !== visit.startAt);
+  const { moves, error } = proposal;
+  const movedCount = listMovedVisits(moves).length;
 
   return (
     <View className="flex-1 gap-2">
-      {isRefusal(
-        applying.error,
-        'visit_conflict',
-        'time_off',
-        'version_mismatch',
-        'wrong_status',
-        'invalid',
-      ) ? (
+      {isOutdatedError(error) ? (
         <Banner
           tone="conflict"
           text={t('moves.refused')}
-          action={{ label: t('moves.proposeAgain'), onPress: finding.submit }}
+          action={{ label: t('moves.proposeAgain'), onPress: proposal.reloadProposal }}
         />
       ) : (
-        <FormError error={applying.error} />
+        <FormError error={error} />
       )}
-      {hasNewTimes && (
+      {moves.some(changesStart) && (
         <CheckboxRow
           label={t('moves.notify')}
-          value={proposal.notifyCustomer}
-          onChange={proposal.setNotifyCustomer}
+          value={proposal.isEmailChecked}
+          onChange={proposal.setIsEmailChecked}
         />
       )}
       <View className="flex-row gap-2">
         <Button
           large
           variant="outline"
+          icon="tune"
           className="flex-1"
-          label={t('common.back')}
-          onPress={proposal.drop}
+          label={t('moves.options')}
+          onPress={onEditOptions}
         />
         <Button
           large
           className="flex-1"
-          label={t('moves.apply', { count: moveCount })}
-          disabled={moveCount === 0}
-          busy={applying.busy}
-          onPress={applying.submit}
+          label={t('moves.apply', { count: movedCount })}
+          disabled={movedCount === 0}
+          busy={proposal.isApplying || proposal.query.isFetching}
+          onPress={proposal.applyMoves}
         />
       </View>
     </View>

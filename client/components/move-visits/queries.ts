@@ -1,38 +1,40 @@
+import type { Api, Input } from '@nightjar/domain/api/calls';
 import { limits } from '@nightjar/domain/limits';
+import type { ProposalRequest } from '@nightjar/domain/model/move-proposal';
 import type { Visit } from '@nightjar/domain/model/visit';
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import type { StackParams } from '@/app/routes';
-import { useApiPages } from '@/hooks/useApiPages';
-import { apiQueryOptions } from '@/hooks/useApiQuery';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useServices } from '@/hooks/useServices';
 
-export type Scope = NonNullable<StackParams['MoveVisits']>;
+export type MoveScope = Omit<NonNullable<StackParams['MoveVisits']>, 'step'>;
 
-const asOneQuery = (results: UseQueryResult<Visit>[]) => ({
-  data: results.every(({ data }) => data) ? results.flatMap(({ data }) => data ?? []) : undefined,
-  error: results.find(({ error }) => error)?.error,
-  fetchStatus: results.find(({ fetchStatus }) => fetchStatus !== 'idle')?.fetchStatus ?? 'idle',
-  refetch: () => Promise.all(results.map(({ refetch }) => refetch())),
-});
+const isScheduled = ({ status }: Visit) => status === 'scheduled';
 
-/** The scheduled visits in scope, once all are loaded, up to as many as one move can take. */
-export function useMovableVisits({ visitIds, ...range }: Scope) {
-  const { api } = useServices();
-  const named = useQueries({
-    queries: (visitIds ?? []).map((id) => apiQueryOptions(api, 'getVisit', { id })),
-    combine: asOneQuery,
-  });
-  const listed = useApiPages('listVisits', range, { enabled: !visitIds });
-  const { hasNextPage, isFetching, isError, fetchNextPage } = listed;
-  const loaded = listed.data?.length;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage, loaded]);
-
-  const query = visitIds ? named : listed;
-  const scheduled = hasNextPage
-    ? undefined
-    : query.data?.filter(({ status }) => status === 'scheduled');
-  return { ...query, data: scheduled?.slice(0, limits.moves) };
+async function fetchAllPages(api: Api, filter: Input<'listVisits'>): Promise<Visit[]> {
+  const { items, nextCursor } = await api.listVisits(filter);
+  if (!nextCursor) return items;
+  return [...items, ...(await fetchAllPages(api, { ...filter, cursor: nextCursor }))];
 }
+
+async function fetchMovableVisits(api: Api, { visitIds, ...filter }: MoveScope) {
+  const visits = visitIds
+    ? await Promise.all(visitIds.map((id) => api.getVisit({ id })))
+    : await fetchAllPages(api, filter);
+  return { items: visits.filter(isScheduled).slice(0, limits.moves) };
+}
+
+/** The scheduled visits in `scope`, up to `limits.moves`. Not cached: a stale list omits visits. */
+export function useMovableVisits(scope: MoveScope) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['listVisits', scope, 'movable'],
+    queryFn: () => fetchMovableVisits(api, scope),
+    gcTime: 0,
+    meta: { stored: false },
+  });
+}
+
+/** `staleTime: 'static'` stops live updates from replacing a proposal during its review. */
+export const useProposalQuery = (request: ProposalRequest) =>
+  useApiQuery('proposeMoves', request, { staleTime: 'static', gcTime: 0 });

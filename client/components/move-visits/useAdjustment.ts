@@ -15,39 +15,39 @@ import { useTeamDays } from '@/components/booking/queries';
 import { useZodForm } from '@/components/common/fields/useZodForm';
 import { useFormat } from '@/i18n/useFormat';
 
-const adjustment = visitFields
+const adjustmentSchema = visitFields
   .pick({ technicianId: true, helperIds: true })
   .extend({ date, time: clock });
 
-const toSlot = (values: z.infer<typeof adjustment>, zone: string): Slot => ({
+const toSlot = (values: z.infer<typeof adjustmentSchema>, zone: string): Slot => ({
   technicianId: values.technicianId,
   helperIds: values.helperIds?.filter((id) => id !== values.technicianId) ?? [],
   startAt: toIso(toInstant(values.date, clockToMinute(values.time), zone)),
 });
 
-/** One row's form, checked as it is typed against the schedule as the proposal would leave it. */
+/** The form of one move, validated against the schedule with `otherVisits` already moved. */
 export function useAdjustment(
   { visit, to }: ProposedMove,
-  others: Visit[],
-  onDone: (to: Slot) => void,
+  otherVisits: Visit[],
+  onSelect: (slot: Slot) => void,
 ) {
   const { zone } = useFormat();
   const { technicianId, helperIds, startAt } = to ?? visit;
   const start = toWall(Date.parse(startAt), zone);
   const form = useZodForm(
-    adjustment,
+    adjustmentSchema,
     { technicianId, helperIds, date: start.date, time: minuteToClock(start.minute) },
-    (clean): void => {
-      if (!clash) onDone(toSlot(clean, zone));
+    (submitted): void => {
+      if (!clash) onSelect(toSlot(submitted, zone));
     },
   );
 
-  const values = adjustment.safeParse(useWatch({ control: form.control })).data;
+  const values = adjustmentSchema.safeParse(useWatch({ control: form.control })).data;
   const placement = values && { ...visit, ...toSlot(values, zone) };
   const day = useTeamDays(values?.date);
-  const moving = new Set(idsOf([visit, ...others]));
-  const staying = day.visits.filter(({ id }) => !moving.has(id));
-  const team = { ...day, diary: createDiary([...staying, ...others], day.timeOff) };
+  const movedIds = new Set(idsOf([visit, ...otherVisits]));
+  const unmovedVisits = day.visits.filter(({ id }) => !movedIds.has(id));
+  const team = { ...day, diary: createDiary([...unmovedVisits, ...otherVisits], day.timeOff) };
   const clash = placement && findClash(team, placement);
   return {
     form,

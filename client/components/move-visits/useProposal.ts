@@ -1,71 +1,75 @@
 import type { ProposalRequest, ProposedMove } from '@nightjar/domain/model/move-proposal';
-import type { Visit } from '@nightjar/domain/model/visit';
+import type { Slot } from '@nightjar/domain/model/series';
 import { slotOf } from '@nightjar/domain/planning/free-time';
-import { useNavigation } from '@react-navigation/native';
+import {
+  changesStart,
+  createProposedMove,
+  getMoveOutcome,
+  listMovedVisits,
+  moveOutcomes,
+} from '@nightjar/domain/planning/proposed-move';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirmDiscard } from '@/components/common/confirm-discard';
-import type { FormStatus } from '@/components/common/FormFooter';
-import { toast, toastError, toastOutcome } from '@/components/common/toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOperationId } from '@/hooks/useOperationId';
-import { movedVisits } from './outcome';
+import { useFormat } from '@/i18n/useFormat';
+import { useProposalQuery } from './queries';
+import type { MoveResult } from './useUndoMoves';
 
-const refOf = ({ id, version }: Visit) => ({ id, version });
+function sortByOutcome(moves: readonly ProposedMove[], zone: string) {
+  const getRank = (move: ProposedMove) => moveOutcomes.indexOf(getMoveOutcome(move, zone));
+  return [...moves].sort((a, b) => getRank(a) - getRank(b));
+}
 
-/** A proposal from asking for it, through the office's adjustments, to applying and undoing it. */
-export function useProposal(request: ProposalRequest) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { operationId } = useOperationId();
-  const [rows, setRows] = useState<ProposedMove[] | null>(null);
-  const [notifyCustomer, setNotifyCustomer] = useState(false);
+/** The server's proposal for `request`, merged with the user's adjustments. */
+export function useProposal(request: ProposalRequest, onApplied: (result: MoveResult) => void) {
+  const { zone } = useFormat();
+  const { operationId, renew: renewOperationId } = useOperationId();
+  const query = useProposalQuery(request);
+  const mutation = useApiMutation('moveVisits');
+  const [adjustments, setAdjustments] = useState<Record<string, ProposedMove>>({});
+  const [isEmailChecked, setIsEmailChecked] = useState(false);
 
-  const undo = useApiMutation('undoMoves');
-  const move = useApiMutation('moveVisits', {
-    onSuccess({ items }) {
-      const count = items.length;
-      const takeBack = () =>
-        undo.mutateAsync({ visits: items.map(refOf), notifyCustomer, operationId });
-      toast(t('moves.moved', { count }), {
-        label: t('common.undo'),
-        onPress: () => toastOutcome(takeBack(), t('moves.undone', { count })),
-      });
-    },
-  });
-  const propose = useApiMutation('proposeMoves', { onSuccess: ({ items }) => show(items) });
+  // Sorted before the merge, so that a row keeps its index when it is adjusted.
+  const moves = sortByOutcome(query.data?.items ?? [], zone).map(
+    (move) => adjustments[move.visit.id] ?? move,
+  );
 
-  function show(next: ProposedMove[] | null) {
-    move.reset();
-    setRows(next);
+  function adjustMove({ visit }: ProposedMove, slot: Slot | null) {
+    mutation.reset();
+    setAdjustments({ ...adjustments, [visit.id]: createProposedMove(visit, slot) });
   }
 
-  const moves = movedVisits(rows ?? []).map((visit) => ({ ...refOf(visit), ...slotOf(visit) }));
-  const isAdjusted = rows !== propose.data?.items;
-  const finding: FormStatus = {
-    submit: () =>
-      request.visitIds.length > 0 ? propose.mutate(request) : toastError(t('moves.noneTicked')),
-    busy: propose.isPending,
-    error: propose.error,
-  };
-  const applying: FormStatus = {
-    submit: () =>
-      move.mutate({ moves, notifyCustomer, operationId }, { onSuccess: () => navigation.goBack() }),
-    busy: move.isPending || propose.isPending,
-    dirty: isAdjusted && !move.isPending && !move.isSuccess,
-    error: propose.error ?? move.error,
-  };
+  function reloadProposal() {
+    mutation.reset();
+    setAdjustments({});
+    renewOperationId();
+    void query.refetch();
+  }
+
+  function applyMoves() {
+    const notifyCustomer = isEmailChecked && moves.some(changesStart);
+    const changes = listMovedVisits(moves).map((visit) => ({
+      id: visit.id,
+      version: visit.version,
+      ...slotOf(visit),
+    }));
+    mutation.mutate(
+      { moves: changes, notifyCustomer, operationId },
+      { onSuccess: ({ items }) => onApplied({ moves, savedVisits: items, notifyCustomer }) },
+    );
+  }
 
   return {
-    rows,
-    finding,
-    applying,
-    moveCount: moves.length,
-    notifyCustomer,
-    setNotifyCustomer,
-    adjust: (changed: ProposedMove) =>
-      show(rows?.map((row) => (row.visit.id === changed.visit.id ? changed : row)) ?? null),
-    drop: () => (isAdjusted ? void confirmDiscard(() => show(null)) : show(null)),
+    query,
+    moves,
+    error: mutation.error ?? query.error,
+    isApplying: mutation.isPending,
+    isDirty: Object.keys(adjustments).length > 0 && !mutation.isPending && !mutation.isSuccess,
+    isEmailChecked,
+    setIsEmailChecked,
+    adjustMove,
+    reloadProposal,
+    applyMoves,
   };
 }
 

@@ -8,18 +8,18 @@ import { useSaveMember } from './useSaveMember';
 
 export function DeactivateButton({ member: { id, name } }: { member: Member }) {
   const { t } = useTranslation();
-  const { save, busy } = useSaveMember();
+  const { saveMember, isPending } = useSaveMember();
 
   async function deactivate() {
-    const sure = await confirm({
+    const isConfirmed = await confirm({
       title: t('team.access.title', { name }),
       message: t('team.access.message'),
       confirmLabel: t('team.access.deactivate'),
       icon: 'person-off',
       danger: true,
     });
-    if (sure)
-      await toastOutcome(save({ id, active: false }), t('team.access.deactivated', { name }));
+    if (!isConfirmed) return;
+    await toastOutcome(saveMember({ id, active: false }), t('team.access.deactivated', { name }));
   }
 
   return (
@@ -28,7 +28,7 @@ export function DeactivateButton({ member: { id, name } }: { member: Member }) {
       icon="person-off"
       className="mt-2 self-start"
       label={t('team.access.deactivate')}
-      busy={busy}
+      busy={isPending}
       onPress={deactivate}
     />
   );
@@ -42,10 +42,11 @@ export function DeactivatedBanner({
   canEdit: boolean;
 }) {
   const { t } = useTranslation();
-  const { save } = useSaveMember();
+  const { saveMember } = useSaveMember();
   const reactivate = {
     label: t('team.access.reactivate'),
-    onPress: () => toastOutcome(save({ id, active: true }), t('team.access.reactivated', { name })),
+    onPress: () =>
+      toastOutcome(saveMember({ id, active: true }), t('team.access.reactivated', { name })),
   };
   return (
     <Banner

@@ -26,7 +26,7 @@ export function MemberList({ selectedId, onOpen, children }: MemberListProps) {
   return (
     <QueryView query={useMembers()}>
       {({ items }) => (
-        <ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled">
           <View className="p-2 pb-24">
             {activeFirst(items).map(({ id, name, role, active, colorIndex }) => (
               <ListRow

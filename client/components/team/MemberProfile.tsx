@@ -15,6 +15,7 @@ import { HoursSummary } from './HoursSummary';
 import { DeactivateButton, DeactivatedBanner } from './MemberAccess';
 import { MemberSheet } from './MemberSheet';
 import { useMember } from './queries';
+import { RemainingVisitsBanner } from './RemainingVisitsBanner';
 import { TimeOffList } from './TimeOffList';
 
 /** One member, for a screen of its own or the pane beside the list. */
@@ -44,13 +45,14 @@ export function MemberProfile({ id }: { id: string }) {
             }
           />
           {!member.active && <DeactivatedBanner member={member} canEdit={isAdmin} />}
+          {!isBookable(member) && <RemainingVisitsBanner memberId={id} />}
           <Facts
             facts={[
               [t('team.field.email'), member.email],
               [t('team.field.licenceNumber'), member.licenceNumber],
             ]}
           />
-          <HoursSummary member={member} />
+          {isBookable(member) && <HoursSummary member={member} />}
           <Section
             title={t('team.timeOff.title')}
             action={

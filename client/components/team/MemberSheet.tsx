@@ -11,9 +11,9 @@ import { useSaveMember } from './useSaveMember';
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const { t } = useTranslation();
-  const { save } = useSaveMember();
+  const { saveMember } = useSaveMember();
   const form = useZodForm(memberChanges, member, async (values): Promise<void> => {
-    await save({ ...changedFields(form.formState.defaultValues, values), id: member.id });
+    await saveMember({ ...changedFields(form.formState.defaultValues, values), id: member.id });
     onClose();
   });
 

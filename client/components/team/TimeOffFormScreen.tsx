@@ -1,7 +1,6 @@
 import { date } from '@nightjar/domain/model/fields';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
-import { Avatar } from '@/components/common/Avatar';
 import { Banner } from '@/components/common/Banner';
 import { Bound } from '@/components/common/fields/Bound';
 import { PickerField } from '@/components/common/fields/PickerField';
@@ -13,6 +12,8 @@ import { toast } from '@/components/common/toast';
 import { useOperationId } from '@/hooks/useOperationId';
 import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/i18n/useToday';
+import { toMemberOption } from './member-option';
+import { getMoveVisitsParams } from './move-visits-params';
 import { useCreateTimeOff, useHasScheduledVisits, useMembers } from './queries';
 import { EVERYONE, timeOffForm } from './time-off-form';
 import { TimeOffWhen } from './TimeOffWhen';
@@ -24,7 +25,7 @@ export function TimeOffFormScreen({ route: { params }, navigation }: ScreenProps
   const hasScheduledVisits = useHasScheduledVisits();
   const { operationId } = useOperationId();
   const day = date.catch(useToday()).parse(params?.date);
-  const blank = {
+  const defaultValues = {
     memberId: params?.memberId ?? '',
     wholeDays: true,
     firstDay: day,
@@ -34,10 +35,10 @@ export function TimeOffFormScreen({ route: { params }, navigation }: ScreenProps
     reason: '',
   };
 
-  const form = useZodForm(timeOffForm(useFormat().zone), blank, async (timeOff) => {
-    const { memberId, startAt, endAt } = await create.mutateAsync({ ...timeOff, operationId });
-    const covered = { technicianId: memberId ?? undefined, from: startAt, to: endAt };
-    if (await hasScheduledVisits(covered)) navigation.replace('MoveVisits', covered);
+  const form = useZodForm(timeOffForm(useFormat().zone), defaultValues, async (timeOff) => {
+    const saved = await create.mutateAsync({ ...timeOff, operationId });
+    const { step, ...scope } = getMoveVisitsParams(saved);
+    if (await hasScheduledVisits(scope)) navigation.replace('MoveVisits', { ...scope, step });
     else navigation.goBack();
     toast(t('team.timeOff.added'));
   });
@@ -46,15 +47,9 @@ export function TimeOffFormScreen({ route: { params }, navigation }: ScreenProps
     {
       value: EVERYONE,
       label: t('team.timeOff.everyone'),
-      leading: <Icon name="groups" size={32} color="muted" />,
+      leading: <Icon name="groups" size={36} color="muted" />,
     },
-    ...(members.data?.items ?? [])
-      .filter(({ active }) => active)
-      .map(({ id, name, colorIndex }) => ({
-        value: id,
-        label: name,
-        leading: <Avatar name={name} colorIndex={colorIndex} size={32} />,
-      })),
+    ...(members.data?.items ?? []).filter(({ active }) => active).map(toMemberOption),
   ];
 
   return (

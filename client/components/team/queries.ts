@@ -1,4 +1,4 @@
-import type { Input } from '@nightjar/domain/api/calls';
+import type { Input, Output } from '@nightjar/domain/api/calls';
 import { notFound } from '@nightjar/domain/api/errors';
 import { isBookable, type Member } from '@nightjar/domain/model/member';
 import { toIso } from '@nightjar/domain/time/dates';
@@ -40,20 +40,26 @@ export function useMember(id: string) {
 
 export const useInvites = () => useApiQuery('listInvites', {});
 
-export function useUpcomingTimeOff(memberId?: string) {
-  const from = toIso(toInstant(useToday(), 0, useSession().company.timeZone));
-  return useApiQuery('listTimeOff', { from, memberId });
+export const useStartOfToday = () => toIso(toInstant(useToday(), 0, useSession().company.timeZone));
+
+export const useUpcomingTimeOff = (memberId?: string) =>
+  useApiQuery('listTimeOff', { from: useStartOfToday(), memberId });
+
+/** A page with a `nextCursor` counts as true, since later pages may hold scheduled visits. */
+const hasScheduledVisits = ({ items, nextCursor }: Output<'listVisits'>) =>
+  nextCursor !== undefined || items.some(({ status }) => status === 'scheduled');
+
+export function useHasUpcomingVisits(technicianId: string) {
+  const filter = { technicianId, from: useStartOfToday() };
+  const options = { select: hasScheduledVisits, gcTime: 0, meta: { stored: false } };
+  return useApiQuery('listVisits', filter, options).data ?? false;
 }
 
-/** Asked after a save, so it never fails: when it cannot tell, it is safer to say yes. */
+/** The check runs after a successful save, so a failed request resolves to true, not an error. */
 export function useHasScheduledVisits() {
   const { api } = useServices();
   return (filter: Input<'listVisits'>) =>
-    api.listVisits(filter).then(
-      ({ items, nextCursor }) =>
-        nextCursor !== undefined || items.some(({ status }) => status === 'scheduled'),
-      () => true,
-    );
+    api.listVisits(filter).then(hasScheduledVisits, () => true);
 }
 
 export const useUpdateMember = () => useApiMutation('updateMember');

@@ -1,19 +1,21 @@
 import type { Input } from '@nightjar/domain/api/calls';
-import { toIso } from '@nightjar/domain/time/dates';
 import { useNavigation } from '@react-navigation/native';
-import { useHasScheduledVisits, useUpdateMember } from './queries';
+import { useHasScheduledVisits, useStartOfToday, useUpdateMember } from './queries';
 
-/** Saves a member. If that leaves their upcoming visits with nobody, it leads on to moving them. */
+/** `saveMember` opens Move visits if the member is no longer bookable but has scheduled visits. */
 export function useSaveMember() {
   const navigation = useNavigation();
-  const update = useUpdateMember();
+  const mutation = useUpdateMember();
   const hasScheduledVisits = useHasScheduledVisits();
+  const from = useStartOfToday();
 
-  async function save(changes: Input<'updateMember'>) {
-    await update.mutateAsync(changes);
+  async function saveMember(changes: Input<'updateMember'>) {
+    await mutation.mutateAsync(changes);
     if (changes.active !== false && changes.takesVisits !== false) return;
-    const ahead = { technicianId: changes.id, from: toIso(Date.now()) };
-    if (await hasScheduledVisits(ahead)) navigation.navigate('MoveVisits', ahead);
+    const technicianId = changes.id;
+    if (await hasScheduledVisits({ technicianId, from })) {
+      navigation.navigate('MoveVisits', { technicianId, step: 'review' });
+    }
   }
-  return { save, busy: update.isPending };
+  return { saveMember, isPending: mutation.isPending };
 }

@@ -18,6 +18,7 @@ export const attention = {
   dismissed: '{{customer}} taken off the list',
   restored: '{{customer}} is back on the list',
   move: 'Move',
+  showAll: 'Show all',
   moveAll: 'Move all',
   rebook: 'Rebook',
   open: 'Open visit',

@@ -13,6 +13,8 @@ export const team = {
   },
   takesVisits: 'Takes visits',
   takesVisitsHint: 'Has a column on the schedule and can be booked.',
+  remainingVisits: 'Upcoming visits are still booked with this member.',
+  moveVisits: 'Move visits',
   access: {
     deactivate: 'Deactivate',
     title: 'Deactivate {{name}}?',

@@ -1,0 +1,36 @@
+import type { ProposedMove } from '@nightjar/domain/model/move-proposal';
+import type { Visit } from '@nightjar/domain/model/visit';
+import { useTranslation } from 'react-i18next';
+import { toast, toastError } from '@/components/common/toast';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useOperationId } from '@/hooks/useOperationId';
+import { isRefusal } from '@/services/errors';
+
+export interface MoveResult {
+  /** The proposal as it was applied, including the visits that were not moved. */
+  moves: ProposedMove[];
+  savedVisits: Visit[];
+  notifyCustomer: boolean;
+}
+
+/** `undoMoves` reports its outcome in a toast and resolves to whether it succeeded. */
+export function useUndoMoves() {
+  const { t } = useTranslation();
+  const { operationId } = useOperationId();
+  const mutation = useApiMutation('undoMoves');
+
+  async function undoMoves({ savedVisits, notifyCustomer }: MoveResult) {
+    const visits = savedVisits.map(({ id, version }) => ({ id, version }));
+    try {
+      await mutation.mutateAsync({ visits, notifyCustomer, operationId });
+    } catch (error) {
+      const isOutdated = isRefusal(error, 'visit_conflict', 'version_mismatch', 'wrong_status');
+      toastError(isOutdated ? t('moves.undoRefused') : error);
+      return false;
+    }
+    toast(t('moves.undone', { count: visits.length }));
+    return true;
+  }
+
+  return { undoMoves, isPending: mutation.isPending };
+}
