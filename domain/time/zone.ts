@@ -2,6 +2,7 @@
 import { IANAZone } from 'luxon';
 import { DAY, MINUTE, MINUTES_PER_DAY, utcDate } from './dates';
 import type { Span } from './spans';
+import { findZoneAlias } from './zone-aliases';
 
 export interface WallTime {
   date: string;
@@ -9,11 +10,17 @@ export interface WallTime {
   minute: number;
 }
 
-// Names only: some engines also take "+05:00", which others and PostgreSQL read differently.
-export const isTimeZone = (name: string) => /^[a-z]/i.test(name) && IANAZone.isValidZone(name);
+function resolveZone(name: string) {
+  const zone = IANAZone.create(name);
+  return zone.isValid ? zone : IANAZone.create(findZoneAlias(name) ?? name);
+}
 
-const exactOffset = (instant: number, zone: string) =>
-  IANAZone.create(zone).offset(instant) * MINUTE;
+// Names only: some engines also take "+05:00", which others and PostgreSQL read differently.
+export const isTimeZone = (name: string) =>
+  /^[a-z]/i.test(name) &&
+  [name, findZoneAlias(name) ?? name].some((each) => IANAZone.isValidZone(each));
+
+const exactOffset = (instant: number, zone: string) => resolveZone(zone).offset(instant) * MINUTE;
 
 // A look-up takes tens of microseconds and a schedule needs thousands, nearly all on days
 // when the offset does not change.
