@@ -2,6 +2,8 @@ const path = require('node:path');
 const { colors } = require('./palette.json');
 const { version } = require('./package.json');
 
+const pickerAccent = { light: colors['brand-end'] };
+
 /** Expo reads paths from the root of the project that it runs, which may extend this one. */
 module.exports = ({ projectRoot }) => {
   const asset = (name) => path.relative(projectRoot, path.join(__dirname, 'assets', name));
@@ -28,6 +30,10 @@ module.exports = ({ projectRoot }) => {
       blockedPermissions: [
         'android.permission.ACCESS_COARSE_LOCATION',
         'android.permission.ACCESS_FINE_LOCATION',
+        // Added by Expo's template; shared files stay in the app's own cache directory.
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
     web: { output: 'single', favicon: asset('favicon.png'), themeColor: colors.page },
@@ -44,7 +50,15 @@ module.exports = ({ projectRoot }) => {
         { image: asset('splash.png'), imageWidth: 120, backgroundColor: colors.page },
       ],
       'expo-web-browser',
-      '@react-native-community/datetimepicker',
+      [
+        '@react-native-community/datetimepicker',
+        {
+          android: {
+            datePicker: { colorAccent: pickerAccent },
+            timePicker: { numbersSelectorColor: pickerAccent, headerBackground: pickerAccent },
+          },
+        },
+      ],
     ],
   };
 };
