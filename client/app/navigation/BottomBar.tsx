@@ -25,7 +25,13 @@ function BarItem({ name, active }: { name: MenuName; active: boolean }) {
       <Animated.View style={spring}>
         <Icon name={icon} size={24} color={active ? 'brand' : 'muted'} />
       </Animated.View>
-      <Text variant="captionStrong" tone={active ? 'brand' : 'muted'} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="captionStrong"
+        tone={active ? 'brand' : 'muted'}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </Touchable>

@@ -10,7 +10,7 @@ import { Navigation } from './Navigation';
 import { Rail } from './Rail';
 import { screensFor } from './screen-entry';
 import { frameScreen } from './ScreenFrame';
-import { Stack, stackOptions } from './stack';
+import { getPanelOptions, Stack, stackOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 import type { LaunchLink } from './useLaunchLink';
 
@@ -39,6 +39,7 @@ const framePage = ({ children }: PropsWithChildren) =>
 
 export function MemberNavigator({ launchLink }: { launchLink: LaunchLink }) {
   const { role } = useSession().member;
+  const panelOptions = getPanelOptions(useIsWide());
   const allowedTabs = useMemo(() => screensFor(role, tabScreens).map(({ name }) => name), [role]);
 
   return (
@@ -52,7 +53,7 @@ export function MemberNavigator({ launchLink }: { launchLink: LaunchLink }) {
               name={name}
               component={component}
               layout={panel ? frameScreen : framePage}
-              options={{ presentation: panel ? 'transparentModal' : 'card' }}
+              options={panel ? panelOptions : { presentation: 'card' }}
             />
           ))}
         </Stack.Navigator>

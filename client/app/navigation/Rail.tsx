@@ -9,6 +9,8 @@ import { PlanNotice } from '@/components/plan/PlanNotice';
 import { useMenu, type MenuName } from './menu';
 import { useMenuLink } from './useMenuLink';
 
+const RAIL_WIDTH = 200;
+
 function RailItem({ name, active }: { name: MenuName; active: boolean }) {
   const { label, icon, props } = useMenuLink(name, active);
   return (
@@ -26,13 +28,18 @@ function RailItem({ name, active }: { name: MenuName; active: boolean }) {
 
 export function Rail({ active }: { active?: string }) {
   const { rail } = useMenu();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
 
   return (
     <View
       role="navigation"
-      className="w-[200px] border-r border-grid bg-white"
-      style={{ paddingTop: top, paddingBottom: bottom }}
+      className="border-r border-grid bg-white"
+      style={{
+        width: RAIL_WIDTH + left,
+        paddingLeft: left,
+        paddingTop: top,
+        paddingBottom: bottom,
+      }}
     >
       <ScrollView contentContainerClassName="grow p-3">
         <View className="mb-4 px-2 py-2.5">

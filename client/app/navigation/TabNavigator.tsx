@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { usePush } from '@/components/today/usePush';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { TabParams } from '../routes';
@@ -11,6 +12,9 @@ import { frameScreen } from './ScreenFrame';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+// A browser's Back retraces every step; Android's visits each tab at most once.
+const backBehavior = Platform.OS === 'web' ? 'fullHistory' : 'history';
+
 export function TabNavigator() {
   usePush();
   const isWide = useIsWide();
@@ -21,7 +25,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator
-      backBehavior="fullHistory"
+      backBehavior={backBehavior}
       screenLayout={frameScreen}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={({ state }) => <Menu active={state.routes[state.index]?.name} />}
