@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 export interface BodyProps {
   /** A row of buttons that stays in view. */
@@ -13,11 +14,14 @@ const column = 'w-full max-w-3xl self-center';
 
 /** The content of a screen or sheet, above its fixed footer. */
 export function Body({ footer, scroll = true, children }: BodyProps) {
+  const { scrollProps, contentRef } = useRevealFocusedInput();
   return (
     <>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View className={`${column} gap-4 px-5 pb-5 pt-1`}>{children}</View>
+        <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+          <View ref={contentRef} className={`${column} gap-4 px-5 pb-5 pt-1`}>
+            {children}
+          </View>
         </ScrollView>
       ) : (
         <View className={`${column} shrink grow`}>{children}</View>

@@ -7,6 +7,7 @@ const Gap = () => <View className="h-2.5" />;
 export function CardList<Item>(props: FlashListProps<Item>) {
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 20 }}

@@ -22,7 +22,8 @@ export function SwitchRow(props: ToggleProps) {
     <View className={`min-h-11 flex-row items-center gap-3 ${className}`}>
       <ToggleLabel {...props} />
       <Switch
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

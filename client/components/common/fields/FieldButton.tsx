@@ -11,6 +11,7 @@ export interface FieldButtonProps extends FieldFrame {
   text?: string | null;
   placeholder?: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -21,6 +22,7 @@ export function FieldButton({
   text,
   placeholder,
   icon,
+  trailingIcon = 'expand-more',
   disabled,
   onPress,
   ...frame
@@ -40,7 +42,7 @@ export function FieldButton({
         <Text tone={text && !disabled ? 'ink' : 'muted'} numberOfLines={1} className="flex-1">
           {text || (placeholder ?? t('common.choose'))}
         </Text>
-        {!disabled && <Icon name="expand-more" size={22} color="muted" />}
+        {!disabled && <Icon name={trailingIcon} size={22} color="muted" />}
       </Touchable>
     </Field>
   );

@@ -32,7 +32,8 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
 
   const picker = (
     <Picker
-      aria-label={frame.label}
+      // The native Picker ignores `aria-label`.
+      accessibilityLabel={frame.label}
       mode="dropdown"
       enabled={!disabled}
       style={!isWheel && styles.unseen}
