@@ -1,39 +1,42 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { type ReactNode, useLayoutEffect } from 'react';
+import {
+  Animated,
+  type GestureResponderHandlers,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from './Backdrop';
+import { ModalWindow } from './ModalWindow';
+import { ToastHost } from './ToastHost';
+import { useLayerAnimation } from './useLayerAnimation';
 
 interface LayerProps {
   label: string;
   centred: boolean;
   maxWidth: number;
   onClose: () => void;
-  children: ReactNode;
+  /** A view that is given `swipeHandlers` closes the layer when it is swiped down. */
+  children: (swipeHandlers: GestureResponderHandlers) => ReactNode;
 }
 
 const styles = StyleSheet.create({ content: { width: '100%', flexShrink: 1 } });
 
-/** What sheets and dialogs share: a modal that rises over a backdrop, clear of the keyboard. */
+/** The modal frame of sheets and dialogs: backdrop, entry animation and keyboard avoidance. */
 export function Layer({ label, centred, maxWidth, onClose, children }: LayerProps) {
   const { top } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(centred ? 12 : 120));
+  const { translateY, swipeHandlers } = useLayerAnimation(centred ? 12 : 120, onClose);
 
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
-    const rise = Animated.timing(translateY, { toValue: 0, duration: 140, useNativeDriver });
-    rise.start();
-    return () => rise.stop();
-  }, [translateY]);
+  // A covered text input would keep the keyboard open. A browser's modal moves the focus itself.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={label} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View
           className={`flex-1 items-center ${centred ? 'justify-center px-6 pb-6' : 'justify-end'}`}
@@ -42,10 +45,11 @@ export function Layer({ label, centred, maxWidth, onClose, children }: LayerProp
         >
           <Backdrop onPress={onClose} />
           <Animated.View style={[styles.content, { maxWidth, transform: [{ translateY }] }]}>
-            {children}
+            {children(swipeHandlers)}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+      <ToastHost position="top" />
+    </ModalWindow>
   );
 }

@@ -9,40 +9,31 @@ export interface Question {
   icon?: IconName;
 }
 
-interface State {
-  asked?: Question & { answer: (yes: boolean) => void };
-  /** iOS shows a modal only from inside the topmost one, so each sheet has a host; the last asks. */
-  hosts: string[];
-}
-
-let state: State = { hosts: [] };
+let pending: (Question & { resolve: (confirmed: boolean) => void }) | undefined;
 const listeners = new Set<() => void>();
 
-function update(changes: Partial<State>) {
-  state = { ...state, ...changes };
+function setPending(next: typeof pending) {
+  pending = next;
   listeners.forEach((listener) => listener());
 }
 
-/** Asks in a dialog. Closing it counts as no. */
+/** Opens a confirmation dialog. Resolves to false if it is dismissed or replaced by another. */
 export function confirm(question: Question): Promise<boolean> {
-  state.asked?.answer(false);
+  pending?.resolve(false);
   return new Promise((resolve) => {
-    function answer(yes: boolean) {
-      update({ asked: undefined });
-      resolve(yes);
-    }
-    update({ asked: { ...question, answer } });
+    setPending({
+      ...question,
+      resolve(confirmed) {
+        setPending(undefined);
+        resolve(confirmed);
+      },
+    });
   });
 }
 
-export const questionFor = (host: string) =>
-  state.hosts.at(-1) === host ? state.asked : undefined;
+export const getPendingConfirmation = () => pending;
 
-export function addHost(host: string, listener: () => void) {
+export function subscribeToConfirmations(listener: () => void) {
   listeners.add(listener);
-  update({ hosts: [...state.hosts, host] });
-  return () => {
-    listeners.delete(listener);
-    update({ hosts: state.hosts.filter((other) => other !== host) });
-  };
+  return () => void listeners.delete(listener);
 }

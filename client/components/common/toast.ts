@@ -1,24 +1,32 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { errorText } from '@/i18n/errors';
 import type { Action } from './Button';
 
-/** Says that something was done. With an action, such as Undo, it stays long enough to reach. */
-export function toast(text: string, action?: Action) {
+let lastToast: ToastShowParams | undefined;
+
+function showToast(text: string, options: ToastShowParams) {
   AccessibilityInfo.announceForAccessibility(text);
-  Toast.show({
-    type: 'success',
-    text1: text,
-    props: { action },
-    visibilityTime: action ? 10_000 : 3000,
-  });
+  lastToast = { ...options, text1: text };
+  Toast.show(lastToast);
 }
 
-/** Says what failed, at the top, where an open sheet does not cover it. */
+export function repeatLastToast() {
+  if (lastToast) Toast.show(lastToast);
+}
+
+export function clearLastToast() {
+  lastToast = undefined;
+}
+
+/** Shows a success message, for longer if it has an `action` such as Undo. */
+export function toast(text: string, action?: Action) {
+  showToast(text, { type: 'success', props: { action }, visibilityTime: action ? 10_000 : 3000 });
+}
+
+/** Shows the message for `error` at the top of the screen, clear of the keyboard. */
 export function toastError(error: unknown) {
-  const text = errorText(error);
-  AccessibilityInfo.announceForAccessibility(text);
-  Toast.show({ type: 'error', text1: text, position: 'top', visibilityTime: 7000 });
+  showToast(errorText(error), { type: 'error', position: 'top', visibilityTime: 7000 });
 }
 
 /** Waits for a change and says how it went. Resolves to whether it worked. */
