@@ -2,7 +2,6 @@ import '../global.css';
 import '@/i18n/setup';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ServicesContext } from '@/hooks/useServices';
@@ -14,16 +13,14 @@ import { Root } from './Root';
 export function App({ store, ...given }: Services & { store: AppStore }) {
   const [services] = useState(given);
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Provider store={store}>
-          <ServicesContext value={services}>
-            <StatusBar style="dark" />
-            <NewReleaseNotice />
-            <Root />
-          </ServicesContext>
-        </Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <Provider store={store}>
+        <ServicesContext value={services}>
+          <StatusBar style="dark" />
+          <NewReleaseNotice />
+          <Root />
+        </ServicesContext>
+      </Provider>
+    </SafeAreaProvider>
   );
 }

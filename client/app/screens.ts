@@ -1,4 +1,3 @@
-import { CatalogsScreen } from '@/components/catalogs/CatalogsScreen';
 import { CustomerFormScreen } from '@/components/customers/CustomerFormScreen';
 import { CustomerScreen } from '@/components/customers/CustomerScreen';
 import { CustomersScreen } from '@/components/customers/CustomersScreen';
@@ -6,23 +5,37 @@ import { FindTimeScreen } from '@/components/booking/FindTimeScreen';
 import { VisitFormScreen } from '@/components/booking/VisitFormScreen';
 import { MoreScreen } from '@/components/more/MoreScreen';
 import { PlanScreen } from '@/components/plan/PlanScreen';
-import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 import { VisitScreen } from '@/components/service-record/VisitScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
-import { MemberScreen } from '@/components/team/MemberScreen';
-import { TeamScreen } from '@/components/team/TeamScreen';
-import { TimeOffFormScreen } from '@/components/team/TimeOffFormScreen';
-import { WorkingHoursScreen } from '@/components/team/WorkingHoursScreen';
 import { TodayScreen } from '@/components/today/TodayScreen';
-import { onDemand, type StackScreens, type TabScreens } from './navigation/screen-entry';
+import { createLazyScreen } from './navigation/lazy-screen';
+import type { StackScreens, TabScreens } from './navigation/screen-entry';
 
-const ReportsScreen = onDemand(
+const ScheduleScreen = createLazyScreen(
+  async () => (await import('@/components/schedule/ScheduleScreen')).ScheduleScreen,
+);
+const CatalogsScreen = createLazyScreen(
+  async () => (await import('@/components/catalogs/CatalogsScreen')).CatalogsScreen,
+);
+const TeamScreen = createLazyScreen(
+  async () => (await import('@/components/team/TeamScreen')).TeamScreen,
+);
+const MemberScreen = createLazyScreen(
+  async () => (await import('@/components/team/MemberScreen')).MemberScreen,
+);
+const WorkingHoursScreen = createLazyScreen(
+  async () => (await import('@/components/team/WorkingHoursScreen')).WorkingHoursScreen,
+);
+const TimeOffFormScreen = createLazyScreen(
+  async () => (await import('@/components/team/TimeOffFormScreen')).TimeOffFormScreen,
+);
+const ReportsScreen = createLazyScreen(
   async () => (await import('@/components/reports/ReportsScreen')).ReportsScreen,
 );
-const MoveVisitsScreen = onDemand(
+const MoveVisitsScreen = createLazyScreen(
   async () => (await import('@/components/move-visits/MoveVisitsScreen')).MoveVisitsScreen,
 );
-const AttentionScreen = onDemand(
+const AttentionScreen = createLazyScreen(
   async () => (await import('@/components/attention/AttentionScreen')).AttentionScreen,
 );
 

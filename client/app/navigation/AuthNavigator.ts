@@ -1,10 +1,10 @@
 import { JoinScreen } from '@/components/auth/JoinScreen';
 import { ResetPasswordScreen } from '@/components/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
+import { createLazyScreen } from './lazy-screen';
 import { createPlainNavigator } from './plain-navigator';
-import { onDemand } from './screen-entry';
 
-const SignUpScreen = onDemand(
+const SignUpScreen = createLazyScreen(
   async () => (await import('@/components/auth/SignUpScreen')).SignUpScreen,
 );
 

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -11,18 +11,19 @@ import { useMenuLink } from './useMenuLink';
 
 function BarItem({ name, active }: { name: MenuName; active: boolean }) {
   const { label, icon, props } = useMenuLink(name, active);
-  const scale = useSharedValue(1);
-  const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [scale] = useState(() => new Animated.Value(1));
+  const animateScale = (toValue: number) =>
+    Animated.spring(scale, { toValue, useNativeDriver: Platform.OS !== 'web' }).start();
 
   return (
     <Touchable
       {...props}
-      onPressIn={() => scale.set(withSpring(1.15))}
-      onPressOut={() => scale.set(withSpring(1))}
+      onPressIn={() => animateScale(1.15)}
+      onPressOut={() => animateScale(1)}
       className="min-h-16 max-w-32 flex-1 items-center justify-center gap-0.5 pt-1"
     >
       {active && <View className="absolute top-0 h-1 w-12 rounded-b-full bg-brand" />}
-      <Animated.View style={spring}>
+      <Animated.View style={{ transform: [{ scale }] }}>
         <Icon name={icon} size={24} color={active ? 'brand' : 'muted'} />
       </Animated.View>
       <Text

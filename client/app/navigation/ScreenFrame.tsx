@@ -1,14 +1,7 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { Suspense, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Platform, View } from 'react-native';
-import { Spinner } from '@/components/common/Spinner';
 import { CrashBoundary } from '@/components/crash/CrashBoundary';
-
-const loading = (
-  <View className="flex-1 items-center justify-center">
-    <Spinner />
-  </View>
-);
 
 function ScreenFrame({ children }: PropsWithChildren) {
   const isFocused = useIsFocused();
@@ -23,9 +16,7 @@ function ScreenFrame({ children }: PropsWithChildren) {
 
   return (
     <View className="flex-1" {...covered}>
-      <CrashBoundary>
-        <Suspense fallback={loading}>{children}</Suspense>
-      </CrashBoundary>
+      <CrashBoundary>{children}</CrashBoundary>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Role } from '@nightjar/domain/model/member';
 import { hasAccess, type Access } from '@nightjar/domain/rights';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { ScreenProps, StackParams, TabParams, TabProps } from '../routes';
 
 interface ScreenEntry<Props = object> {
@@ -24,7 +24,3 @@ export const screensFor = <Screens extends TabScreens | StackScreens>(
   role: Role,
   screens: Screens,
 ) => listScreens(screens).filter(({ access }) => hasAccess(role, access));
-
-/** A browser fetches such a screen's code when it is first opened. */
-export const onDemand = <Props>(load: () => Promise<ComponentType<Props>>) =>
-  lazy(async () => ({ default: await load() }));
