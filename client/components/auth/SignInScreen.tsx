@@ -49,7 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <Bound form={form} name="email">
         {(field) => <TextField {...field} {...inputs.email()} />}
       </Bound>
-      <Bound form={form} name="password">
+      <Bound form={form} name="password" submitOnReturn>
         {(field) => (
           <PasswordField {...field} label={t('auth.password')} autoComplete="current-password" />
         )}

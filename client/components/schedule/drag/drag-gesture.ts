@@ -16,6 +16,7 @@ export interface DragHandlers {
 function panBy(by: Press['by'], pan: PanGesture, { press, start, move, end }: DragHandlers) {
   const pointers = by === 'mouse' ? [PointerType.MOUSE] : [PointerType.TOUCH, PointerType.STYLUS];
   return pan
+    .withTestId(`board-${by}-pan`)
     .maxPointers(1)
     .onTouchesDown(({ pointerType }, state) => {
       'worklet';
