@@ -50,7 +50,7 @@ export function BottomBar({ active }: { active?: string }) {
       <View
         role="navigation"
         className="flex-row justify-center rounded-t-3xl bg-white px-2"
-        style={{ paddingBottom: bottom, boxShadow: `0 -3px 10px ${colors.line}` }}
+        style={{ paddingBottom: bottom, boxShadow: `0 -3px 10px ${colors.ink}1F` }}
       >
         {bar.map((name) => (
           <BarItem key={name} name={name} active={name === marked} />

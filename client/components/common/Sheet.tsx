@@ -27,7 +27,10 @@ export function Sheet({ visible = true, title, onClose, ...body }: SheetProps) {
           disabled={isWide}
           className="shrink rounded-t-3xl bg-white wide:rounded-3xl"
         >
-          <View className={isWide ? '' : 'web:touch-none'} {...(!isWide && swipeHandlers)}>
+          <View
+            className={isWide ? '' : 'web:touch-none web:select-none'}
+            {...(!isWide && swipeHandlers)}
+          >
             <View
               className={`mt-2.5 h-1 w-16 self-center rounded-full ${isWide ? '' : 'bg-line'}`}
             />

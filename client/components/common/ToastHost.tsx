@@ -1,19 +1,26 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
   type ToastPosition,
+  type ToastShowParams,
 } from 'react-native-toast-message';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { repeatLastToast } from './toast';
+import { registerToastHost, sendToTopHost } from './toast';
 import { Touchable } from './Touchable';
 
-function renderToast({ type, text1, isVisible, props }: ToastConfigParams<{ action?: Action }>) {
+function renderToast({
+  type,
+  text1,
+  isVisible,
+  props,
+  hide,
+}: ToastConfigParams<{ action?: Action }>) {
   if (!isVisible) return null;
   const { action } = props;
   const isError = type === 'error';
@@ -23,14 +30,14 @@ function renderToast({ type, text1, isVisible, props }: ToastConfigParams<{ acti
       className={`mx-4 min-h-12 max-w-lg flex-row items-center gap-2 rounded-3xl px-4 ${isError ? 'bg-conflict' : 'bg-ink'}`}
     >
       <Icon name={isError ? 'error-outline' : 'check'} color="white" />
-      <Text tone="white" className="shrink py-3">
+      <Text tone="white" className="shrink py-3" onPress={() => hide()}>
         {text1}
       </Text>
       {action && (
         <Touchable
           className="min-h-11 justify-center px-2"
           onPress={() => {
-            Toast.hide();
+            hide();
             action.onPress();
           }}
         >
@@ -52,14 +59,24 @@ const config: ToastConfig = { success: renderToast, error: renderToast };
 export function ToastHost({ position }: { position: ToastPosition }) {
   const { top, bottom } = useSafeAreaInsets();
   const bottomMargin = useIsWide() ? 24 : 92;
-  const isVisible = useRef(false);
+  const [requestedToast, setRequestedToast] = useState<ToastShowParams>();
+  const visibleToast = useRef<ToastShowParams>(undefined);
 
-  useEffect(
-    () => () => {
-      if (isVisible.current) repeatLastToast();
-    },
-    [],
-  );
+  useEffect(() => {
+    const unregister = registerToastHost((params) => {
+      visibleToast.current = params;
+      setRequestedToast(params);
+    });
+    return () => {
+      unregister();
+      if (visibleToast.current) sendToTopHost(visibleToast.current);
+    };
+  }, []);
+
+  // `Toast.show` targets the instance that rendered last, so it is called after this one renders.
+  useEffect(() => {
+    if (requestedToast) Toast.show(requestedToast);
+  }, [requestedToast]);
 
   return (
     <Toast
@@ -67,8 +84,7 @@ export function ToastHost({ position }: { position: ToastPosition }) {
       position={position}
       topOffset={top + 12}
       bottomOffset={bottom + bottomMargin}
-      onShow={() => (isVisible.current = true)}
-      onHide={() => (isVisible.current = false)}
+      onHide={() => (visibleToast.current = undefined)}
     />
   );
 }

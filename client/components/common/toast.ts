@@ -1,22 +1,23 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import type { ToastShowParams } from 'react-native-toast-message';
 import { errorText } from '@/i18n/errors';
 import type { Action } from './Button';
 
-let lastToast: ToastShowParams | undefined;
+type ToastReceiver = (params: ToastShowParams) => void;
+
+/** In mount order, so the last belongs to the topmost window. */
+const hosts = new Set<ToastReceiver>();
+
+export function registerToastHost(receiver: ToastReceiver) {
+  hosts.add(receiver);
+  return () => hosts.delete(receiver);
+}
+
+export const sendToTopHost: ToastReceiver = (params) => [...hosts].at(-1)?.(params);
 
 function showToast(text: string, options: ToastShowParams) {
   AccessibilityInfo.announceForAccessibility(text);
-  lastToast = { ...options, text1: text };
-  Toast.show(lastToast);
-}
-
-export function repeatLastToast() {
-  if (lastToast) Toast.show(lastToast);
-}
-
-export function clearLastToast() {
-  lastToast = undefined;
+  sendToTopHost({ ...options, text1: text });
 }
 
 /** Shows a success message, for longer if it has an `action` such as Undo. */
