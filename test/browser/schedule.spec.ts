@@ -20,7 +20,7 @@ test('the day opens at working hours with a column each, and an empty slot opens
   await expect(block(page, 'Ana', name)).toBeInViewport();
   await expect(block(page, 'Ben', name)).toBeInViewport();
   await expect(block(page, 'Ana', '10:00–10:15')).toContainText('10:00 am Harbor Bakery');
-  await expect(page.getByTestId('now-line')).toBeInViewport();
+  await expect(page.getByTestId('now-marker')).toBeInViewport();
 
   await board(page).evaluate((element) => element.scrollBy(0, 200));
   await expect(columnHeader(page, 'Ana Ruiz')).toBeInViewport();

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
-import { Skeleton } from '@/components/common/Skeleton';
 import { Spinner } from '@/components/common/Spinner';
 import { useOnline } from '@/hooks/useOnline';
 import { useSession } from '@/hooks/useSession';
+import { BoardSkeleton } from './BoardSkeleton';
 
 interface Props {
   isLoaded: boolean;
@@ -54,7 +54,7 @@ export function BoardStatus({ isLoaded, isEmpty, error, retry, children }: Props
 
   return (
     <>
-      {wasLoaded ? children : !error && <Skeleton rows={6} rowHeight={72} />}
+      {wasLoaded ? children : !error && <BoardSkeleton />}
       {!isLoaded && (wasLoaded || error) && (
         <View className={`absolute inset-0 justify-center ${error ? 'bg-white' : 'bg-white/50'}`}>
           {error ? <Failure error={error} retry={retry} /> : <Spinner />}

@@ -9,16 +9,24 @@ type Params = NonNullable<TabParams['Schedule']>;
 export function usePeriod({ route: { params }, navigation }: TabProps<'Schedule'>) {
   const today = useToday();
   const { date = today, view = 'day', technicianId, visitId } = params ?? {};
-  const weekStart = startOfWeek(date, useFormat().firstWeekday);
+  const { firstWeekday } = useFormat();
+  const weekStart = startOfWeek(date, firstWeekday);
   const weekEnd = addDays(weekStart, 6);
   const [first, last] = view === 'day' ? [date, date] : [weekStart, weekEnd];
   const go = (changes: Params) =>
     navigation.setParams({ date, view, visitId: undefined, ...changes });
 
+  /** A week opens on its first day, or on today if it contains today. */
+  function stepPeriod(direction: 1 | -1) {
+    if (view === 'day') return go({ date: addDays(date, direction) });
+    const targetStart = addDays(weekStart, 7 * direction);
+    go({ date: targetStart === startOfWeek(today, firstWeekday) ? today : targetStart });
+  }
+
   return {
     ...{ date, view, first, last, weekStart, weekEnd, today, technicianId, visitId, go },
     holds: (other: string) => first <= other && other <= last,
-    step: (direction: 1 | -1) => go({ date: addDays(date, direction * (view === 'day' ? 1 : 7)) }),
+    stepPeriod,
     setView: (next: typeof view) => go({ view: next, technicianId: undefined }),
   };
 }

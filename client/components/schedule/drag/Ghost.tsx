@@ -59,6 +59,7 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
           <GhostBlock
             key={hit.id + order}
             {...{ place, laneWidth, tone }}
+            isTopCovered={Date.parse(placement.startAt) <= Date.parse(hit.startAt)}
             title={hit.customerName}
             time={f.visitTime(hit)}
             note={t('schedule.drag.clashes', { customer: title })}

@@ -17,6 +17,8 @@ interface Props {
   colorIndex?: number;
   /** It is being carried, a little to the side so that what lies under it shows. */
   lifted?: boolean;
+  /** Aligns the text to the bottom edge, which the dragged block leaves visible. */
+  isTopCovered?: boolean;
 }
 
 const GLIDE = { duration: 70 };
@@ -31,6 +33,7 @@ export function GhostBlock({
   tone,
   colorIndex,
   lifted,
+  isTopCovered,
 }: Props) {
   const { index, top, height } = place;
   const left = index * laneWidth;
@@ -42,6 +45,7 @@ export function GhostBlock({
     : memberColor(colorIndex);
   const paint = { borderColor: strong, backgroundColor: tint };
   const lines = linesIn(height);
+  const alignment = isTopCovered ? 'justify-end' : 'justify-start';
   const aside = lifted && tone === 'conflict' ? 'ml-4' : 'ml-1';
 
   const why = note && (
@@ -65,7 +69,7 @@ export function GhostBlock({
       style={[frame, { width: laneWidth }, gliding]}
     >
       <View
-        className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${aside} ${lines > 2 ? 'py-[3px]' : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
+        className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${aside} ${lines > 2 ? `py-[3px] ${alignment}` : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
         style={{ height, ...paint }}
       >
         <Text {...oneLine} variant="captionStrong" tone={tone}>

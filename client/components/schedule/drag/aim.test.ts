@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { hourBoard } from '../layout/hour-board';
 import { weekBoard } from '../layout/week-board';
-import { aim, gripAt, tappedStart } from './aim';
+import { aim, findGrip, tappedStart } from './aim';
 import { nudge } from './nudge';
 
 const SPRING_FORWARD = '2027-03-14';
@@ -19,13 +19,19 @@ function dayOf(visits, date = FRIDAY) {
 }
 
 const spot = (board, [index, y]) => ({ lane: board.lanes[index], y });
-const grip = (board, from) => gripAt(board, spot(board, from), 0.5, 'mouse');
+const grip = (board, from) => findGrip(board, spot(board, from), 0.5, 'mouse');
 const drag = (board, from, to) => aim(board, grip(board, from), spot(board, to));
 
 test('a move snaps to the quarter hour, but sideways keeps an odd start', () => {
   const board = dayOf([visit('ana', '09:10')]);
-  expect(drag(board, [0, 560], [1, 565])).toMatchObject({ technicianId: 'ben', startAt: at('09:10') });
-  expect(drag(board, [0, 560], [0, 620])).toMatchObject({ technicianId: 'ana', startAt: at('10:15') });
+  expect(drag(board, [0, 560], [1, 565])).toMatchObject({
+    technicianId: 'ben',
+    startAt: at('09:10'),
+  });
+  expect(drag(board, [0, 560], [0, 620])).toMatchObject({
+    technicianId: 'ana',
+    startAt: at('10:15'),
+  });
   expect(drag(board, [0, 560], [0, -500]).startAt).toBe(at('00:00'));
   expect(drag(board, [0, 560], [0, 5000]).startAt).toBe(at('23:45'));
 });
@@ -40,7 +46,10 @@ test('the part of a visit after midnight moves the whole, and only that part res
   const visits = [visit('ana', '23:00', 120)];
   const saturday = dayOf(visits, '2027-03-13');
   expect(drag(saturday, [0, 20], [0, 50]).startAt).toBe(at('23:30'));
-  expect(drag(saturday, [0, 58], [0, 118])).toMatchObject({ startAt: at('23:00'), durationMin: 180 });
+  expect(drag(saturday, [0, 58], [0, 118])).toMatchObject({
+    startAt: at('23:00'),
+    durationMin: 180,
+  });
   expect(grip(dayOf(visits), [0, 1438]).kind).toBe('move');
 });
 
@@ -55,10 +64,26 @@ test.each(['in_progress', 'completed', 'missed'])('a visit that is %s gives no g
   expect(grip(dayOf([visit('ana', '09:00', 60, { status })]), [0, 560])).toBeNull();
 });
 
+test.each([530, 547, 554, 565])('a touch at y = %i moves the 15-minute block at 540–555', (y) => {
+  const board = dayOf([visit('ana', '09:00', 15)]);
+  expect(findGrip(board, spot(board, [0, y]), 0.5, 'touch')).toMatchObject({
+    kind: 'move',
+    block: { top: 540 },
+  });
+});
+
 test('a sweep books its length in either direction, and a tap the half hour', () => {
   const board = dayOf([visit('ana', '09:00', 75)]);
-  expect(drag(board, [1, 545], [2, 628])).toEqual({ technicianId: 'ben', startAt: at('09:00'), durationMin: 90 });
-  expect(drag(board, [1, 625], [1, 542])).toEqual({ technicianId: 'ben', startAt: at('09:00'), durationMin: 90 });
+  expect(drag(board, [1, 545], [2, 628])).toEqual({
+    technicianId: 'ben',
+    startAt: at('09:00'),
+    durationMin: 90,
+  });
+  expect(drag(board, [1, 625], [1, 542])).toEqual({
+    technicianId: 'ben',
+    startAt: at('09:00'),
+    durationMin: 90,
+  });
   expect(tappedStart(board, spot(board, [1, 625]))).toBe(at('10:00'));
   expect(tappedStart(board, spot(board, [0, 625]))).toBe(at('10:15'));
 });
@@ -91,6 +116,12 @@ test('in the team’s week a visit keeps its time, or takes the nearest in the g
   const source = sourceOf([visit('ana', '09:00'), visit('ben', '08:00', 240)]);
   const board = weekBoard(source, source.members, WEEK, { pitch: 20, freeFrom: 0 });
   const from = [0, board.lanes[0].blocks[0].top];
-  expect(drag(board, from, [2, board.rows[6].top + 1])).toMatchObject({ technicianId: 'chen', startAt: at('09:00', SPRING_FORWARD) });
-  expect(drag(board, from, [1, board.lanes[1].gaps.at(-1).top])).toMatchObject({ technicianId: 'ben', startAt: at('12:00') });
+  expect(drag(board, from, [2, board.rows[6].top + 1])).toMatchObject({
+    technicianId: 'chen',
+    startAt: at('09:00', SPRING_FORWARD),
+  });
+  expect(drag(board, from, [1, board.lanes[1].gaps.at(-1).top])).toMatchObject({
+    technicianId: 'ben',
+    startAt: at('12:00'),
+  });
 });

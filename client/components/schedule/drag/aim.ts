@@ -5,12 +5,14 @@ import type { Visit } from '@nightjar/domain/model/visit';
 import { crewOf, spanOf, type Placement } from '@nightjar/domain/schedule/diary';
 import { MINUTE, MINUTES_PER_DAY, toIso } from '@nightjar/domain/time/dates';
 import { toInstant } from '@nightjar/domain/time/zone';
-import { blockAt, bottomOf, clamp, holdsY } from '../layout/board';
+import { blockAt, bottomOf, clamp, findTouchedBlock, holdsY } from '../layout/board';
 import type { Block, Board, HourBoard, Lane, WeekBoard } from '../layout/board';
 import { minuteAt, minuteOn } from '../layout/hour-board';
 import { lineAt } from '../layout/week-board';
 
 export const STEP_MIN = 15;
+/** A tap on empty time rounds down to a multiple of this. */
+export const TAP_SLOT_MIN = 30;
 const LAST_START = MINUTES_PER_DAY - STEP_MIN;
 
 export interface Spot {
@@ -32,19 +34,26 @@ export const isMovable = ({ status }: Visit) => status === 'scheduled';
 export const edgeHeight = (blockHeight: number, by: 'mouse' | 'touch') =>
   Math.min(by === 'mouse' ? 9 : 18, blockHeight / 3);
 
-export function gripAt(
+/** A touch moves a block under this height and never resizes it: its edge is too thin to target. */
+const MIN_TOUCH_RESIZE_HEIGHT = 32;
+
+/** What a drag that starts at `spot` manipulates; null if nothing there can be dragged. */
+export function findGrip(
   board: Board,
   spot: Spot,
   across: number,
   by: 'mouse' | 'touch',
 ): Grip | null {
-  const block = blockAt(spot.lane, spot.y, across);
-  const onHours = board.kind === 'hours';
-  if (!block) return onHours && isBookable(spot.lane.member) ? { ...spot, kind: 'book' } : null;
+  const block = (by === 'touch' ? findTouchedBlock : blockAt)(spot.lane, spot.y, across);
+  const isTimeGrid = board.kind === 'hours';
+  if (!block) return isTimeGrid && isBookable(spot.lane.member) ? { ...spot, kind: 'book' } : null;
   if (!isMovable(block.visit)) return null;
-  const endsHere = onHours && block.end === spanOf(block.visit).end;
-  const onEdge = endsHere && spot.y >= bottomOf(block) - edgeHeight(block.height, by);
-  return { ...spot, block, kind: onEdge ? 'resize' : 'move' };
+  const isResizable =
+    isTimeGrid &&
+    block.end === spanOf(block.visit).end &&
+    (by === 'mouse' || block.height >= MIN_TOUCH_RESIZE_HEIGHT);
+  const isOnEdge = spot.y >= bottomOf(block) - edgeHeight(block.height, by);
+  return { ...spot, block, kind: isResizable && isOnEdge ? 'resize' : 'move' };
 }
 
 /** Hands one person's part in a visit to another, unless that one is on it already. */
@@ -101,7 +110,7 @@ const slotMinute = (board: HourBoard, y: number, step: number) =>
 
 /** The start of the half hour that was tapped, or the end of the visit that runs into it. */
 export function tappedStart(board: HourBoard, { lane, y }: Spot) {
-  const slot = toInstant(lane.date, slotMinute(board, y, 2 * STEP_MIN), board.zone);
+  const slot = toInstant(lane.date, slotMinute(board, y, TAP_SLOT_MIN), board.zone);
   const above = lane.blocks.filter((block) => bottomOf(block) <= y).map(({ end }) => end);
   return toIso(Math.max(slot, ...above));
 }

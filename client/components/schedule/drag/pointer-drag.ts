@@ -60,23 +60,29 @@ export function followPointer({ store, scroller, surface }: Setting, grip: Grip,
   let pointer = inWindow;
   let lastFrame: number | undefined;
 
-  function aimed(): Drag | undefined {
-    const [view, { board }] = [scroller.viewport(), surface()];
-    const point = { x: pointer.x - corner.x + view.x, y: pointer.y - corner.y + view.y };
-    const spot = spotAt(surface(), point);
+  const isAboveBoard = () => pointer.y < corner.y - HEADER_HEIGHT;
+
+  function computeDrag(): Drag | undefined {
+    const [viewport, { board }] = [scroller.viewport(), surface()];
+    // Clamped to the viewport, so that a drop never lands on a time or lane that is not visible.
+    const spot = spotAt(surface(), {
+      x: viewport.x + clamp(pointer.x - corner.x, 0, viewport.width - 1),
+      y: viewport.y + clamp(pointer.y - corner.y, 0, viewport.height - 1),
+    });
     if (!spot) return undefined;
-    const pillDate = grip.kind === 'move' ? pillAt(pointer) : undefined;
-    if (pillDate && grip.block) {
-      const startAt = startOn(grip.block, pillDate, board.zone);
-      return { grip, by, index: spot.index, pillDate, placement: { ...grip.block.visit, startAt } };
+    const { index } = spot;
+    if (grip.kind === 'move' && isAboveBoard()) {
+      const pillDate = pillAt(pointer);
+      const startAt = startOn(grip.block, pillDate ?? grip.block.date, board.zone);
+      return { grip, by, index, pillDate, placement: { ...grip.block.visit, startAt } };
     }
     const placement = aim(board, grip, spot);
     const top = board.kind === 'week' ? lineAt(board, spot.y).top : undefined;
-    return placement ? { grip, by, index: spot.index, top, placement } : undefined;
+    return placement ? { grip, by, index, top, placement } : undefined;
   }
 
   function update() {
-    const [shown, next] = [store.get(), aimed()];
+    const [shown, next] = [store.get(), computeDrag()];
     if (next && !(shown?.grip === grip && isSame(shown, next))) store.set(next);
   }
 
@@ -86,7 +92,7 @@ export function followPointer({ store, scroller, surface }: Setting, grip: Grip,
   }
 
   function scrollAtEdges(elapsed: number) {
-    if (pointer.y < corner.y - HEADER_HEIGHT) return;
+    if (isAboveBoard()) return;
     const view = scroller.viewport();
     const x = grip.kind === 'move' ? Math.round(pull('x', view.width) * EDGE_SPEED * elapsed) : 0;
     const y = Math.round(pull('y', view.height) * EDGE_SPEED * elapsed);

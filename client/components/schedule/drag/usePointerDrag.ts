@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, type RefObject } from 'react';
 import { Platform } from 'react-native';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { ScrollerHandle } from '../grid/scroller-props';
-import { gripAt } from './aim';
+import { findGrip } from './aim';
 import { dragGesture } from './drag-gesture';
 import type { Drag, DragStore } from './drag-store';
 import { followPointer, spotAt, type Press, type Surface } from './pointer-drag';
@@ -20,51 +20,62 @@ interface Options extends Surface {
 
 export function usePointerDrag({ store, scroller, enabled, onDrop, board, laneWidth }: Options) {
   const lastPress = useRef<Press>(undefined);
-  const following = useRef<ReturnType<typeof followPointer>>(undefined);
-  const deafUntil = useRef(0);
+  const tracker = useRef<ReturnType<typeof followPointer>>(undefined);
+  /** The press that became a drag, while its trailing click must be ignored. */
+  const dragPress = useRef<Press>(undefined);
   const surface = useStableCallback(() => ({ board, laneWidth }));
 
-  const press = useStableCallback((down: Omit<Press, 'offset'>) => {
+  const recordPress = useStableCallback((press: Omit<Press, 'offset'>) => {
     if (store.get()?.by === 'keyboard') store.set(null);
-    deafUntil.current = 0;
-    if (scroller.current) lastPress.current = { ...down, offset: scroller.current.viewport() };
+    dragPress.current = undefined;
+    if (scroller.current) lastPress.current = { ...press, offset: scroller.current.viewport() };
   });
 
-  const start = useStableCallback(() => {
-    const down = lastPress.current;
-    const spot = enabled && down && spotAt(surface(), down.onBoard);
-    const grip = spot && gripAt(board, spot, spot.across, down.by);
-    deafUntil.current = Infinity;
+  const startDrag = useStableCallback(() => {
+    const press = lastPress.current;
+    const spot = enabled && press && spotAt(surface(), press.onBoard);
+    const grip = spot && findGrip(board, spot, spot.across, press.by);
+    dragPress.current = press;
     if (!grip || !scroller.current) return;
-    following.current = followPointer({ store, scroller: scroller.current, surface }, grip, down);
+    tracker.current = followPointer({ store, scroller: scroller.current, surface }, grip, press);
     if (Platform.OS !== 'web') void Haptics.impactAsync();
   });
 
-  const stop = useStableCallback(() => {
-    following.current?.stop();
-    following.current = undefined;
+  const stopTracking = useStableCallback(() => {
+    tracker.current?.stop();
+    tracker.current = undefined;
   });
 
-  const end = useStableCallback((released: boolean) => {
-    const drag = following.current && store.get();
-    deafUntil.current = performance.now() + CLICK_DELAY_MS;
-    stop();
-    if (drag && released) onDrop(drag);
+  const endDrag = useStableCallback((isReleased: boolean) => {
+    const drag = tracker.current && store.get();
+    const press = dragPress.current;
+    stopTracking();
+    if (drag && isReleased) onDrop(drag);
     else store.set(null);
+    // A timer runs after the pending click even if rendering the drop exceeds CLICK_DELAY_MS.
+    setTimeout(() => {
+      if (dragPress.current === press) dragPress.current = undefined;
+    }, CLICK_DELAY_MS);
   });
 
   // Escape empties the store while the pointer is still down.
   useEffect(() => {
-    const unsubscribe = store.subscribe(() => store.get() ?? stop());
+    const unsubscribe = store.subscribe(() => store.get() ?? stopTracking());
     return () => {
-      if (following.current) store.set(null);
+      if (tracker.current) store.set(null);
       unsubscribe();
     };
-  }, [store, stop]);
+  }, [store, stopTracking]);
 
   const gesture = useMemo(
-    () => dragGesture({ press, start, end, move: (point) => following.current?.moveTo(point) }),
-    [press, start, end],
+    () =>
+      dragGesture({
+        press: recordPress,
+        start: startDrag,
+        move: (point) => tracker.current?.moveTo(point),
+        end: endDrag,
+      }),
+    [recordPress, startDrag, endDrag],
   );
-  return { gesture, lastPress, wasDrag: () => performance.now() < deafUntil.current };
+  return { gesture, lastPress, wasDrag: () => dragPress.current !== undefined };
 }

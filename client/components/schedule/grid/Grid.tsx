@@ -1,25 +1,28 @@
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useNow } from '@/hooks/useNow';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useFormat } from '@/i18n/useFormat';
 import { useDrag, type DragStore } from '../drag/drag-store';
 import { DragCaption } from '../drag/DragCaption';
 import { Ghost } from '../drag/Ghost';
 import type { Board } from '../layout/board';
+import { locateNow } from '../layout/hour-board';
 import type { Place } from '../layout/places';
 import { offsetShowing, type Viewport } from '../layout/viewport';
+import { BoardBackground } from './BoardBackground';
 import type { GridActions } from './grid-actions';
 import { LaneBody } from './LaneBody';
 import { LaneHeader } from './LaneHeader';
-import { DayGutter, DayLines, HourGutter, HourLines, NowLine } from './Rulers';
+import { DayGutter, DayLines, HourGutter, HourLines, NowMarker } from './Rulers';
 import { Scroller } from './Scroller';
 import type { ScrollerHandle } from './scroller-props';
 import { Spotlight, type SpotlightRequest } from './Spotlight';
 import { useBoardInput } from './useBoardInput';
 import { useDrawnPart } from './useDrawnPart';
-import { useScrollHome } from './useScrollHome';
+import { useScrollPosition } from './useScrollPosition';
 
 interface Props {
   board: Board;
@@ -47,9 +50,10 @@ export const Grid = memo(function Grid({
 }: Props) {
   const { t } = useTranslation();
   const f = useFormat();
+  const now = useNow();
   const scroller = useRef<ScrollerHandle>(null);
   const { laneWidth, drawn, isMeasured, onViewport: redraw } = useDrawnPart(board.lanes.length);
-  const noteScroll = useScrollHome({
+  const recordScroll = useScrollPosition({
     scroller,
     board,
     laneWidth,
@@ -60,7 +64,7 @@ export const Grid = memo(function Grid({
   const grip = useDrag(store, (drag) => drag?.grip);
 
   const onViewport = useStableCallback((viewport: Viewport) => {
-    noteScroll(viewport);
+    recordScroll(viewport);
     redraw(viewport);
   });
   const reveal = (place: Place) =>
@@ -68,6 +72,7 @@ export const Grid = memo(function Grid({
 
   const listed = board.kind === 'week';
   const byDate = !listed && board.lanesAre === 'dates';
+  const nowPosition = listed ? undefined : locateNow(board, now);
   const width = board.lanes.length * laneWidth;
   const shown = board.lanes
     .map((lane, index) => ({
@@ -96,7 +101,10 @@ export const Grid = memo(function Grid({
   const gutter = listed ? (
     <DayGutter rows={board.rows} onPress={actions.openDay} />
   ) : (
-    <HourGutter hourHeight={board.hourHeight} />
+    <>
+      <HourGutter hourHeight={board.hourHeight} nowTop={nowPosition?.top} />
+      {nowPosition && <NowMarker top={nowPosition.top} />}
+    </>
   );
   const bodies = shown.map(({ lane, frame }) => (
     <LaneBody
@@ -108,6 +116,7 @@ export const Grid = memo(function Grid({
       from={listed ? drawn.top : 0}
       to={listed ? drawn.bottom : board.height}
       heldId={lane.key === grip?.lane.key ? grip.block?.id : undefined}
+      nowTop={lane.date === nowPosition?.date ? nowPosition.top : undefined}
       onOpen={input.tapVisit}
       onBook={input.tapGap}
     />
@@ -123,16 +132,10 @@ export const Grid = memo(function Grid({
       >
         <GestureDetector gesture={input.gesture} touchAction="manipulation">
           <View collapsable={false} style={{ width, height: board.height }}>
-            <Pressable
-              aria-hidden
-              accessible={false}
-              tabIndex={-1}
-              onPress={input.tapEmpty}
-              className={`absolute inset-0 web:outline-none ${editable ? 'web:cursor-cell' : 'web:cursor-default'}`}
-            />
+            <BoardBackground {...{ board, laneWidth, editable }} onPress={input.tapEmpty} />
             {!listed && <HourLines hourHeight={board.hourHeight} />}
             {bodies}
-            {listed ? <DayLines rows={board.rows} /> : <NowLine {...{ board, laneWidth }} />}
+            {listed && <DayLines rows={board.rows} />}
             {isMeasured && spotlight && (
               <Spotlight request={spotlight} {...{ board, laneWidth, reveal }} />
             )}

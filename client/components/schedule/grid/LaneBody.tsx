@@ -2,14 +2,17 @@ import type { Visit } from '@nightjar/domain/model/visit';
 import { toIso } from '@nightjar/domain/time/dates';
 import { t } from 'i18next';
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { dotted } from '@/components/common/dotted';
 import { colors } from '@/components/common/theme';
+import { Touchable } from '@/components/common/Touchable';
 import type { Format } from '@/i18n/format';
 import { bottomOf, type Box, type Gap, type Lane, type Shade } from '../layout/board';
-import { blockFrame, blockStyles as styles, oneLine } from './block-styles';
+import { getAbsenceKind } from '../layout/member-day';
+import { blockFrame, blockStyles as styles, linesIn, oneLine } from './block-styles';
 import type { GridActions } from './grid-actions';
 import { Hatch } from './Hatch';
+import { NowLine } from './Rulers';
 import { VisitBlock } from './VisitBlock';
 
 interface Props {
@@ -22,6 +25,8 @@ interface Props {
   to: number;
   /** The block being dragged, which holds the pointer and so must stay wherever it scrolls. */
   heldId?: string;
+  /** Set in the lanes that show today. */
+  nowTop?: number;
   listed: boolean;
   editable: boolean;
   f: Format;
@@ -29,23 +34,24 @@ interface Props {
   onBook: GridActions['book'];
 }
 
-function shadeLabel({ isBreak, absence }: Shade, f: Format) {
+function formatShadeLabel({ isBreak, absence }: Shade, f: Format) {
   if (!absence) return isBreak ? t('schedule.break') : undefined;
-  const { memberId, reason } = absence.timeOff;
-  const kind = t(memberId ? 'schedule.timeOff' : 'schedule.holiday');
   const time = !absence.allDay && f.timeRange(absence.start, absence.end);
-  return dotted(kind, time, reason);
+  return dotted(t(`schedule.${getAbsenceKind(absence)}`), time, absence.timeOff.reason);
 }
 
-const Shaded = memo(function Shaded({ top, height, label }: Box & { label?: string }) {
+type ShadedAreaProps = Box & Pick<Shade, 'labelOffset'> & { label?: string };
+
+const ShadedArea = memo(function ShadedArea(props: ShadedAreaProps) {
+  const { top, height, label, labelOffset = 0 } = props;
   return (
     <View style={[styles.shade, { top, height }]}>
       <Hatch />
       {label && (
         <Text
           {...oneLine}
-          className="web:sticky web:top-16"
-          style={[styles.detail, styles.shadeLabel]}
+          numberOfLines={linesIn(height - labelOffset)}
+          style={[styles.detail, styles.shadeLabel, { marginTop: labelOffset }]}
         >
           {label}
         </Text>
@@ -67,22 +73,15 @@ const FreeGap = memo(function FreeGap({
 }: GapProps) {
   const time = f.timeRange(start, end);
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={t('schedule.bookGap', { day: f.dateShort(start), time })}
       onPress={() => onBook({ technicianId, startAt: toIso(start) })}
-      style={({ pressed }) => [
-        styles.block,
-        styles.short,
-        styles.gap,
-        blockFrame(top, height),
-        pressed && styles.pressed,
-      ]}
+      style={[styles.block, styles.short, styles.gap, blockFrame(top, height)]}
     >
       <Text {...oneLine} style={styles.detail}>
         {t('schedule.gap', { time })}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 });
 
@@ -98,21 +97,23 @@ const laneStyles = StyleSheet.create({
 });
 
 export const LaneBody = memo(function LaneBody(props: Props) {
-  const { lane, label, left, width, from, to, heldId, f, onBook, ...blockProps } = props;
+  const { lane, label, left, width, from, to, heldId, nowTop, f, onBook, ...blockProps } = props;
   const isDrawn = (box: Box) => box.top < to && bottomOf(box) > from;
   return (
     <View role="group" aria-label={label} style={[laneStyles.frame, { left, width }]}>
       {lane.shades.map(
         (shade, index) =>
           isDrawn(shade) && (
-            <Shaded
+            <ShadedArea
               key={index}
               top={shade.top}
               height={shade.height}
-              label={shadeLabel(shade, f)}
+              label={formatShadeLabel(shade, f)}
+              labelOffset={shade.labelOffset}
             />
           ),
       )}
+      {nowTop !== undefined && <NowLine top={nowTop} />}
       {lane.blocks
         .filter((block) => isDrawn(block) || block.id === heldId)
         .map((block) => (
@@ -121,6 +122,7 @@ export const LaneBody = memo(function LaneBody(props: Props) {
             {...block}
             {...blockProps}
             f={f}
+            width={width / block.tracks}
             colorIndex={lane.member.colorIndex}
           />
         ))}

@@ -4,11 +4,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { Text } from '@/components/common/Text';
-import { colors, memberColor } from '@/components/common/theme';
+import { memberColor } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
 import type { Format } from '@/i18n/format';
 import type { Load } from '../layout/board';
 import { oneLine } from './block-styles';
+import { LoadBar } from './LoadBar';
 
 interface Props extends Load {
   member: Member;
@@ -23,7 +24,8 @@ interface Props extends Load {
   onPress: (key: string) => void;
 }
 
-function loadText({ member, count, bookedMin, workingMin, f }: Props) {
+function formatLoad({ member, count, bookedMin, workingMin, absenceKind, f }: Props) {
+  if (count === 0 && absenceKind) return t(`schedule.${absenceKind}`);
   if (count === 0) return t(workingMin > 0 ? 'schedule.load.none' : 'schedule.load.off');
   const visits = t('schedule.visits', { count });
   return `${visits} · ${member.active ? f.hours(bookedMin) : t('schedule.caught.deactivated')}`;
@@ -32,9 +34,7 @@ function loadText({ member, count, bookedMin, workingMin, f }: Props) {
 export const LaneHeader = memo(function LaneHeader(props: Props) {
   const { member, date, isToday, isLoaded, bookedMin, workingMin, left, width, f, onPress } = props;
   const title = date ? f.dayPill(date) : member.name;
-  const load = isLoaded ? loadText(props) : ' ';
-  const share = isLoaded && bookedMin > 0 ? bookedMin / workingMin : 0;
-  const backgroundColor = share > 1 ? colors.warning : memberColor(member.colorIndex).strong;
+  const load = isLoaded ? formatLoad(props) : ' ';
 
   return (
     <Touchable
@@ -46,7 +46,12 @@ export const LaneHeader = memo(function LaneHeader(props: Props) {
       <View className="flex-row items-center gap-2">
         {!date && <Avatar name={member.name} colorIndex={member.colorIndex} size={32} />}
         <View className="-mr-2 flex-1">
-          <Text {...oneLine} variant="smallStrong" tone={date && isToday ? 'brand' : 'ink'}>
+          <Text
+            {...oneLine}
+            variant="smallStrong"
+            tone={date && isToday ? 'brand' : 'ink'}
+            className="pr-1.5"
+          >
             {title}
           </Text>
           <Text {...oneLine} variant="caption" tone="muted">
@@ -54,12 +59,11 @@ export const LaneHeader = memo(function LaneHeader(props: Props) {
           </Text>
         </View>
       </View>
-      <View className="h-1 rounded-full bg-grid">
-        <View
-          className="h-1 rounded-full"
-          style={{ width: `${Math.min(1, share) * 100}%`, backgroundColor }}
-        />
-      </View>
+      <LoadBar
+        bookedMin={isLoaded ? bookedMin : 0}
+        workingMin={workingMin}
+        color={memberColor(member.colorIndex).strong}
+      />
     </Touchable>
   );
 });

@@ -1,14 +1,15 @@
-import { MINUTES_PER_DAY, weekdayOf } from '@nightjar/domain/time/dates';
-import { toWall } from '@nightjar/domain/time/zone';
+import { weekdayOf } from '@nightjar/domain/time/dates';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
+import { colors } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
-import { useNow } from '@/hooks/useNow';
 import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/i18n/useToday';
 import { bottomOf, type HourBoard, type WeekBoard } from '../layout/board';
 import { LINE_HEIGHT, oneLine } from './block-styles';
+import { LoadBar } from './LoadBar';
 
 type Hours = Pick<HourBoard, 'hourHeight'>;
 type Days = Pick<WeekBoard, 'rows'>;
@@ -29,9 +30,13 @@ export const HourLines = memo(function HourLines({ hourHeight }: Hours) {
 
 export const DayLines = ({ rows }: Days) => rows.map((row) => ruleAt(bottomOf(row) - 1, 'bg-line'));
 
-export const HourGutter = memo(function HourGutter({ hourHeight }: Hours) {
+export const HourGutter = memo(function HourGutter({
+  hourHeight,
+  nowTop = -Infinity,
+}: Hours & { nowTop?: number }) {
   const f = useFormat();
-  return hours.map((hour) => (
+  const isClearOfNowMarker = (hour: number) => Math.abs(hour * hourHeight - nowTop) > LINE_HEIGHT;
+  return hours.filter(isClearOfNowMarker).map((hour) => (
     <Text
       key={hour}
       aria-hidden
@@ -52,7 +57,7 @@ export const DayGutter = memo(function DayGutter({
 }: Days & { onPress: (date: string) => void }) {
   const f = useFormat();
   const today = useToday();
-  return rows.map(({ date, top, height }) => (
+  return rows.map(({ date, top, height, load }) => (
     <Touchable
       key={date}
       aria-label={f.dateLong(date)}
@@ -67,28 +72,32 @@ export const DayGutter = memo(function DayGutter({
         <Text {...oneLine} variant="heading" tone={date === today ? 'brand' : 'muted'}>
           {Number(date.slice(-2))}
         </Text>
+        {load.count > 0 && <LoadBar {...load} color={colors.muted} className="mt-0.5 w-8" />}
       </View>
     </Touchable>
   ));
 });
 
-export function NowLine({ board, laneWidth }: { board: HourBoard; laneWidth: number }) {
-  const { date, minute } = toWall(useNow(), board.zone);
-  const dates = board.lanes.map((lane) => lane.date);
-  const first = dates.indexOf(date);
-  if (first === -1) return null;
-  const place = {
-    top: (minute / MINUTES_PER_DAY) * board.height - 1,
-    left: first * laneWidth,
-    width: (dates.lastIndexOf(date) - first + 1) * laneWidth,
-  };
+export const NowLine = ({ top }: { top: number }) => (
+  <View
+    className="pointer-events-none absolute -left-px right-0 h-0.5 bg-ink"
+    style={{ top: top - 1 }}
+  />
+);
+
+/** Labels the now line in the gutter, where no block can cover it. */
+export function NowMarker({ top }: { top: number }) {
+  const { t } = useTranslation();
   return (
     <View
-      testID="now-line"
-      className="pointer-events-none absolute h-0.5 justify-center bg-ink/70"
-      style={place}
+      aria-hidden
+      testID="now-marker"
+      className="absolute left-1.5 right-0 h-5 items-center justify-center rounded-full bg-ink"
+      style={{ top: top - 10 }}
     >
-      <View className="h-2.5 w-2.5 rounded-full bg-ink" />
+      <Text {...oneLine} variant="captionStrong" tone="white">
+        {t('schedule.now')}
+      </Text>
     </View>
   );
 }

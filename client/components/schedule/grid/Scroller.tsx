@@ -7,11 +7,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import { clamp } from '../layout/board';
+import { clamp, type Point } from '../layout/board';
 import { GUTTER_WIDTH, HEADER_HEIGHT, NO_VIEWPORT, type Viewport } from '../layout/viewport';
 import type { ScrollerProps } from './scroller-props';
 
-/** A phone scrolls one way per view. The header follows on the UI thread, so it cannot lag. */
+/** Nests one ScrollView per axis. The header is translated on the UI thread, so it cannot lag. */
 export function Scroller({
   ref,
   width,
@@ -21,36 +21,44 @@ export function Scroller({
   children,
   onViewport,
 }: ScrollerProps) {
-  const down = useRef<ScrollView>(null);
-  const across = useRef<Animated.ScrollView>(null);
+  const verticalScroll = useRef<ScrollView>(null);
+  const horizontalScroll = useRef<Animated.ScrollView>(null);
   const viewport = useRef(NO_VIEWPORT);
-  const [locked, lock] = useState(false);
+  /** The latest `scrollTo` argument, until the user scrolls. */
+  const requestedOffset = useRef<Point>(undefined);
+  const [isLocked, setLocked] = useState(false);
   const scrollX = useSharedValue(0);
 
-  const note = useStableCallback((change: Partial<Viewport>) => {
+  const updateViewport = useStableCallback((change: Partial<Viewport>) => {
     viewport.current = { ...viewport.current, ...change };
     onViewport(viewport.current);
   });
-  const onScrollAcross = useAnimatedScrollHandler(({ contentOffset: { x } }) => {
+  const onHorizontalScroll = useAnimatedScrollHandler(({ contentOffset: { x } }) => {
     scrollX.set(x);
-    scheduleOnRN(note, { x });
+    scheduleOnRN(updateViewport, { x });
   });
-  const following = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+  const headerStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 
-  useImperativeHandle(ref, () => ({
-    lock,
-    viewport: () => viewport.current,
-    scrollTo({ x, y }) {
-      across.current?.scrollTo({ x: clamp(x, 0, width - viewport.current.width), animated: false });
-      down.current?.scrollTo({ y: clamp(y, 0, height - viewport.current.height), animated: false });
-    },
-  }));
+  function scrollTo(offset: Point) {
+    requestedOffset.current = offset;
+    const x = clamp(offset.x, 0, width - viewport.current.width);
+    const y = clamp(offset.y, 0, height - viewport.current.height);
+    horizontalScroll.current?.scrollTo({ x, animated: false });
+    verticalScroll.current?.scrollTo({ y, animated: false });
+    // Scroll events are asynchronous, and callers read `viewport()` in the same frame.
+    updateViewport({ x, y });
+  }
 
-  const scrolling = {
-    scrollEnabled: !locked,
+  useImperativeHandle(ref, () => ({ lock: setLocked, viewport: () => viewport.current, scrollTo }));
+
+  const scrollViewProps = {
+    scrollEnabled: !isLocked,
     scrollEventThrottle: 16,
     bounces: false,
     overScrollMode: 'never',
+    onScrollBeginDrag: () => (requestedOffset.current = undefined),
+    // A scroll command that precedes a content resize is clamped to the previous content size.
+    onContentSizeChange: () => requestedOffset.current && scrollTo(requestedOffset.current),
   } as const;
   return (
     <View className="flex-1">
@@ -59,20 +67,26 @@ export function Scroller({
         style={{ height: HEADER_HEIGHT, paddingLeft: GUTTER_WIDTH }}
       >
         <View className="flex-1 overflow-hidden">
-          <Animated.View style={[{ flex: 1, width }, following]}>{header}</Animated.View>
+          <Animated.View style={[{ flex: 1, width }, headerStyle]}>{header}</Animated.View>
         </View>
       </View>
       <ScrollView
-        ref={down}
-        {...scrolling}
+        ref={verticalScroll}
+        testID="schedule-scroller"
+        {...scrollViewProps}
         contentContainerStyle={{ flexDirection: 'row', height }}
         onLayout={({ nativeEvent: { layout } }) =>
-          note({ width: layout.width - GUTTER_WIDTH, height: layout.height })
+          updateViewport({ width: layout.width - GUTTER_WIDTH, height: layout.height })
         }
-        onScroll={({ nativeEvent }) => note({ y: nativeEvent.contentOffset.y })}
+        onScroll={({ nativeEvent }) => updateViewport({ y: nativeEvent.contentOffset.y })}
       >
         <View style={{ width: GUTTER_WIDTH }}>{gutter}</View>
-        <Animated.ScrollView ref={across} horizontal {...scrolling} onScroll={onScrollAcross}>
+        <Animated.ScrollView
+          ref={horizontalScroll}
+          horizontal
+          {...scrollViewProps}
+          onScroll={onHorizontalScroll}
+        >
           {children}
         </Animated.ScrollView>
       </ScrollView>

@@ -70,7 +70,7 @@ export function Scroller({
       role="region"
       aria-label={label}
       tabIndex={0}
-      className="absolute inset-0 isolate overflow-auto overscroll-none bg-white -outline-offset-2 [overflow-anchor:none] [scrollbar-width:thin]"
+      className="absolute inset-0 isolate touch-pan-x touch-pan-y overflow-auto overscroll-none bg-white -outline-offset-2 [overflow-anchor:none] [scrollbar-width:thin]"
       style={{ scrollPaddingTop: HEADER_HEIGHT, scrollPaddingLeft: GUTTER_WIDTH }}
       onScroll={({ currentTarget }) => onViewport((scrolled.current = viewportOf(currentTarget)))}
     >

@@ -1,9 +1,11 @@
 import type { Visit, VisitStatus } from '@nightjar/domain/model/visit';
 import { t } from 'i18next';
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import { dotted } from '@/components/common/dotted';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { colors, memberColor } from '@/components/common/theme';
+import { Touchable } from '@/components/common/Touchable';
 import type { Format } from '@/i18n/format';
 import { edgeHeight, isMovable } from '../drag/aim';
 import type { Block } from '../layout/board';
@@ -12,6 +14,7 @@ import { blockFrame, blockStyles as styles, linesIn, oneLine } from './block-sty
 interface Props extends Block {
   f: Format;
   colorIndex: number;
+  width: number;
   /** A line in the team's week, whose height says nothing of its length. */
   listed: boolean;
   editable: boolean;
@@ -19,6 +22,10 @@ interface Props extends Block {
 }
 
 const MARK_SIZE = 14;
+/** Under this width, a time that shares its line with the service omits the end time. */
+const NARROW_WIDTH = 200;
+/** From this width, details without a line of their own are appended to the last line. */
+const WIDE_WIDTH = 320;
 
 const statusMarks: Record<VisitStatus, IconName | undefined> = {
   scheduled: undefined,
@@ -29,7 +36,7 @@ const statusMarks: Record<VisitStatus, IconName | undefined> = {
 };
 
 const looks = StyleSheet.create({
-  completed: { backgroundColor: colors.grid },
+  completed: { backgroundColor: colors.field, borderWidth: 1, borderColor: colors.grid },
   missed: { backgroundColor: colors['warning-tint'] },
   cancelled: {
     backgroundColor: colors.white,
@@ -65,6 +72,21 @@ const share = (track: number, tracks: number) =>
     right: `${100 - (100 * (track + 1)) / tracks}%`,
   }) as const;
 
+/** The text under the customer's name, one entry per line, most important first. */
+function getDetailLines({ visit, caughtBy, height, width, f }: Props) {
+  const lineCount = linesIn(height) - 1;
+  const { serviceType, addressLine } = visit;
+  const shortTime = width < NARROW_WIDTH ? f.time(visit.startAt) : f.visitTime(visit);
+  const details = [
+    caughtBy && t(`schedule.caught.${caughtBy}`),
+    ...(lineCount > 2 ? [f.visitTime(visit), serviceType] : [dotted(shortTime, serviceType)]),
+    addressLine,
+  ].filter(Boolean);
+  if (lineCount === 0 || width < WIDE_WIDTH) return details.slice(0, lineCount);
+  const lastLine = dotted(...details.slice(lineCount - 1));
+  return [...details.slice(0, lineCount - 1), lastLine].filter(Boolean);
+}
+
 export const VisitBlock = memo(function VisitBlock(props: Props) {
   const { id, visit, top, height, track, tracks, caughtBy, f, listed, editable, onOpen } = props;
   const { strong, tint } = memberColor(props.colorIndex);
@@ -72,8 +94,7 @@ export const VisitBlock = memo(function VisitBlock(props: Props) {
   const marks = marksOf(props);
   const time = f.visitTime(visit);
   const trouble = caughtBy && t(`schedule.caught.${caughtBy}`);
-  const whenAndWhat = lines > 3 ? [time, visit.serviceType] : [`${time} · ${visit.serviceType}`];
-  const details = [trouble, ...whenAndWhat, visit.addressLine].filter(Boolean).slice(0, lines - 1);
+  const details = getDetailLines(props);
   const spoken = [
     visit.customerName,
     listed && f.dateShort(props.date),
@@ -84,19 +105,18 @@ export const VisitBlock = memo(function VisitBlock(props: Props) {
   ];
 
   return (
-    <Pressable
+    // `style` must not be a callback: NativeWind discards style callbacks on iOS and Android.
+    <Touchable
       id={id}
-      role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(visit)}
-      style={({ pressed }) => [
+      style={[
         styles.block,
         styles.accent,
         { ...blockFrame(top, height), backgroundColor: tint, borderLeftColor: strong },
         tracks > 1 && share(track, tracks),
         lines < 3 && styles.short,
         groundOf(props),
-        pressed && styles.pressed,
       ]}
     >
       <Text
@@ -114,6 +134,9 @@ export const VisitBlock = memo(function VisitBlock(props: Props) {
           >{`${trouble ? `${trouble} ·` : f.time(props.start)} `}</Text>
         )}
         {visit.customerName}
+        {lines === 1 && props.width >= WIDE_WIDTH && (
+          <Text style={styles.detail}>{` · ${dotted(visit.serviceType, visit.addressLine)}`}</Text>
+        )}
       </Text>
       {details.map((detail, index) => (
         <Text key={index} {...oneLine} style={[styles.detail, caughtBy && looks.caughtText]}>
@@ -133,6 +156,6 @@ export const VisitBlock = memo(function VisitBlock(props: Props) {
           style={{ height: edgeHeight(height, 'mouse') - 1 }}
         />
       )}
-    </Pressable>
+    </Touchable>
   );
 });

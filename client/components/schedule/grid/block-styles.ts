@@ -32,7 +32,6 @@ export const blockStyles = StyleSheet.create({
   },
   accent: { borderLeftWidth: 3 },
   short: { paddingVertical: 0, justifyContent: 'center', borderRadius: 6 },
-  pressed: { opacity: 0.6 },
   name: { ...text, fontFamily: fonts.semibold, color: colors.ink },
   detail: { ...text, fontFamily: fonts.regular, color: colors.muted },
   marks: { position: 'absolute', right: 5, flexDirection: 'row', gap: 2 },

@@ -1,7 +1,8 @@
 import { isBookable } from '@nightjar/domain/model/member';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { notifyManager } from '@tanstack/react-query';
-import type { RefObject } from 'react';
+import { useMemo, type RefObject } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
 import type { VisitFormParams } from '@/app/routes';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { tappedStart } from '../drag/aim';
@@ -9,12 +10,11 @@ import type { Drag, DragStore } from '../drag/drag-store';
 import { spotAt, type Surface } from '../drag/pointer-drag';
 import { useKeyboardDrag } from '../drag/useKeyboardDrag';
 import { usePointerDrag } from '../drag/usePointerDrag';
-import { holdsY } from '../layout/board';
+import { findTouchedBlock } from '../layout/board';
 import { lineAt } from '../layout/week-board';
 import type { GridActions } from './grid-actions';
 import type { ScrollerHandle } from './scroller-props';
-
-const THUMB = 44;
+import { usePinchZoom } from './usePinchZoom';
 
 interface Options extends Surface {
   store: DragStore;
@@ -23,7 +23,7 @@ interface Options extends Surface {
   actions: GridActions;
 }
 
-/** Turns taps, drags and keys on the board into its actions. */
+/** Turns taps, drags, pinches and keys on the board into its actions. */
 export function useBoardInput({ actions, ...options }: Options) {
   const { board, store, enabled } = options;
 
@@ -34,18 +34,18 @@ export function useBoardInput({ actions, ...options }: Options) {
     notifyManager.schedule(() => store.get() === drag && store.set(null));
   }
 
-  const { gesture, lastPress, wasDrag } = usePointerDrag({ ...options, onDrop });
+  const { gesture: pan, lastPress, wasDrag } = usePointerDrag({ ...options, onDrop });
+  const pinch = usePinchZoom();
+  const gesture = useMemo(() => Gesture.Race(pan, pinch), [pan, pinch]);
   useKeyboardDrag({ board, store, enabled, onDrop, onReachDate: actions.turnTo });
 
   const tapEmpty = useStableCallback(() => {
     const press = lastPress.current;
     const spot = press && !wasDrag() && spotAt(options, press.onBoard);
     if (!spot) return;
-    const { lane, y } = spot;
-    const grazed =
-      press.by === 'touch' &&
-      lane.blocks.find((block) => holdsY(block, y, (THUMB - block.height) / 2));
-    if (grazed) return actions.openVisit(grazed.visit);
+    const { lane, y, across } = spot;
+    const touchedBlock = press.by === 'touch' && findTouchedBlock(lane, y, across);
+    if (touchedBlock) return actions.openVisit(touchedBlock.visit);
     if (!enabled || !isBookable(lane.member)) return;
     const when =
       board.kind === 'hours'

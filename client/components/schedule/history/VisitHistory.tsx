@@ -15,7 +15,7 @@ const SHOWN_AT_FIRST = 3;
 export function VisitHistory({ visitId }: { visitId: string }) {
   const { t } = useTranslation();
   const f = useFormat();
-  const { headline, details } = useEventWords();
+  const { headline, formatDetails } = useEventWords();
   const { data, isFetching, refetch } = useApiQuery('listVisitEvents', { id: visitId });
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const events = data?.items ?? [];
@@ -34,7 +34,7 @@ export function VisitHistory({ visitId }: { visitId: string }) {
       {events.slice(0, shown).map((event) => (
         <View key={event.id} className="border-l-2 border-line pl-3">
           <Text variant="smallStrong">{headline(event)}</Text>
-          {details(event).map((detail) => (
+          {formatDetails(event).map((detail) => (
             <Text key={detail} variant="small">
               {detail}
             </Text>

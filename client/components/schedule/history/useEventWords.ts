@@ -1,6 +1,7 @@
 import type { TrackedFields, VisitEvent } from '@nightjar/domain/model/visit-event';
 import { changedFields, type EditableField } from '@nightjar/domain/schedule/edits';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '@/components/common/dotted';
 import { useMemberLookup } from '@/components/team/queries';
 import { useFormat } from '@/i18n/useFormat';
 
@@ -22,14 +23,14 @@ export function useEventWords() {
     paymentStatus: fields.paymentStatus && t(`terms.payment.${fields.paymentStatus}`),
   });
 
-  function details({ kind, before, after }: VisitEvent) {
-    const [was, is] = [values(before), values(after)];
+  function formatDetails({ kind, before, after }: VisitEvent) {
+    const [oldValues, newValues] = [values(before), values(after)];
     if (kind === 'booked') {
       const crew = [after.technicianId, ...(after.helperIds ?? [])].map(nameOf).join(', ');
-      return [[is.startAt, is.durationMin, crew].join(' · ')];
+      return after.startAt ? [dotted(newValues.startAt, newValues.durationMin, crew)] : [];
     }
     return changedFields(before, after).map((name) => {
-      const [field, from, to] = [t(`history.field.${name}`), was[name], is[name]];
+      const [field, from, to] = [t(`history.field.${name}`), oldValues[name], newValues[name]];
       return from && to ? t('history.fromTo', { field, from, to }) : t('history.edited', { field });
     });
   }
@@ -41,5 +42,5 @@ export function useEventWords() {
     });
   }
 
-  return { headline, details };
+  return { headline, formatDetails };
 }

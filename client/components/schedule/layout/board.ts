@@ -27,7 +27,12 @@ export interface Entry extends Span {
 export type Block = Entry & Box & { track: number; tracks: number };
 
 /** Time that is not for booking. */
-export type Shade = Box & { isBreak?: boolean; absence?: AbsentTime & { allDay: boolean } };
+export interface Shade extends Box {
+  isBreak?: boolean;
+  absence?: AbsentTime & { allDay: boolean };
+  /** Distance in pixels from `top` to the label. */
+  labelOffset?: number;
+}
 
 export type Gap = Box & Span;
 
@@ -35,6 +40,8 @@ export interface Load {
   count: number;
   bookedMin: number;
   workingMin: number;
+  /** Set when time off or a holiday reduces `workingMin` to 0. */
+  absenceKind?: 'timeOff' | 'holiday';
 }
 
 export interface Lane {
@@ -64,7 +71,7 @@ export interface HourBoard extends Lanes {
 /** Days run down the side, and a lane is a member's week. */
 export interface WeekBoard extends Lanes {
   kind: 'week';
-  rows: (Box & { date: string })[];
+  rows: (Box & { date: string; load: Load })[];
   pitch: number;
 }
 
@@ -82,6 +89,16 @@ export const holdsY = (box: Box, y: number, slack = 0) =>
 export const blockAt = (lane: Lane, y: number, across: number) =>
   lane.blocks.find(
     (block) => holdsY(block, y) && Math.floor(across * block.tracks) === block.track,
+  );
+
+export const MIN_TOUCH_TARGET = 44;
+
+/** The block at `y`, or else a short one whose area, padded to MIN_TOUCH_TARGET, contains `y`. */
+export const findTouchedBlock = (lane: Lane, y: number, across: number) =>
+  blockAt(lane, y, across) ??
+  lane.blocks.find(
+    (block) =>
+      block.height < MIN_TOUCH_TARGET && holdsY(block, y, (MIN_TOUCH_TARGET - block.height) / 2),
   );
 
 export function findBlock(board: Board, matches: (block: Block, lane: Lane) => boolean) {

@@ -1,10 +1,17 @@
-import { at, dayOff, FRIDAY, member, team, visit } from '@nightjar/domain/planning/sample-teams.test-data';
+import {
+  at,
+  dayOff,
+  FRIDAY,
+  member,
+  team,
+  visit,
+} from '@nightjar/domain/planning/sample-teams.test-data';
 import { datesBetween, MINUTE, toIso } from '@nightjar/domain/time/dates';
 import { daySpan } from '@nightjar/domain/time/zone';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { blockAt, bottomOf } from './board';
-import { hourBoard, openingTop } from './hour-board';
+import { getInitialScrollTop, hourBoard } from './hour-board';
 import { membersInView } from './member-day';
 import { placesFor, placesOf } from './places';
 import { weekBoard } from './week-board';
@@ -36,13 +43,20 @@ describe('the day', () => {
   });
 
   test('every block can be hit, even in a doubled hour or beside cancelled ones', () => {
-    const anyVisit = fc.record({ minute: fc.integer({ min: -120, max: 1500 }), length: fc.integer({ min: 15, max: 480 }) });
+    const anyVisit = fc.record({
+      minute: fc.integer({ min: -120, max: 1500 }),
+      length: fc.integer({ min: 15, max: 480 }),
+    });
     const anyDate = fc.constantFrom('2027-03-14', '2027-11-07', FRIDAY);
     fc.assert(
       fc.property(anyDate, fc.array(anyVisit), (date, shapes) => {
         const midnight = Date.parse(at('00:00', date));
         const cancelled = shapes.map(({ minute, length }, id) =>
-          visit('ana', '09:00', length, { id, status: 'cancelled', startAt: toIso(midnight + minute * MINUTE) }),
+          visit('ana', '09:00', length, {
+            id,
+            status: 'cancelled',
+            startAt: toIso(midnight + minute * MINUTE),
+          }),
         );
         const board = dayOf(date, { cancelled });
         const [lane] = board.lanes;
@@ -57,29 +71,76 @@ describe('the day', () => {
   });
 
   test('shades off hours, breaks and time off, and counts the load against what is left', () => {
-    const workingHours = [{ weekday: 5, start: '08:00', end: '12:00' }, { weekday: 5, start: '13:00', end: '17:00' }];
+    const workingHours = [
+      { weekday: 5, start: '08:00', end: '12:00' },
+      { weekday: 5, start: '13:00', end: '17:00' },
+    ];
     const [lane] = dayOf(FRIDAY, {
       members: [member('ana', { workingHours })],
       visits: [visit('ben', '09:00', 90, { helperIds: ['ana'] })],
       cancelled: [visit('ana', '11:00', 60, { status: 'cancelled' })],
       timeOff: [{ memberId: 'ana', startAt: at('15:00'), endAt: at('18:00') }],
     }).lanes;
-    expect(extents(lane.shades)).toEqual([[0, 480], [720, 780], [1080, 1440], [900, 1080]]);
+    expect(extents(lane.shades)).toEqual([
+      [0, 480],
+      [720, 780],
+      [1080, 1440],
+      [900, 1080],
+    ]);
     expect(lane.shades.map(({ isBreak }) => isBreak)).toEqual([false, true, false, undefined]);
     expect(lane.load).toEqual({ count: 1, bookedMin: 90, workingMin: 360 });
   });
 
-  test('opens half an hour before the first work', () => {
-    const overnight = visit('ana', '23:00', 120, { startAt: at('23:00', '2027-03-11') });
-    expect(openingTop(dayOf(FRIDAY, { visits: [overnight] }))).toBe(450);
-    expect(openingTop(dayOf(FRIDAY, { visits: [visit('ben', '06:00')] }))).toBe(330);
-    expect(openingTop(dayOf('2027-03-13', {}))).toBe(450);
+  test.each([
+    ['timeOff', 'ana'],
+    ['holiday', null],
+  ])(
+    'a full day of %s is named in the load and labelled at the first working hour',
+    (absenceKind, memberId) => {
+      const [lane] = dayOf(FRIDAY, { timeOff: [dayOff(memberId)] }).lanes;
+      expect(lane).toMatchObject({
+        load: { absenceKind },
+        shades: [{ top: 0, height: 1440, labelOffset: 480 }],
+      });
+    },
+  );
+});
+
+describe('the initial scroll offset', () => {
+  const VIEWPORT_HEIGHT = 360;
+  const getOffset = (board, now = at('05:00')) =>
+    getInitialScrollTop(board, Date.parse(now), VIEWPORT_HEIGHT);
+
+  test.each([
+    ['the first working hour', FRIDAY, [], 450],
+    ['an earlier visit', FRIDAY, [visit('ben', '06:00')], 330],
+    [
+      'work, ignoring an overnight visit',
+      FRIDAY,
+      [visit('ana', '23:00', 120, { startAt: at('23:00', '2027-03-11') })],
+      450,
+    ],
+    ['8:00 on a non-working day', '2027-03-13', [], 450],
+  ])('is half an hour before %s', (_, date, visits, expected) => {
+    expect(getOffset(dayOf(date, { visits }))).toBe(expected);
+  });
+
+  test.each([
+    ['09:00', 450],
+    ['15:00', 660],
+    ['21:00', 450],
+  ])('today at %s is %i, which shows the current time during working hours', (clock, expected) => {
+    expect(getOffset(dayOf(FRIDAY, {}), at(clock))).toBe(expected);
   });
 });
 
 test('someone who no longer takes visits has a column only while they have some', () => {
   const source = sourceOf({
-    members: [member('ana', { active: false }), member('ben', { takesVisits: false }), member('chen')],
+    members: [
+      member('ana', { active: false }),
+      member('ben', { takesVisits: false }),
+      member('chen'),
+    ],
     visits: [visit('ana', '09:00')],
   });
   const inView = (date) => membersInView(source, daySpan(date, source.zone)).map(({ id }) => id);
@@ -88,13 +149,26 @@ test('someone who no longer takes visits has a column only while they have some'
 });
 
 test('the week lists visits and the free time still ahead, each in its day’s row', () => {
-  const source = sourceOf({ visits: [visit('ana', '08:00'), visit('ana', '09:30'), visit('ana', '15:30'), visit('ben', '09:00')], timeOff: [dayOff('ben')] });
+  const source = sourceOf({
+    visits: [
+      visit('ana', '08:00'),
+      visit('ana', '09:30'),
+      visit('ana', '15:30'),
+      visit('ben', '09:00'),
+    ],
+    timeOff: [dayOff('ben')],
+  });
   const dates = datesBetween('2027-03-08', '2027-03-14');
-  const { lanes, rows } = weekBoard(source, source.members, dates, { pitch: 20, freeFrom: Date.parse(at('11:00')) });
+  const { lanes, rows } = weekBoard(source, source.members, dates, {
+    pitch: 20,
+    freeFrom: Date.parse(at('11:00')),
+  });
   const [ana, ben] = lanes;
   const line = ({ top }) => Math.floor((top - rows[4].top) / 20);
 
-  expect(ana.gaps).toMatchObject([{ start: Date.parse(at('11:00')), end: Date.parse(at('15:30')) }]);
+  expect(ana.gaps).toMatchObject([
+    { start: Date.parse(at('11:00')), end: Date.parse(at('15:30')) },
+  ]);
   expect([ana.blocks.map(line), ana.gaps.map(line)]).toEqual([[0, 1, 3], [2]]);
   expect(bottomOf(ana.blocks[2])).toBeLessThan(rows[5].top);
   expect(ben).toMatchObject({ gaps: [], blocks: [{ caughtBy: 'time_off' }] });

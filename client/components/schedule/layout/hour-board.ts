@@ -4,8 +4,8 @@ import type { Member } from '@nightjar/domain/model/member';
 import { daysBetween, MINUTES_PER_DAY } from '@nightjar/domain/time/dates';
 import { subtract, type Span } from '@nightjar/domain/time/spans';
 import { toWall } from '@nightjar/domain/time/zone';
-import { bottomOf, clamp, type Block, type Box, type HourBoard, type Shade } from './board';
-import { loadOf, memberDay, type MemberDay, type Source } from './member-day';
+import { bottomOf, clamp, holdsY, type Block, type Box, type HourBoard, type Shade } from './board';
+import { computeLoad, memberDay, type MemberDay, type Source } from './member-day';
 
 type Scale = Pick<HourBoard, 'hourHeight' | 'zone'>;
 
@@ -44,13 +44,27 @@ function sideBySide(blocks: Block[]) {
   return blocks;
 }
 
-function shadesOf(scale: Scale, { date, day, hours, absences }: MemberDay): Shade[] {
+/** An absence from midnight is labelled at the first working hour, where the board opens. */
+function buildAbsenceShade(
+  scale: Scale,
+  { date, hours: [firstPeriod] }: MemberDay,
+  absence: MemberDay['absences'][number],
+): Shade {
+  const box = boxOn(scale, date, absence);
+  const workTop = firstPeriod
+    ? boxOn(scale, date, firstPeriod).top
+    : USUAL_START_HOUR * scale.hourHeight;
+  return { ...box, absence, labelOffset: holdsY(box, workTop) ? workTop - box.top : 0 };
+}
+
+function buildShades(scale: Scale, schedule: MemberDay): Shade[] {
+  const { date, day, hours, absences } = schedule;
   const isBreak = ({ start, end }: Span) =>
     hours.some((period) => period.end === start) && hours.some((period) => period.start === end);
   const offHours = subtract([day], [...hours, ...absences]);
   return [
     ...offHours.map((span) => ({ ...boxOn(scale, date, span), isBreak: isBreak(span) })),
-    ...absences.map((absence) => ({ ...boxOn(scale, date, absence), absence })),
+    ...absences.map((absence) => buildAbsenceShade(scale, schedule, absence)),
   ];
 }
 
@@ -77,21 +91,44 @@ export function hourBoard(
         member,
         date,
         blocks: sideBySide(blocks),
-        shades: shadesOf(scale, day),
+        shades: buildShades(scale, day),
         gaps: [],
-        load: loadOf([day]),
+        load: computeLoad([day]),
       };
     }),
   );
   return { kind: 'hours', ...scale, lanesAre, lanes, height: 24 * hourHeight };
 }
 
-/** Half an hour before the first working hour or visit, leaving aside one from the night before. */
-export function openingTop({ lanes, hourHeight, height }: HourBoard) {
-  const starts = lanes.flatMap(({ blocks, shades }) => [
-    ...blocks.map(({ top }) => top),
-    ...shades.filter(({ top }) => top === 0).map(bottomOf),
-  ]);
-  const first = Math.min(...starts.filter((top) => top > 0 && top < height));
-  return Math.max(0, (first < height ? first : USUAL_START_HOUR * hourHeight) - hourHeight / 2);
+/** The date and vertical position of `now`; undefined if no lane shows that date. */
+export function locateNow({ lanes, hourHeight, zone }: HourBoard, now: number) {
+  const { date, minute } = toWall(now, zone);
+  if (!lanes.some((lane) => lane.date === date)) return undefined;
+  return { date, top: Math.round((minute * hourHeight) / 60) };
+}
+
+/** The vertical extent of working hours and visits, without those that cross midnight. */
+function getWorkExtent({ lanes, hourHeight, height }: HourBoard) {
+  const edges = lanes
+    .flatMap(({ blocks, shades }) => [
+      ...blocks.filter(({ top }) => top > 0).flatMap((block) => [block.top, bottomOf(block)]),
+      ...shades.flatMap((shade) => [shade.top, bottomOf(shade)]),
+    ])
+    .filter((y) => y > 0 && y < height);
+  if (edges.length === 0) edges.push(USUAL_START_HOUR * hourHeight);
+  return { top: Math.min(...edges), bottom: Math.max(...edges) };
+}
+
+/**
+ * Half an hour before the first work. While `now` is within the work shown, the offset grows until
+ * the next two hours fit in `viewportHeight`.
+ */
+export function getInitialScrollTop(board: HourBoard, now: number, viewportHeight: number) {
+  const { hourHeight } = board;
+  const work = getWorkExtent(board);
+  const workStartTop = Math.max(0, work.top - hourHeight / 2);
+  const nowTop = locateNow(board, now)?.top;
+  if (nowTop === undefined || nowTop > work.bottom) return workStartTop;
+  const lookAhead = Math.min(2 * hourHeight, viewportHeight / 2);
+  return Math.max(workStartTop, nowTop + lookAhead - viewportHeight);
 }

@@ -1,7 +1,13 @@
 import { isBookable, type Member } from '@nightjar/domain/model/member';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { findCatch } from '@nightjar/domain/schedule/conflicts';
-import { crewOf, holdsTime, spanOf, type Diary } from '@nightjar/domain/schedule/diary';
+import {
+  crewOf,
+  holdsTime,
+  spanOf,
+  type AbsentTime,
+  type Diary,
+} from '@nightjar/domain/schedule/diary';
 import { workingSpans } from '@nightjar/domain/schedule/hours';
 import { contains, minutesOf, overlaps, subtract, type Span } from '@nightjar/domain/time/spans';
 import { daySpan } from '@nightjar/domain/time/zone';
@@ -57,11 +63,17 @@ export function memberDay(source: Source, member: Member, date: string) {
 }
 export type MemberDay = ReturnType<typeof memberDay>;
 
-export function loadOf(days: readonly MemberDay[]): Load {
-  const held = days.flatMap(({ entries }) => entries).filter(({ visit }) => holdsTime(visit));
+export const getAbsenceKind = ({ timeOff }: AbsentTime) =>
+  timeOff.memberId ? 'timeOff' : 'holiday';
+
+export function computeLoad(days: readonly MemberDay[]): Load {
+  const booked = days.flatMap(({ entries }) => entries).filter(({ visit }) => holdsTime(visit));
+  const workingMin = totalMinutes(days.flatMap(({ working }) => working));
+  const [absence] = days.flatMap(({ absences }) => absences);
   return {
-    count: new Set(held.map(({ visit }) => visit)).size,
-    bookedMin: totalMinutes(held),
-    workingMin: totalMinutes(days.flatMap(({ working }) => working)),
+    count: new Set(booked.map(({ visit }) => visit)).size,
+    bookedMin: totalMinutes(booked),
+    workingMin,
+    absenceKind: absence && workingMin === 0 ? getAbsenceKind(absence) : undefined,
   };
 }

@@ -2,7 +2,7 @@ import type { Member } from '@nightjar/domain/model/member';
 import { gapsFor } from '@nightjar/domain/planning/free-time';
 import type { Span } from '@nightjar/domain/time/spans';
 import { bottomOf, clamp, type Box, type Lane, type WeekBoard } from './board';
-import { loadOf, memberDay, type MemberDay, type Source } from './member-day';
+import { computeLoad, memberDay, type MemberDay, type Source } from './member-day';
 
 /** Anything shorter is mostly the drive between two visits. */
 const SHORTEST_GAP_MIN = 60;
@@ -51,11 +51,13 @@ export function weekBoard(
 
   let height = 0;
   const rows = dates.map((date, index) => {
-    const lines = Math.max(0, ...weeks.map(({ cells }) => cells[index]?.lines.length ?? 0));
+    const rowCells = weeks.flatMap(({ cells }) => cells[index] ?? []);
+    const lineCount = Math.max(0, ...rowCells.map(({ lines }) => lines.length));
     const row = {
       date,
       top: height,
-      height: Math.max(LOWEST_ROW, lines * pitch + 2 * ROW_PADDING),
+      height: Math.max(LOWEST_ROW, lineCount * pitch + 2 * ROW_PADDING),
+      load: computeLoad(rowCells),
     };
     height = bottomOf(row);
     return row;
@@ -67,7 +69,7 @@ export function weekBoard(
       key: member.id,
       member,
       date: dates[0] ?? '',
-      load: loadOf(cells),
+      load: computeLoad(cells),
       ...empty,
     };
     rows.forEach((row, index) => cells[index] && fillCell(lane, cells[index], row, pitch));

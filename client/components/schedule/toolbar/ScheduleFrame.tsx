@@ -2,6 +2,7 @@ import { isOffice } from '@nightjar/domain/rights';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { AttentionPill } from '@/components/attention/AttentionPill';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
@@ -14,6 +15,7 @@ import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/useFormat';
 import type { DragStore } from '../drag/drag-store';
 import type { Period } from '../usePeriod';
+import { AttentionCorner } from './AttentionCorner';
 import type { Commands } from './commands';
 import { DateTitle, Stepper, TodayButton, ViewSwitch } from './controls';
 import { DayStrip } from './DayStrip';
@@ -26,6 +28,9 @@ interface Parts {
   room: 'phone' | 'tablet' | 'monitor';
   forOffice: boolean;
 }
+
+/** Under this window width the attention pill omits its text, so that the day strip fits. */
+const FULL_PILL_WIDTH = 1420;
 
 function roomIn(width: number): Parts['room'] {
   if (width < 700) return 'phone';
@@ -99,7 +104,9 @@ function SecondRow({ period, commands, store, room, forOffice }: Parts) {
   const f = useFormat();
   const { label, isFiltered } = useFilterLabel(period);
   const onPhone = room === 'phone';
-  if (period.view === 'week' && !onPhone && !forOffice) return null;
+  const { width } = useWindowDimensions();
+  const hasFilterChip = forOffice && (room === 'monitor' || (room === 'tablet' && isFiltered));
+  if (period.view === 'week' && !onPhone && !hasFilterChip) return null;
   return (
     <View className="flex-row items-center justify-end gap-2">
       {period.view === 'day' && <DayStrip period={period} store={store} withArrows={onPhone} />}
@@ -110,7 +117,7 @@ function SecondRow({ period, commands, store, room, forOffice }: Parts) {
           </Text>
         </Stepper>
       )}
-      {forOffice && !onPhone && (
+      {hasFilterChip && (
         <Chip
           label={label}
           selected={isFiltered}
@@ -118,6 +125,7 @@ function SecondRow({ period, commands, store, room, forOffice }: Parts) {
           onPress={() => commands.open('filter')}
         />
       )}
+      {forOffice && room === 'monitor' && <AttentionPill compact={width < FULL_PILL_WIDTH} />}
     </View>
   );
 }
@@ -132,6 +140,7 @@ function FloatingButtons({ period, commands: { addVisit }, room, forOffice }: Pa
           <TodayButton period={period} className="shadow-md" />
         )}
       </View>
+      {forOffice && <AttentionCorner />}
       {addVisit && <Fab label={t('schedule.addVisit')} onPress={addVisit} />}
     </>
   );

@@ -25,7 +25,7 @@ export function DateTitle({ text, onPress }: { text: string; onPress: () => void
 }
 
 export function Stepper({
-  period: { view, step },
+  period: { view, stepPeriod },
   children,
 }: {
   period: Period;
@@ -37,10 +37,14 @@ export function Stepper({
       <IconButton
         icon="chevron-left"
         label={t(`schedule.previous.${view}`)}
-        onPress={() => step(-1)}
+        onPress={() => stepPeriod(-1)}
       />
       {children}
-      <IconButton icon="chevron-right" label={t(`schedule.next.${view}`)} onPress={() => step(1)} />
+      <IconButton
+        icon="chevron-right"
+        label={t(`schedule.next.${view}`)}
+        onPress={() => stepPeriod(1)}
+      />
     </>
   );
 }
