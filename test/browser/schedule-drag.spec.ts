@@ -248,6 +248,26 @@ test.describe('with a mouse', () => {
     await expect(page.getByText('moved to 12:00 pm with Ana')).toBeVisible();
   });
 
+  test('the click that follows a slow drop does not open the visit', async ({
+    page,
+    team,
+    open,
+  }) => {
+    await team.book('09:00');
+    await team.book('11:00');
+    await open(team.admin, '/schedule');
+    await page.evaluate(() =>
+      window.addEventListener('mouseup', () => {
+        const deadline = Date.now() + 500;
+        while (Date.now() < deadline);
+      }),
+    );
+    const mouse = await handOn(page, false);
+
+    await mouse.drag(await pointAt(page, 'Ana', '09:20'), await pointAt(page, 'Ana', '11:20'));
+    await expect(page.getByRole('dialog', { name: 'Ana is already booked then' })).toBeVisible();
+  });
+
   test('Escape abandons a drag, and a started visit does not drag', async ({
     page,
     team,

@@ -143,3 +143,24 @@ test('offline, the loaded days can be read but not changed', async ({
   await block(page, 'Ana', '9:00').press('ArrowRight');
   await expect(ghost(page)).toBeVisible();
 });
+
+test('offline, a partly cached week shows its visits and names the missing day', async ({
+  page,
+  context,
+  team,
+  open,
+}) => {
+  await team.book('09:00');
+  await page.route(
+    ({ pathname, searchParams }) =>
+      pathname.endsWith('/visits') && searchParams.get('from') === at('00:00', '2027-06-13'),
+    (route) => route.fulfill({ status: 500 }),
+  );
+  await open(team.ana, '/schedule');
+  await expect(page.getByRole('button', { name: /June \d+.*\d visits?$/ })).toHaveCount(6);
+
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await expect(block(page, 'Tuesday, June 15', 'Harbor Bakery')).toBeInViewport();
+  await expect(page.getByText('Visits on Sun 13 are not saved on this device.')).toBeVisible();
+});

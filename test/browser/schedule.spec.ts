@@ -80,6 +80,40 @@ test('the filter, the zoom and cancelled visits are remembered', async ({ page, 
   expect(await dayHeight()).toBeGreaterThan(before);
 });
 
+test('a pinch zooms the hours', async ({ page, team, open, isMobile }) => {
+  test.skip(!isMobile);
+  await open(team.admin, '/schedule');
+  const { x, y } = await pointAt(page, 'Ana', '11:00');
+  const getDayHeight = () => column(page, 'Ana').evaluate(({ clientHeight }) => clientHeight);
+  const initialHeight = await getDayHeight();
+
+  const session = await page.context().newCDPSession(page);
+  for (const distance of [40, 60, 80, 100, 130, 160]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 40 ? 'touchStart' : 'touchMove',
+      touchPoints: [-distance, distance].map((offset, id) => ({ id, x, y: y + offset })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(getDayHeight).toBeGreaterThan(initialHeight);
+  await expect(page).toHaveURL(/\/schedule/);
+});
+
+test('a day that fails to load offers Retry', async ({ page, team, open }) => {
+  await team.book('09:00', { startAt: at('09:00', '2027-08-03') });
+  await page.route('**/api/v1/visits?*', (route) => route.fulfill({ status: 500 }));
+  // The live connection would refetch the day without a press on Retry.
+  await page.routeWebSocket(/\/live/, () => undefined);
+  await open(team.admin, '/schedule?date=2027-08-03');
+  const retry = page.getByRole('button', { name: 'Retry' });
+  await expect(retry).toBeVisible();
+
+  await page.unroute('**/api/v1/visits?*');
+  await retry.click();
+  await expect(block(page, 'Ana', '9:00–10:00 am')).toBeInViewport();
+});
+
 test('finding a customer turns to their next visit', async ({ page, team, open }) => {
   await team.book('20:00', { technicianId: team.admin.id, startAt: at('20:00', '2027-08-03') });
   await open(team.admin, '/schedule');

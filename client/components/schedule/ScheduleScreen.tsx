@@ -25,7 +25,7 @@ export function ScheduleScreen(props: TabProps<'Schedule'>) {
   const editable = isOffice(useSession().member.role) && isOnline;
   const period = usePeriod(props);
   const { date, today, technicianId } = period;
-  const { board, ...status } = useBoard(period, editable);
+  const { board, uncachedDates, ...status } = useBoard(period, editable);
   const known = useDaysAround(period, status.isLoaded);
   const [store] = useState(createDragStore);
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -61,7 +61,7 @@ export function ScheduleScreen(props: TabProps<'Schedule'>) {
 
   return (
     <KnownContext value={known}>
-      <ScheduleFrame {...{ period, commands, store }}>
+      <ScheduleFrame {...{ period, commands, store, uncachedDates }}>
         <BoardStatus {...status} isEmpty={board.lanes.length === 0}>
           <Grid
             {...{ board, store, date, today, editable, actions }}

@@ -93,13 +93,14 @@ export function useDiary(first: string | undefined, last = first) {
   const timeOff = useMemo(() => joinLists(timeOffLists), [timeOffLists]);
   const diary = useMemo(() => createDiary(visits, timeOff), [visits, timeOff]);
 
-  const lacking = [...days, ...absences].filter(({ data }) => data === undefined);
+  const missingQueries = [...days, ...absences].filter(({ data }) => data === undefined);
   return {
     diary,
     visits,
     timeOff,
-    isLoaded: dates.length > 0 && lacking.length === 0,
-    error: lacking.find(({ error }) => error)?.error ?? null,
-    retry: () => lacking.forEach(({ refetch }) => void refetch()),
+    isLoaded: dates.length > 0 && missingQueries.length === 0,
+    missingDates: dates.filter((_, index) => !visitLists[index]),
+    error: missingQueries.find(({ error }) => error)?.error ?? null,
+    retry: () => missingQueries.forEach(({ refetch }) => void refetch()),
   };
 }

@@ -6,9 +6,11 @@ import { crewOf, holdsTime } from '@nightjar/domain/schedule/diary';
 import { datesBetween } from '@nightjar/domain/time/dates';
 import { daysSpan } from '@nightjar/domain/time/zone';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useTeamDays } from '@/components/booking/queries';
 import { useMembers } from '@/components/team/queries';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useOnline } from '@/hooks/useOnline';
 import { useSession } from '@/hooks/useSession';
 import { useStableList } from '@/hooks/useStableList';
 import { hourBoard } from './layout/hour-board';
@@ -17,8 +19,8 @@ import { weekBoard } from './layout/week-board';
 import type { Period } from './usePeriod';
 import { usePreferences } from './usePreferences';
 
-const LINE_FOR_MOUSE = 26;
-const LINE_FOR_THUMB = 46;
+const MOUSE_LINE_HEIGHT = 26;
+const TOUCH_LINE_HEIGHT = 46;
 
 /** Whose visits the schedule is narrowed to; empty for everyone's. */
 export function useChosenIds({ technicianId }: Period) {
@@ -39,11 +41,12 @@ function narrow(members: Member[], chosenIds: readonly string[], sought?: Visit)
 export function useBoard(period: Period, editable: boolean) {
   const { first, last, visitId } = period;
   const { member: me } = useSession();
+  const isOnline = useOnline();
   const team = useMembers();
   const { diary, visits, members, zone, now, ...days } = useTeamDays(first, last);
   const { hourHeight, showCancelled } = usePreferences();
   const chosenIds = useChosenIds(period);
-  const pitch = useIsWide() ? LINE_FOR_MOUSE : LINE_FOR_THUMB;
+  const pitch = useIsWide() && Platform.OS === 'web' ? MOUSE_LINE_HEIGHT : TOUCH_LINE_HEIGHT;
   const freeFrom = editable ? roundUp(now, QUARTER_HOUR) : undefined;
 
   const board = useMemo(() => {
@@ -73,9 +76,13 @@ export function useBoard(period: Period, editable: boolean) {
     freeFrom,
   ]);
 
+  // Offline, a week is shown as long as one of its days is cached.
+  const isCached = !isOnline && days.missingDates.length < datesBetween(first, last).length;
+  const hasMembers = team.data !== undefined || !isOffice(me.role);
   return {
     board,
-    isLoaded: days.isLoaded && team.data !== undefined,
+    isLoaded: (days.isLoaded || isCached) && hasMembers,
+    uncachedDates: isCached ? days.missingDates : [],
     error: days.error ?? (team.data ? null : team.error),
     retry: () => {
       days.retry();

@@ -20,6 +20,7 @@ export const schedule = {
   offline: {
     office: 'Offline. This is the schedule as last seen; booking needs a connection.',
     own: 'Offline. This is your schedule as last seen.',
+    uncached: 'Visits on {{days}} are not saved on this device.',
   },
   nobody: {
     title: 'Nobody takes visits yet',

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AttentionPill } from '@/components/attention/AttentionPill';
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Fab } from '@/components/common/Fab';
 import { IconButton } from '@/components/common/IconButton';
 import { TabScreen } from '@/components/common/TabScreen';
 import { Text } from '@/components/common/Text';
-import { useOnline } from '@/hooks/useOnline';
 import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/useFormat';
 import type { DragStore } from '../drag/drag-store';
@@ -19,30 +17,31 @@ import { AttentionCorner } from './AttentionCorner';
 import type { Commands } from './commands';
 import { DateTitle, Stepper, TodayButton, ViewSwitch } from './controls';
 import { DayStrip } from './DayStrip';
+import { OfflineBanner } from './OfflineBanner';
 import { useFilterLabel } from './useFilterLabel';
 
 interface Parts {
   period: Period;
   commands: Commands;
   store: DragStore;
-  room: 'phone' | 'tablet' | 'monitor';
+  sizeClass: 'phone' | 'tablet' | 'monitor';
   forOffice: boolean;
 }
 
 /** Under this window width the attention pill omits its text, so that the day strip fits. */
 const FULL_PILL_WIDTH = 1420;
 
-function roomIn(width: number): Parts['room'] {
+function getSizeClass(width: number): Parts['sizeClass'] {
   if (width < 700) return 'phone';
   return width < 1280 ? 'tablet' : 'monitor';
 }
 
-function Title({ period, commands, room }: Parts) {
+function Title({ period, commands, sizeClass }: Parts) {
   const f = useFormat();
   const { date, view, first, last } = period;
   const pickDate = () => commands.open('date');
-  if (room === 'phone') return <DateTitle text={f.month(date)} onPress={pickDate} />;
-  const day = room === 'monitor' ? f.dateLong(date) : f.dateShort(date);
+  if (sizeClass === 'phone') return <DateTitle text={f.month(date)} onPress={pickDate} />;
+  const day = sizeClass === 'monitor' ? f.dateLong(date) : f.dateShort(date);
   // The arrows come first, so that they stay under the pointer as the title changes length.
   return (
     <View className="flex-row items-center gap-2">
@@ -56,13 +55,13 @@ function Title({ period, commands, room }: Parts) {
   );
 }
 
-function Actions({ period, commands: { open, findTime, addVisit }, room, forOffice }: Parts) {
+function Actions({ period, commands: { open, findTime, addVisit }, sizeClass, forOffice }: Parts) {
   const { t } = useTranslation();
   const { isFiltered } = useFilterLabel(period);
   return (
     <>
       <ViewSwitch period={period} />
-      {room !== 'phone' && (
+      {sizeClass !== 'phone' && (
         <IconButton
           icon="search"
           label={t('schedule.find.title')}
@@ -75,11 +74,11 @@ function Actions({ period, commands: { open, findTime, addVisit }, room, forOffi
           label={t('schedule.options.title')}
           onPress={() => open('options')}
         />
-        {room === 'phone' && forOffice && isFiltered && (
+        {sizeClass === 'phone' && forOffice && isFiltered && (
           <View className="pointer-events-none absolute right-0 top-0 h-3 w-3 rounded-full bg-brand-end" />
         )}
       </View>
-      {room === 'monitor' && forOffice && (
+      {sizeClass === 'monitor' && forOffice && (
         <>
           <Button
             variant="outline"
@@ -100,12 +99,13 @@ function Actions({ period, commands: { open, findTime, addVisit }, room, forOffi
   );
 }
 
-function SecondRow({ period, commands, store, room, forOffice }: Parts) {
+function SecondRow({ period, commands, store, sizeClass, forOffice }: Parts) {
   const f = useFormat();
   const { label, isFiltered } = useFilterLabel(period);
-  const onPhone = room === 'phone';
+  const onPhone = sizeClass === 'phone';
   const { width } = useWindowDimensions();
-  const hasFilterChip = forOffice && (room === 'monitor' || (room === 'tablet' && isFiltered));
+  const hasFilterChip =
+    forOffice && (sizeClass === 'monitor' || (sizeClass === 'tablet' && isFiltered));
   if (period.view === 'week' && !onPhone && !hasFilterChip) return null;
   return (
     <View className="flex-row items-center justify-end gap-2">
@@ -125,18 +125,18 @@ function SecondRow({ period, commands, store, room, forOffice }: Parts) {
           onPress={() => commands.open('filter')}
         />
       )}
-      {forOffice && room === 'monitor' && <AttentionPill compact={width < FULL_PILL_WIDTH} />}
+      {forOffice && sizeClass === 'monitor' && <AttentionPill compact={width < FULL_PILL_WIDTH} />}
     </View>
   );
 }
 
-function FloatingButtons({ period, commands: { addVisit }, room, forOffice }: Parts) {
+function FloatingButtons({ period, commands: { addVisit }, sizeClass, forOffice }: Parts) {
   const { t } = useTranslation();
-  if (room === 'monitor') return null;
+  if (sizeClass === 'monitor') return null;
   return (
     <>
       <View className="absolute bottom-5 left-3 flex-row gap-1.5">
-        {room === 'phone' && !period.holds(period.today) && (
+        {sizeClass === 'phone' && !period.holds(period.today) && (
           <TodayButton period={period} className="shadow-md" />
         )}
       </View>
@@ -146,24 +146,19 @@ function FloatingButtons({ period, commands: { addVisit }, room, forOffice }: Pa
   );
 }
 
-type Props = Pick<Parts, 'period' | 'commands' | 'store'> & { children: ReactNode };
+interface Props extends Pick<Parts, 'period' | 'commands' | 'store'> {
+  uncachedDates: readonly string[];
+  children: ReactNode;
+}
 
-/** The controls around the board, in as many words as there is room for. */
-export function ScheduleFrame({ children, ...given }: Props) {
-  const { t } = useTranslation();
-  const isOnline = useOnline();
+/** The controls around the board, arranged for the window's width. */
+export function ScheduleFrame({ uncachedDates, children, ...props }: Props) {
   const forOffice = isOffice(useSession().member.role);
-  const parts = { ...given, forOffice, room: roomIn(useWindowDimensions().width) };
+  const parts = { ...props, forOffice, sizeClass: getSizeClass(useWindowDimensions().width) };
   const above = (
     <>
       <SecondRow {...parts} />
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off"
-          text={t(forOffice ? 'schedule.offline.office' : 'schedule.offline.own')}
-        />
-      )}
+      <OfflineBanner {...{ forOffice, uncachedDates }} />
     </>
   );
   return (
