@@ -16,6 +16,8 @@ function project(platform) {
     preset,
     rootDir,
     roots: [__dirname],
+    // Tests import the app's own copies of libraries, which npm does not always hoist.
+    modulePaths: ['<rootDir>/client/node_modules'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [path.join(__dirname, 'support/device.js')],
     moduleNameMapper: { '^@/(.*)': '<rootDir>/client/$1' },

@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
-import { createLocalPush } from '@nightjar/dev/app/local-push';
 import { calls } from '@nightjar/domain/api/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
@@ -9,12 +8,17 @@ import { UnreachableError } from '@/services/errors';
 import { saveSession } from '@/services/saved-session';
 import { selectToken } from '@/store/session';
 import { createStore } from '@/store/store';
+import { createLocalPush } from '../../../dev/app/local-push';
 import { createMemoryServer } from '../../memory-server/memory-server';
 import { at, createTeam } from '../../support/company';
 
 jest.mock('expo-secure-store', () => {
   const storage = require('@react-native-async-storage/async-storage');
-  return { getItemAsync: storage.getItem, setItemAsync: storage.setItem, deleteItemAsync: storage.removeItem };
+  return {
+    getItemAsync: storage.getItem,
+    setItemAsync: storage.setItem,
+    deleteItemAsync: storage.removeItem,
+  };
 });
 
 // The clock is fake, so this bounds the number of tries and not the machine's speed.

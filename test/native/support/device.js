@@ -2,11 +2,22 @@
 import { jest } from '@jest/globals';
 import 'react-native-gesture-handler/jestSetup';
 
+// Required at import on a phone. No request is sent to it: the API is in memory.
+process.env.EXPO_PUBLIC_API_URL = 'https://nightjar.invalid';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('expo-crypto', () => require('node:crypto'));
+// The real `createURL` reads the scheme from the manifest that a native build embeds.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `nightjar://${path}`,
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
   getCalendars: () => [{ firstWeekday: 1, uses24hourClock: false, timeZone: 'America/New_York' }],
