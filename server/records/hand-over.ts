@@ -1,5 +1,6 @@
 import { notFound } from '@nightjar/domain/api/errors';
 import { asCompleted } from '@nightjar/domain/records/steps';
+import { isOffice } from '@nightjar/domain/rights';
 import { toIso } from '@nightjar/domain/time/dates';
 import { sql } from 'kysely';
 import type { Action } from '../http/router';
@@ -18,13 +19,13 @@ export const handOverRecord: Action<'handOverRecord'> = async (context, input) =
   const { id, operationId, startedAt, completedAt, ...record } = input;
   const visit = await selectVisits({ db, company })
     .where('v.id', '=', id)
-    .where(everHadOnCrew(member.id))
+    .$if(!isOffice(member.role), (query) => query.where(everHadOnCrew(member.id)))
     .executeTakeFirstOrThrow(() => notFound('Visit'));
-  // Refused now if the office could never read it.
+  // Throws for an unknown catalog id, which would make the stored record unreadable.
   await nameLines(context, record);
 
-  // If the visit was started, that may have been someone else.
-  const done = asCompleted({ ...visit, startedAt: null }, input, now);
+  // The visit's own `startedAt` may come from another member.
+  const completedVisit = asCompleted({ ...visit, startedAt: null }, input, now);
   await db
     .insertInto('handedRecords')
     .values({
@@ -32,8 +33,8 @@ export const handOverRecord: Action<'handOverRecord'> = async (context, input) =
       visitId: id,
       memberId: member.id,
       record: JSON.stringify(record),
-      startedAt: done.startedAt,
-      completedAt: done.completedAt,
+      startedAt: completedVisit.startedAt,
+      completedAt: completedVisit.completedAt,
       handedAt: toIso(now),
     })
     .execute();

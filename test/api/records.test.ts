@@ -168,6 +168,12 @@ describe('handing a record to the office', () => {
     expect(await saved()).toMatchObject({ status: 'scheduled', version: 2 });
   });
 
+  test('works for an office member who was never on the crew', async () => {
+    await team.api.cancelVisit(ref(visit));
+    await handOver(team.admin);
+    expect(await handed()).toMatchObject([{ memberId: team.admin.id }]);
+  });
+
   test('works for a helper who was taken off, and not before they were ever on', async () => {
     expect(await refusal(handOver(team.ben))).toMatchObject({ status: 404 });
     const crewed = await team.api.updateVisit({ ...ref(visit), helperIds: [team.ben.id] });
