@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { ApiError } from '@nightjar/domain/api/errors';
 import { UnreachableError } from '@/services/errors';
-import { createShelf } from '@/services/offline/shelf';
+import { createPersistentMap } from '@/services/offline/persistent-map';
 import { createOutbox } from '@/services/outbox/outbox';
 import { at, createTeam, TODAY } from '../support/company';
 import { startServer } from '../support/server';
@@ -59,10 +59,14 @@ function launch(storage = createStorage(), network = networks.good) {
   const api = new Proxy(team.ana.api, {
     get: (real, name) => (input) => app.network(() => real[name](input), input),
   });
-  const shelf = createShelf(storage, 'outbox.', ({ unsaved }) => (app.unsaved = unsaved));
+  const storedSteps = createPersistentMap(
+    storage,
+    'outbox.',
+    ({ unsaved }) => (app.unsaved = unsaved),
+  );
   const outbox = createOutbox({
     api,
-    shelf,
+    storedSteps,
     isSignedIn: () => app.isSignedIn,
     onSent: async () => {},
   });
@@ -71,7 +75,7 @@ function launch(storage = createStorage(), network = networks.good) {
 
   return Object.assign(app, outbox, {
     tap,
-    steps: shelf.load,
+    steps: storedSteps.load,
     async service(visit) {
       await tap(visit, '09:05', { kind: 'start' });
       await tap(visit, '09:50', { kind: 'complete', record, startedAt: at('09:05') });
@@ -168,6 +172,15 @@ test('"Could not service" does not silently end a visit that a crewmate has star
   await app.flush();
   expect(await statusOf(visit)).toBe('in_progress');
   expect(await app.steps()).toMatchObject([{ refusal: { current: { status: 'in_progress' } } }]);
+});
+
+test('repeated taps on Start queue one step', async () => {
+  const visit = await team.book('09:00');
+  const app = launch();
+
+  await Promise.all([1, 2, 3].map(() => app.tap(visit, '09:05', { kind: 'start' })));
+
+  expect(await app.steps()).toHaveLength(1);
 });
 
 test('nothing is sent once another member holds the device', async () => {

@@ -80,6 +80,7 @@ record(
   'a decimal comma is read as typed, and an admin corrects the record and marks it paid',
   async ({ page, open, team, visit }) => {
     await open(team.admin, `/visits/${visit.id}`);
+    await press(page, 'Fill in the record');
     await tick(page, 'Pests', 'Cockroach');
     await tick(page, 'Techniques', 'Baiting');
     await addProduct(page, 'Roach gel', { Quantity: '0,5', Price: '150,50' });

@@ -88,3 +88,19 @@ test('denied notifications show a banner', async ({ page, open, team }) => {
   await page.reload();
   await expect(shown(page, 'Notifications are off')).toBeVisible();
 });
+
+test('the setup checklist leads a new company from its first customer to the visit form', async ({
+  page,
+  open,
+  company,
+}) => {
+  await open(company.admin);
+  const checklist = page.getByRole('group', { name: 'Get started' });
+  await expect(checklist).toContainText('0 of 4 done');
+
+  await company.addCustomer('Maria Test');
+  await expect(checklist).toContainText('1 of 4 done');
+
+  await checklist.getByRole('button', { name: 'Book your first visit' }).click();
+  await expect(page).toHaveURL(/\/book/);
+});

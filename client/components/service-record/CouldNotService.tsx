@@ -3,12 +3,16 @@ import type { Visit } from '@nightjar/domain/model/visit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Bound } from '@/components/common/fields/Bound';
 import { TextField } from '@/components/common/fields/TextField';
 import { useZodForm } from '@/components/common/fields/useZodForm';
 import { FormSheet } from '@/components/common/FormSheet';
+import { useAppSelector } from '@/store/hooks';
+import { selectDraft } from '@/store/unsent';
+import { useFieldWork } from './offline/field-work';
 import { useTakeStep } from './queries';
 
 const schema = recordCalls.missVisit.input.pick({ reason: true });
@@ -16,11 +20,14 @@ const schema = recordCalls.missVisit.input.pick({ reason: true });
 function ReasonSheet({ visit, onClose }: { visit: Visit; onClose: () => void }) {
   const { t } = useTranslation();
   const takeStep = useTakeStep();
+  const { drafts } = useFieldWork();
+  const hasDraft = useAppSelector((state) => selectDraft(state, visit.id) !== undefined);
   const form = useZodForm(schema, { reason: '' }, async ({ reason }) => {
+    await drafts.set(visit.id, null);
     await takeStep(visit, { kind: 'miss', reason });
     onClose();
   });
-  const usual = Object.values(t('visit.reasons', { returnObjects: true }));
+  const presetReasons = Object.values(t('visit.reasons', { returnObjects: true }));
 
   return (
     <FormSheet
@@ -33,7 +40,7 @@ function ReasonSheet({ visit, onClose }: { visit: Visit; onClose: () => void }) 
         {(field) => (
           <>
             <View className="flex-row flex-wrap gap-2">
-              {usual.map((reason) => (
+              {presetReasons.map((reason) => (
                 <Chip
                   key={reason}
                   label={reason}
@@ -46,6 +53,7 @@ function ReasonSheet({ visit, onClose }: { visit: Visit; onClose: () => void }) 
           </>
         )}
       </Bound>
+      {hasDraft && <Banner tone="warning" text={t('visit.missDiscardsDraft')} />}
     </FormSheet>
   );
 }

@@ -8,27 +8,37 @@ import { useToday } from '@/i18n/useToday';
 import { CouldNotService } from './CouldNotService';
 import { useTakeStep } from './queries';
 
-export function StartButtons({ visit }: { visit: Visit }) {
+interface StartButtonsProps {
+  visit: Visit;
+  isOnCrew: boolean;
+  onStart: () => void;
+}
+
+export function StartButtons({ visit, isOnCrew, onStart }: StartButtonsProps) {
   const { t } = useTranslation();
   const f = useFormat();
   const takeStep = useTakeStep();
   const isEarly = dateOf(Date.parse(visit.startAt), f.zone) > useToday();
 
-  const confirmEarly = () =>
+  const confirmStart = (reason: 'startEarly' | 'startForCrew') =>
     confirm({
-      title: t('visit.startEarly.title'),
-      message: t('visit.startEarly.message', { date: f.dateLong(visit.startAt) }),
+      title: t(`visit.${reason}.title`),
+      message: t(`visit.${reason}.message`, { date: f.dateLong(visit.startAt) }),
       confirmLabel: t('visit.start'),
     });
 
-  async function start() {
-    if (!isEarly || (await confirmEarly())) await takeStep(visit, { kind: 'start' });
+  async function startVisit() {
+    // Start cannot be undone, so an unusual one needs confirmation.
+    const isUnusual = isEarly || !isOnCrew;
+    if (isUnusual && !(await confirmStart(isEarly ? 'startEarly' : 'startForCrew'))) return;
+    onStart();
+    await takeStep(visit, { kind: 'start' });
   }
 
   return (
     <>
       {!visit.missedReason && <CouldNotService visit={visit} />}
-      <Button large className="grow" label={t('visit.start')} onPress={start} />
+      <Button large className="grow" label={t('visit.start')} onPress={startVisit} />
     </>
   );
 }

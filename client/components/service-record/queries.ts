@@ -8,7 +8,7 @@ import { stepsOf, withSteps, type Work } from '@/services/outbox/steps';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft, selectSteps } from '@/store/unsent';
 import { useFieldWork } from './offline/field-work';
-import { listedCopies, newestOf } from './visit-cache';
+import { findListedCopies, findNewestCopy } from './visit-cache';
 
 /** Retired entries too: a draft or an old record may name one. */
 export function useCatalogs() {
@@ -20,28 +20,34 @@ export function useCatalogs() {
   };
 }
 
-/** A visit from whatever this device knows of it, as the member's unsent steps will leave it. */
+/** The newest copy of visit `id` on this device, with the member's queued steps applied. */
 export function useVisit(id: string) {
   const query = useApiQuery('getVisit', { id });
   const steps = stepsOf(useAppSelector(selectSteps), id);
-  const [next] = steps;
-  const known = newestOf([
+  const [nextStep] = steps;
+  // Compared by version, because each keystroke stores a new draft object.
+  const draftVisit = useAppSelector(
+    (state) => selectDraft(state, id)?.visit,
+    (previous, next) => previous?.version === next?.version,
+  );
+  const newestCopy = findNewestCopy([
     query.data,
-    ...listedCopies(useQueryClient(), id),
-    next?.refusal?.current,
-    next?.visit,
+    ...findListedCopies(useQueryClient(), id),
+    nextStep?.refusal?.current,
+    nextStep?.visit,
+    draftVisit,
   ]);
-  const isBack = query.isSuccess && query.isFetchedAfterMount;
-  const isGone =
-    isRefusal(query.error, 'not_found') || (next?.refusal?.current === null && !isBack);
+  const isRefetched = query.isSuccess && query.isFetchedAfterMount;
+  const isOutOfScope =
+    isRefusal(query.error, 'not_found') || (nextStep?.refusal?.current === null && !isRefetched);
 
   return {
     query,
     steps,
-    hasDraft: useAppSelector((state) => selectDraft(state, id) !== undefined),
-    visit: known && withSteps(known, steps),
-    /** As the server last told it; null once it is no longer this member's to see. */
-    current: isGone ? null : (known ?? null),
+    hasDraft: draftVisit !== undefined,
+    visit: newestCopy && withSteps(newestCopy, steps),
+    /** Without the queued steps; null if the visit is outside the member's scope. */
+    current: isOutOfScope ? null : (newestCopy ?? null),
   };
 }
 

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { TabProps } from '@/app/routes';
 import { Avatar } from '@/components/common/Avatar';
 import { dotted } from '@/components/common/dotted';
-import { EmptyState } from '@/components/common/EmptyState';
 import { QueryView } from '@/components/common/QueryView';
 import { TabScreen } from '@/components/common/TabScreen';
 import { useDayVisits } from '@/components/schedule/queries';
@@ -20,6 +19,8 @@ import { useAppSelector } from '@/store/hooks';
 import { selectSteps } from '@/store/unsent';
 import { CurrentPanel } from './CurrentVisit';
 import { currentOf, progressOf, visitsOf } from './day';
+import { EmptyDay } from './EmptyDay';
+import { OfficeShortcuts } from './OfficeShortcuts';
 import { TeamChips, TeamPanel } from './TeamFilter';
 import { TodayBanners } from './TodayBanners';
 import { VisitList } from './VisitList';
@@ -34,19 +35,22 @@ export function TodayScreen({ navigation }: TabProps<'Today'>) {
   const steps = useAppSelector(selectSteps);
   const [technicianId, setTechnicianId] = useState<string>();
 
-  const all = useMemo(
+  const allVisits = useMemo(
     () => query.data?.items.map((visit) => withSteps(visit, steps)) ?? [],
     [query.data, steps],
   );
-  const office = isOffice(member.role);
+  const isOfficeMember = isOffice(member.role);
   const team = (useMembers().data?.items ?? []).filter(
-    (one) => isBookable(one) || one.id === technicianId || visitsOf(all, one.id).length > 0,
+    (teammate) =>
+      isBookable(teammate) ||
+      teammate.id === technicianId ||
+      visitsOf(allVisits, teammate.id).length > 0,
   );
-  const filter = office &&
-    team.length > 1 && { team, visits: all, value: technicianId, onChange: setTechnicianId };
-  const shown = technicianId ? visitsOf(all, technicianId) : all;
-  const current = currentOf(visitsOf(all, member.id));
-  const progress = progressOf(shown);
+  const filter = isOfficeMember &&
+    team.length > 1 && { team, visits: allVisits, value: technicianId, onChange: setTechnicianId };
+  const visibleVisits = technicianId ? visitsOf(allVisits, technicianId) : allVisits;
+  const currentVisit = currentOf(visitsOf(allVisits, member.id));
+  const progress = progressOf(visibleVisits);
 
   const addVisit = {
     label: t('today.addVisit'),
@@ -59,9 +63,14 @@ export function TodayScreen({ navigation }: TabProps<'Today'>) {
       title={t('today.title')}
       subtitle={dotted(f.dateLong(date), progress.total > 0 && t('today.progress', progress))}
       leading={!isWide && <Avatar name={member.name} colorIndex={member.colorIndex} size={48} />}
+      actions={
+        isOfficeMember && (
+          <OfficeShortcuts addVisit={visibleVisits.length > 0 ? addVisit : undefined} />
+        )
+      }
       above={
         <>
-          <TodayBanners />
+          <TodayBanners currentId={currentVisit?.id} />
           {filter && !isWide && <TeamChips {...filter} />}
         </>
       }
@@ -70,21 +79,25 @@ export function TodayScreen({ navigation }: TabProps<'Today'>) {
         <View className="flex-1">
           <QueryView
             query={query}
-            isEmpty={() => shown.length === 0}
+            isEmpty={() => visibleVisits.length === 0}
             empty={
-              <EmptyState
-                picture="calendar"
-                title={t('today.empty')}
-                message={t(office ? 'today.emptyOffice' : 'today.emptyTechnician')}
-                action={office ? addVisit : undefined}
+              <EmptyDay
+                addVisit={isOfficeMember ? addVisit : undefined}
+                isFiltered={allVisits.length > 0}
               />
             }
           >
-            {() => <VisitList visits={shown} currentId={current?.id} onRefresh={query.refetch} />}
+            {() => (
+              <VisitList
+                visits={visibleVisits}
+                currentId={currentVisit?.id}
+                onRefresh={query.refetch}
+              />
+            )}
           </QueryView>
         </View>
         {isWide && filter && <TeamPanel {...filter} />}
-        {isWide && !filter && current && <CurrentPanel visit={current} />}
+        {isWide && !filter && currentVisit && <CurrentPanel visit={currentVisit} />}
       </View>
     </TabScreen>
   );

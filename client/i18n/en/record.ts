@@ -11,6 +11,10 @@ export const visit = {
     title: 'Start this visit early?',
     message: 'It is booked for {{date}}. A started visit cannot be moved.',
   },
+  startForCrew: {
+    title: 'Start this visit for its technician?',
+    message: 'A started visit cannot be moved or cancelled.',
+  },
   couldNotService: 'Could not service',
   reason: 'Reason',
   reasons: {
@@ -20,6 +24,7 @@ export const visit = {
     weather: 'Bad weather',
   },
   markMissed: 'Mark as missed',
+  missDiscardsDraft: 'What you entered in the service record will be discarded.',
   cancel: 'Cancel visit',
   restore: 'Restore',
   followUp: 'Book follow-up',
@@ -59,6 +64,10 @@ export const record = {
   waitingNotice: 'Saved on this device. It goes to the office as soon as there is a connection.',
   unsaved:
     'This device could not save your work. Free some storage, and keep the app open until it is sent.',
+  pending: 'The record appears here once the technician completes the visit.',
+  fillIn: 'Fill in the record',
+  missedDraft:
+    'This visit was marked as missed. Complete your record if you serviced it, or discard it.',
   leftDraft: 'Complete your own record to hand it to the office, or discard it.',
 } as const;
 

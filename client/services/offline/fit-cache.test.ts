@@ -105,3 +105,17 @@ test('a long list keeps its first pages', async () => {
     pageParams: [1, 2, 3, 4],
   });
 });
+
+test('a paginated list of upcoming visits does not prevent saving the cache', async () => {
+  const client = new QueryClient();
+  client.setQueryData(dayKey(0), { items: [visit(0, 'me')] });
+  await client.infiniteQuery({
+    queryKey: [...dayKey(1), 'pages'],
+    queryFn: () => ({ items: [visit(1, 'me')] }),
+    initialPageParam: undefined,
+  });
+
+  const { restored } = storeAndRestore(client);
+
+  expect(restored.getQueryData(dayKey(0))).toEqual({ items: [visit(0, 'me')] });
+});

@@ -36,9 +36,9 @@ const asLoaded = (query: StoredQuery): StoredQuery => ({
   },
 });
 
-/** How long until a list of visits begins, if it falls within the days kept for offline work. */
-function timeUntil({ queryKey: [name, input] }: StoredQuery, now: number) {
-  if (name !== 'listVisits') return null;
+/** Milliseconds until an unpaginated visit list starts; null outside the `DAYS_AHEAD` window. */
+function getTimeUntilStart({ queryKey: [name, input], queryType }: StoredQuery, now: number) {
+  if (name !== 'listVisits' || queryType === 'infinite') return null;
   const { from = '', to = '' } = input as Input<'listVisits'>;
   const until = Date.parse(from) - now;
   return Date.parse(to) > now && until < (DAYS_AHEAD + 1) * DAY ? until : null;
@@ -46,7 +46,7 @@ function timeUntil({ queryKey: [name, input] }: StoredQuery, now: number) {
 
 function byNeed(queries: StoredQuery[], memberId: string, now: number) {
   const ownVisitsAhead = (query: StoredQuery) =>
-    timeUntil(query, now) === null
+    getTimeUntilStart(query, now) === null
       ? []
       : (query.state.data as List<Visit>).items.filter((visit) => crewOf(visit).includes(memberId));
   const ownIds = new Set(
@@ -60,7 +60,7 @@ function byNeed(queries: StoredQuery[], memberId: string, now: number) {
       ownVisitsAhead(query).length > 0,
       ownIds.has(id) && (name === 'getVisit' || name === 'getCustomer'),
       name === 'listTimeOff' || (name === 'listCustomers' && !q),
-      timeUntil(query, now) !== null,
+      getTimeUntilStart(query, now) !== null,
       ownIds.has(id),
       true,
     ];
@@ -69,7 +69,11 @@ function byNeed(queries: StoredQuery[], memberId: string, now: number) {
 
   const ageOf = (query: StoredQuery) => now - query.state.dataUpdatedAt;
   return queries
-    .map((query) => ({ query, tier: tierOf(query), far: timeUntil(query, now) ?? ageOf(query) }))
+    .map((query) => ({
+      query,
+      tier: tierOf(query),
+      far: getTimeUntilStart(query, now) ?? ageOf(query),
+    }))
     .sort((a, b) => a.tier - b.tier || a.far - b.far)
     .map(({ query }) => query);
 }

@@ -3,7 +3,7 @@ import type { ErrorCode } from '@nightjar/domain/api/errors';
 import type { VisitDetail } from '@nightjar/domain/model/record';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { isRefusal } from '../errors';
-import type { Shelf, ShelfChanges } from '../offline/shelf';
+import type { MapChanges, PersistentMap } from '../offline/persistent-map';
 import { isUnaffected, sendStep, stepsOf, type QueuedStep, type Refusal, type Work } from './steps';
 
 /** Sending the same again would not help. After any other failure the step simply waits. */
@@ -18,7 +18,7 @@ const finalCodes: ErrorCode[] = [
 
 interface Dependencies {
   api: Api;
-  shelf: Shelf<QueuedStep>;
+  storedSteps: PersistentMap<QueuedStep>;
   /** Whether the outbox's member is still the one whose token the API sends. */
   isSignedIn: () => boolean;
   /** Runs before the step leaves the outbox, so that the visit never shows its older state. */
@@ -27,11 +27,11 @@ interface Dependencies {
 
 type Tap = Work & Pick<QueuedStep, 'operationId' | 'tappedAt'>;
 
-const removed = (steps: QueuedStep[]): ShelfChanges<QueuedStep> =>
+const removed = (steps: QueuedStep[]): MapChanges<QueuedStep> =>
   steps.map(({ operationId }) => [operationId, null]);
 
 /** A visit that is under way needs no second Start. */
-const rebased = (steps: QueuedStep[], visit: Visit): ShelfChanges<QueuedStep> =>
+const rebased = (steps: QueuedStep[], visit: Visit): MapChanges<QueuedStep> =>
   steps.map((step, index) => {
     const needless = index === 0 && step.kind === 'start' && visit.status === 'in_progress';
     return [step.operationId, needless ? null : { ...step, visit, refusal: undefined }];
@@ -42,14 +42,14 @@ const rebased = (steps: QueuedStep[], visit: Visit): ShelfChanges<QueuedStep> =>
  * A step may be sent twice, by another tab or after a lost answer; its `operationId` makes the
  * server repeat the first answer.
  */
-export function createOutbox({ api, shelf, isSignedIn, onSent }: Dependencies) {
+export function createOutbox({ api, storedSteps, isSignedIn, onSent }: Dependencies) {
   const sending = new Map<string, Promise<void>>();
 
-  const change = (visitId: string, decide: (steps: QueuedStep[]) => ShelfChanges<QueuedStep>) =>
-    shelf.update((all) => decide(stepsOf(all, visitId)));
+  const change = (visitId: string, decide: (steps: QueuedStep[]) => MapChanges<QueuedStep>) =>
+    storedSteps.update((all) => decide(stepsOf(all, visitId)));
 
   /** Acts on the answer to `step`, unless another tab has done so meanwhile. */
-  const settle = (step: QueuedStep, decide: (later: QueuedStep[]) => ShelfChanges<QueuedStep>) =>
+  const settle = (step: QueuedStep, decide: (later: QueuedStep[]) => MapChanges<QueuedStep>) =>
     change(step.visit.id, ([first, ...later]) =>
       first?.operationId === step.operationId && first.visit.version === step.visit.version
         ? decide(later)
@@ -83,7 +83,7 @@ export function createOutbox({ api, shelf, isSignedIn, onSent }: Dependencies) {
   async function sendInOrder(visitId: string) {
     try {
       for (;;) {
-        const [next] = stepsOf(await shelf.load(), visitId);
+        const [next] = stepsOf(await storedSteps.load(), visitId);
         if (!next || next.refusal || !isSignedIn()) return;
         await send(next);
       }
@@ -95,7 +95,7 @@ export function createOutbox({ api, shelf, isSignedIn, onSent }: Dependencies) {
   return {
     /** Sends all that can go. What fails stays for the next flush. */
     async flush() {
-      for (const { visit } of await shelf.load()) {
+      for (const { visit } of await storedSteps.load()) {
         if (!sending.has(visit.id)) sending.set(visit.id, sendInOrder(visit.id));
       }
       await Promise.allSettled([...sending.values()]);
@@ -104,6 +104,8 @@ export function createOutbox({ api, shelf, isSignedIn, onSent }: Dependencies) {
     add: (visit: Visit, tap: Tap) =>
       change(visit.id, (steps) => {
         const last = steps.at(-1);
+        const isDuplicateStart = tap.kind === 'start' && last?.kind === 'start';
+        if (isDuplicateStart) return [];
         const position = (last?.position ?? 0) + 1;
         return [[tap.operationId, { ...tap, position, visit: last?.visit ?? visit }]];
       }),

@@ -56,3 +56,6 @@ export const storedValues = (page: Page) =>
 
 export const expectCached = (page: Page, text: string) =>
   expect.poll(async () => (await storedValues(page))['nightjar.cache']?.includes(text)).toBe(true);
+
+/** Customer history is the last request of the offline prefetch. */
+export const waitForPrefetch = (page: Page) => expectCached(page, 'listCustomerHistory');

@@ -10,7 +10,7 @@ import { useZodForm } from '@/components/common/fields/useZodForm';
 import { FormError } from '@/components/common/FormError';
 import { Section } from '@/components/common/Section';
 import { useAppStore } from '@/store/hooks';
-import { selectDraft, type RecordDraft } from '@/store/unsent';
+import { selectDraft, type RecordValues } from '@/store/unsent';
 import { CouldNotService } from '../CouldNotService';
 import { useFieldWork } from '../offline/field-work';
 import { useCatalogs, useTakeStep, type KnownVisit } from '../queries';
@@ -19,7 +19,7 @@ import { obstacleOf } from '../review/obstacle';
 import { VisitPage } from '../VisitPage';
 import { RecordFields } from './RecordFields';
 
-const blankRecord = ({ priceCents, paymentStatus }: Visit): RecordDraft => ({
+const createEmptyRecord = ({ priceCents, paymentStatus }: Visit): RecordValues => ({
   pests: [],
   products: [],
   techniqueIds: [],
@@ -37,10 +37,12 @@ export function RecordingPage({ known }: { known: KnownVisit }) {
   const catalogs = useCatalogs();
   const takeStep = useTakeStep();
 
-  const [initial] = useState(() => selectDraft(store.getState(), visit.id) ?? blankRecord(visit));
-  const form = useZodForm(serviceRecord, initial, (typed) => {
-    const { priceCents, paymentStatus = visit.paymentStatus, technicianNotes = null } = typed;
-    const lines = recordLines(typed, catalogs, randomUUID);
+  const [initialValues] = useState(
+    () => selectDraft(store.getState(), visit.id)?.values ?? createEmptyRecord(visit),
+  );
+  const form = useZodForm(serviceRecord, initialValues, (values) => {
+    const { priceCents, paymentStatus = visit.paymentStatus, technicianNotes = null } = values;
+    const lines = recordLines(values, catalogs, randomUUID);
     const record = { ...lines, priceCents, paymentStatus, technicianNotes };
     return takeStep(visit, { kind: 'complete', record, startedAt: visit.startedAt });
   });
@@ -49,15 +51,21 @@ export function RecordingPage({ known }: { known: KnownVisit }) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => void drafts.set(visit.id, structuredClone(values)),
+        callback: ({ values }) =>
+          void drafts.set(visit.id, { visit, values: structuredClone(values) }),
       }),
-    [subscribe, drafts, visit.id],
+    [subscribe, drafts, visit],
   );
 
   const obstacle = steps.length === 0 && obstacleOf(current);
+  const isMissed = visit.status === 'missed';
   const footer = (
     <>
-      {obstacle ? <DiscardButton visitId={visit.id} /> : <CouldNotService visit={visit} />}
+      {obstacle || isMissed ? (
+        <DiscardButton visitId={visit.id} />
+      ) : (
+        <CouldNotService visit={visit} />
+      )}
       <Button
         large
         className="grow"
@@ -73,6 +81,7 @@ export function RecordingPage({ known }: { known: KnownVisit }) {
       {obstacle && (
         <Banner tone="warning" text={`${t(`review.why.${obstacle}`)} ${t('record.leftDraft')}`} />
       )}
+      {!obstacle && isMissed && <Banner tone="warning" text={t('record.missedDraft')} />}
       <Section title={t('record.title')}>
         <RecordFields control={form.control} />
       </Section>

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +9,26 @@ import { onWriteInOtherTab } from '@/services/offline/other-tabs';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectHasUnsaved } from '@/store/unsent';
 import { createFieldWork, FieldWorkContext, UNSENT_PREFIX, useFieldWork } from './field-work';
+import { useCacheResetOnRoleChange } from './useCacheResetOnRoleChange';
 import { useFetchAhead } from './useFetchAhead';
 import { useOutboxSender } from './useOutboxSender';
 
-function KeepInStep() {
+/** Runs the background work of offline mode while a member is signed in. */
+function OfflineSync() {
   const { t } = useTranslation();
   const { load } = useFieldWork();
   useEffect(() => {
-    void load();
-    return onWriteInOtherTab(UNSENT_PREFIX, () => void load());
+    // A load also retries failed writes: on focus the member may have freed storage, and on
+    // unmount the end of the session has removed the query cache.
+    const reloadStorage = () => void load();
+    reloadStorage();
+    const unsubscribeFromTabs = onWriteInOtherTab(UNSENT_PREFIX, reloadStorage);
+    const unsubscribeFromFocus = focusManager.subscribe(reloadStorage);
+    return () => {
+      unsubscribeFromTabs();
+      unsubscribeFromFocus();
+      reloadStorage();
+    };
   }, [load]);
 
   const hasUnsaved = useAppSelector(selectHasUnsaved);
@@ -25,6 +36,7 @@ function KeepInStep() {
     if (hasUnsaved) toastError(t('record.unsaved'));
   }, [hasUnsaved, t]);
 
+  useCacheResetOnRoleChange();
   useOutboxSender();
   useFetchAhead();
   return null;
@@ -43,7 +55,7 @@ export function OfflineScope({
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={fieldWork.persistOptions}>
       <FieldWorkContext value={fieldWork}>
-        <KeepInStep />
+        <OfflineSync />
         {children}
       </FieldWorkContext>
     </PersistQueryClientProvider>

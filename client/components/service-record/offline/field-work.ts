@@ -2,37 +2,37 @@ import type { Api } from '@nightjar/domain/api/calls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { createShelf } from '@/services/offline/shelf';
+import { createPersistentMap } from '@/services/offline/persistent-map';
 import { storedCacheOptions } from '@/services/offline/stored-cache';
 import { createOutbox } from '@/services/outbox/outbox';
 import { isRecord, type QueuedStep } from '@/services/outbox/steps';
 import { selectSession } from '@/store/session';
 import type { AppStore } from '@/store/store';
 import { unsentChanged, type RecordDraft } from '@/store/unsent';
-import { showSavedVisit } from '../visit-cache';
+import { cacheSavedVisit } from '../visit-cache';
 
 export const UNSENT_PREFIX = 'nightjar.unsent.';
 
-/** One member's drafts, outbox and stored cache, tied to the store and to what is on screen. */
+/** Creates the drafts, outbox and cache persister of `memberId`, bound to `store` and `queryClient`. */
 export function createFieldWork(
   memberId: string,
   { api, store, queryClient }: { api: Api; store: AppStore; queryClient: QueryClient },
 ) {
   const isSignedIn = () => selectSession(store.getState())?.member.id === memberId;
 
-  const shelfFor = <Value>(part: 'drafts' | 'outbox') =>
-    createShelf<Value>(AsyncStorage, `${UNSENT_PREFIX}${memberId}.${part}.`, (contents) => {
-      if (isSignedIn()) store.dispatch(unsentChanged({ [part]: contents }));
+  const createMemberMap = <Value>(name: 'drafts' | 'outbox') =>
+    createPersistentMap<Value>(AsyncStorage, `${UNSENT_PREFIX}${memberId}.${name}.`, (snapshot) => {
+      if (isSignedIn()) store.dispatch(unsentChanged({ [name]: snapshot }));
     });
-  const drafts = shelfFor<RecordDraft>('drafts');
-  const steps = shelfFor<QueuedStep>('outbox');
+  const drafts = createMemberMap<RecordDraft>('drafts');
+  const storedSteps = createMemberMap<QueuedStep>('outbox');
 
   const outbox = createOutbox({
     api,
-    shelf: steps,
+    storedSteps,
     isSignedIn,
     async onSent(step, saved) {
-      showSavedVisit(queryClient, saved);
+      cacheSavedVisit(queryClient, saved);
       if (isRecord(step)) await drafts.set(saved.id, null);
     },
   });
@@ -40,7 +40,7 @@ export function createFieldWork(
   return {
     drafts,
     outbox,
-    load: () => Promise.all([drafts.load(), steps.load()]),
+    load: () => Promise.all([drafts.load(), storedSteps.load()]),
     persistOptions: storedCacheOptions(memberId, isSignedIn),
   };
 }

@@ -13,8 +13,8 @@ export function ResendButtons({ current, queued }: { current: Visit; queued?: Qu
   const { t } = useTranslation();
   const { drafts, outbox } = useFieldWork();
 
-  async function edit({ record, operationId }: QueuedRecord) {
-    await drafts.set(current.id, withoutNames(record));
+  async function editRecord({ record, operationId }: QueuedRecord) {
+    await drafts.set(current.id, { visit: current, values: withoutNames(record) });
     await outbox.remove(current.id, (step) => step.operationId === operationId);
     await outbox.accept(current);
   }
@@ -22,7 +22,12 @@ export function ResendButtons({ current, queued }: { current: Visit; queued?: Qu
   return (
     <>
       {queued ? (
-        <Button large variant="outline" label={t('review.edit')} onPress={() => edit(queued)} />
+        <Button
+          large
+          variant="outline"
+          label={t('review.edit')}
+          onPress={() => editRecord(queued)}
+        />
       ) : (
         <DiscardButton visitId={current.id} />
       )}
