@@ -16,10 +16,12 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const rows = async (name, api = company.api) => parse(await api[name]({}), { columns: true });
+const fetchRows = async (name, api = company.api) => parse(await api[name]({}), { columns: true });
 
-async function download({ token }, headers) {
-  const request = get(`${server.origin}/api/v1/export/customers.csv`, { headers: { authorization: `Bearer ${token}`, ...headers } });
+async function startDownload({ token }, headers) {
+  const request = get(`${server.origin}/api/v1/export/customers.csv`, {
+    headers: { authorization: `Bearer ${token}`, ...headers },
+  });
   return (await once(request, 'response'))[0];
 }
 
@@ -27,45 +29,97 @@ test('any text opens whole in a spreadsheet, as text, and coordinates as numbers
   const { admin, addCustomer } = await createCompany(server);
   const notes = 'Says "ring twice"\nthen wait';
   await addCustomer('Café Peña, Inc.', { notes, lat: -33.9, lng: -70.6 });
-  await addCustomer('=1+1', { phone: '+1 555 010 2030', city: '@home', addressLine: '-2', notes: 'a\nb;=1' });
-  expect(await rows('exportCustomers', admin.api)).toMatchObject([
-    { name: "'=1+1", phone: "'+1 555 010 2030", city: "'@home", addressLine: "'-2", notes: 'a\nb;=1' },
+  await addCustomer('=1+1', {
+    phone: '+1 555 010 2030',
+    city: '@home',
+    addressLine: '-2',
+    notes: 'a\nb;=1',
+  });
+  expect(await fetchRows('exportCustomers', admin.api)).toMatchObject([
+    {
+      name: "'=1+1",
+      phone: "'+1 555 010 2030",
+      city: "'@home",
+      addressLine: "'-2",
+      notes: 'a\nb;=1',
+    },
     { name: 'Café Peña, Inc.', notes, lat: '-33.9', lng: '-70.6', archived: 'false' },
   ]);
-  const response = await download(admin);
+  const response = await startDownload(admin);
   expect(response.headers['content-disposition']).toBe('attachment; filename="customers.csv"');
-  expect(Buffer.concat(await response.toArray()).toString()).toMatch(/^\uFEFFid,name,.*\r\n.*,"a\nb;=1",/);
+  expect(Buffer.concat(await response.toArray()).toString()).toMatch(
+    /^\uFEFFid,name,.*\r\n.*,"a\nb;=1",/,
+  );
 });
 
 test.each(Object.keys(exportCalls))('%s has rows', async (name) => {
-  expect(await rows(name)).not.toEqual([]);
+  expect(await fetchRows(name)).not.toEqual([]);
 });
 
 test('a file without rows still has its headings', async () => {
   const { admin } = await createCompany(server);
-  expect(await admin.api.exportProducts({})).toBe('id,name,activeIngredient,registrationNumber,unit,retired\r\n');
+  expect(await admin.api.exportProducts({})).toBe(
+    'id,name,activeIngredient,registrationNumber,unit,retired\r\n',
+  );
 });
 
-test("records have names beside their ids, and the company's times", async () => {
-  const { visits, ana, customer } = company;
-  const record = { pests: 'Cockroach', products: 'Roach gel 20 g', techniques: 'Baiting', price: '150.00', currency: 'USD' };
-  const visit = { startAt: '2027-06-15 14:00', customerId: customer.id, customerName: 'Harbor Bakery', addressLine: '12 Quay St', technicianId: ana.id, technicianName: 'Ana Ruiz' };
-  const exported = Object.fromEntries((await rows('exportVisits')).map((row) => [row.id, row]));
-  expect(exported[visits.completed.id]).toMatchObject({ ...visit, ...record });
-  expect(exported[visits.shared.id].helperNames).toBe('Olive Owner; Sam Desk');
-  expect(await rows('exportProductUses')).toMatchObject([{ ...visit, productName: 'Roach gel', quantity: '20' }]);
-  expect(await rows('exportHandedRecords')).toMatchObject([{ ...record, memberName: 'Ana Ruiz' }]);
-  expect(await rows('exportTimeOff')).toMatchObject([{ memberName: 'Ana Ruiz', startAt: '2027-08-02 00:00' }]);
+describe("with names beside ids and times in the company's zone,", () => {
+  const expectedRecord = {
+    pests: 'Cockroach',
+    techniques: 'Baiting',
+    price: '150.00',
+    currency: 'USD',
+  };
+  const getExpectedVisit = () => ({
+    startAt: '2027-06-15 14:00',
+    customerId: company.customer.id,
+    customerName: 'Harbor Bakery',
+    addressLine: '12 Quay St',
+    technicianId: company.ana.id,
+    technicianName: 'Ana Ruiz',
+  });
+  const fetchVisitRow = async ({ id }) =>
+    (await fetchRows('exportVisits')).find((row) => row.id === id);
+
+  test('a completed visit is exported with its record', async () => {
+    expect(await fetchVisitRow(company.visits.completed)).toMatchObject({
+      ...getExpectedVisit(),
+      ...expectedRecord,
+      products: 'Roach gel 20 g',
+    });
+  });
+
+  test('helpers are exported', async () => {
+    expect((await fetchVisitRow(company.visits.shared)).helperNames).toBe('Olive Owner; Sam Desk');
+  });
+
+  test('product uses are exported', async () => {
+    expect(await fetchRows('exportProductUses')).toMatchObject([
+      { ...getExpectedVisit(), productName: 'Roach gel', quantity: '20', area: 'Kitchen' },
+    ]);
+  });
+
+  test('handed records are exported, with the area that no other file holds', async () => {
+    expect(await fetchRows('exportHandedRecords')).toMatchObject([
+      { ...expectedRecord, products: 'Roach gel 20 g Kitchen', memberName: 'Ana Ruiz' },
+    ]);
+  });
+
+  test('time off is exported', async () => {
+    expect(await fetchRows('exportTimeOff')).toMatchObject([
+      { memberName: 'Ana Ruiz', startAt: '2027-08-02 00:00' },
+    ]);
+  });
 });
 
 describe('a download larger than any buffer', () => {
-  const COUNT = 12_000;
+  const CUSTOMER_COUNT = 12_000;
   let admin;
   beforeAll(async () => {
     admin = (await createCompany(server)).admin;
     await server.pool.query(
       `insert into customers (company_id, name, notes, type, created_at, updated_at)
-       select $1, n, notes, 'residential', now(), now() from generate_series(1, ${COUNT}) n
+       select $1, n, notes, 'residential', now(), now() from generate_series(1, ${CUSTOMER_COUNT}) n
        join (
          select k % 100 as kind, string_agg(md5(k::text), '') as notes
          from generate_series(1, 12000) k group by 1
@@ -74,25 +128,30 @@ describe('a download larger than any buffer', () => {
     );
   });
 
-  const exporting = async (column = 'pid') =>
-    (await server.pool.query(`select ${column} from pg_stat_activity
-      where datname = current_database() and query like 'fetch %'`)).rowCount;
+  const queryExportConnections = async (column = 'pid') =>
+    (
+      await server.pool.query(`select ${column} from pg_stat_activity
+      where datname = current_database() and query like 'fetch %'`)
+    ).rowCount;
 
-  test.each(['identity', 'gzip'])('gives up its connection when the client leaves (%s)', async (encoding) => {
-    const response = await download(admin, { 'accept-encoding': encoding });
-    await once(response, 'readable');
-    await expect.poll(exporting, { timeout: 30_000 }).toBe(1);
-    response.destroy();
-    await expect.poll(exporting, { timeout: 30_000 }).toBe(0);
-  });
+  test.each(['identity', 'gzip'])(
+    'releases its connection when the client disconnects (%s)',
+    async (encoding) => {
+      const response = await startDownload(admin, { 'accept-encoding': encoding });
+      await once(response, 'readable');
+      await expect.poll(queryExportConnections, { timeout: 30_000 }).toBe(1);
+      response.destroy();
+      await expect.poll(queryExportConnections, { timeout: 30_000 }).toBe(0);
+    },
+  );
 
-  test('fails, rather than ends short, when the database goes; the next one is whole', async () => {
+  test('aborts when its database connection is lost, and the next one is complete', async () => {
     for (let round = 0; round <= limits.exportsAtOnce; round++) {
-      const response = await download(admin);
-      await exporting('pg_terminate_backend(pid)');
+      const response = await startDownload(admin);
+      await queryExportConnections('pg_terminate_backend(pid)');
       await expect(text(response)).rejects.toThrow('aborted');
     }
-    const lines = (await text(await download(admin))).trimEnd().split('\r\n');
-    expect(new Set(lines).size).toBe(COUNT + 1);
+    const lines = (await text(await startDownload(admin))).trimEnd().split('\r\n');
+    expect(new Set(lines).size).toBe(CUSTOMER_COUNT + 1);
   });
 });

@@ -41,6 +41,7 @@ async function addVisits({ api, book }: Team, record: Parameters<typeof carryOut
     toCancel: await book('09:00'),
     toStart: await book('10:00'),
     toMiss: await book('11:00'),
+    moved: await api.updateVisit({ ...ref(await book('20:00')), startAt: at('21:00') }),
     cancelled: await api.cancelVisit(await book('12:00')),
     started: await api.startVisit(ref(await book('13:00'))),
     completed: await carryOut(api, await book('14:00'), record),
@@ -67,7 +68,7 @@ export async function createBusyCompany(server: Reachable) {
   return {
     ...team,
     scheduler,
- handed: await findAttention(team, 'handed_record'),
+    handed: await findAttention(team, 'handed_record'),
     invite: await api.createInvite({ email: `new.${ana.member.email}`, role: 'technician' }),
     site: await api.createSite({ customerId: customer.id, label: 'Mill', operationId: 'mill' }),
     spareSite: await api.createSite({ customerId: customer.id, label: 'Shed' }),

@@ -6,31 +6,37 @@ type Schema = z.core.JSONSchema.JSONSchema;
 
 interface Field {
   path: Path;
-  schema: Schema;
+  /** The JSON Schema format, such as `uuid`, or else the JSON type. */
+  type: string;
 }
 
-function fieldsBelow(parent: Schema, path: Path): Field[] {
-  const children = parent.items ? [[0, parent.items] as const] : Object.entries(parent.properties ?? {});
+function listNestedFields(parent: Schema, parentPath: Path): Field[] {
+  const children = parent.items
+    ? [[0, parent.items] as const]
+    : Object.entries(parent.properties ?? {});
   return children.flatMap(([key, child]) => {
-    // Of a value that may also be null, the first choice is the value.
+    // A union, such as a nullable value, is represented by its first member.
     const schema = (child as Schema).anyOf?.[0] ?? (child as Schema);
-    return [{ path: [...path, key], schema }, ...fieldsBelow(schema, [...path, key])];
+    const type = schema.format ?? String([schema.type].flat()[0]);
+    const path = [...parentPath, key];
+    return [{ path, type }, ...listNestedFields(schema, path)];
   });
 }
 
-/** Every field of a call's input, nested ones too. A list stands for its first entry as well. */
-export const inputFields = (call: Call): Field[] => [
-  ...pathIds(call).map((id) => ({ path: [id], schema: z.toJSONSchema(z.guid()) })),
-  ...(call.input ? fieldsBelow(z.toJSONSchema(call.input, { io: 'input' }), []) : []),
+/** Every field of the input of `call`, including nested ones and index 0 of each array. */
+export const listInputFields = (call: Call): Field[] => [
+  ...pathIds(call).map((name) => ({ path: [name], type: 'uuid' })),
+  ...(call.input ? listNestedFields(z.toJSONSchema(call.input, { io: 'input' }), []) : []),
 ];
 
 type Tree = Record<string | number, unknown> | undefined;
 
-export const valueAt = (input: unknown, path: Path) =>
+export const getValue = (input: unknown, path: Path) =>
   path.reduce((parent, key) => (parent as Tree)?.[key], input);
 
-export function withValue(input: unknown, [key, ...rest]: Path, value: unknown): unknown {
+/** Returns a copy of `input` with `value` at the given path. */
+export function replaceValue(input: unknown, [key, ...rest]: Path, value: unknown): unknown {
   if (key === undefined) return value;
-  const changed = { [key]: withValue((input as Tree)?.[key], rest, value) };
+  const changed = { [key]: replaceValue((input as Tree)?.[key], rest, value) };
   return Object.assign(typeof key === 'number' ? [] : {}, input, changed);
 }

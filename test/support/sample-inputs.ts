@@ -5,9 +5,9 @@ import { ref } from './gel-record';
 
 type Samples = { [Name in CallName]?: Input<Name> };
 
-const idOf = ({ id }: { id: string }) => ({ id });
+const pickId = ({ id }: { id: string }) => ({ id });
 
-const accountSamples = ({ admin, ana, ben, invite, timeOff }: BusyCompany): Samples => {
+const buildAccountSamples = ({ admin, ana, ben, invite, timeOff }: BusyCompany): Samples => {
   const newcomer = { name: 'Nia New', password: PASSWORD };
   return {
     signUp: { ...newcomer, email: `own.${invite.email}`, companyName: 'Beta', timeZone: ZONE },
@@ -20,50 +20,61 @@ const accountSamples = ({ admin, ana, ben, invite, timeOff }: BusyCompany): Samp
     updateMember: { id: ben.id, licenceNumber: 'C-1' },
     setWorkingHours: { id: ben.id, workingHours: [{ weekday: 3, start: '08:00', end: '16:00' }] },
     createInvite: { email: 'friend@example.com', role: 'scheduler' },
-    revokeInvite: idOf(invite),
+    revokeInvite: pickId(invite),
     listTimeOff: { memberId: ana.id },
     createTimeOff: { memberId: ben.id, startAt: timeOff.startAt, endAt: timeOff.endAt },
-    deleteTimeOff: idOf(timeOff),
+    deleteTimeOff: pickId(timeOff),
     updateCompany: { thirdPartyConsent: true },
     getReport: { from: TODAY, to: TODAY },
   };
 };
 
-const customerSamples = ({ customer, site, spareCustomer, spareSite }: BusyCompany): Samples => ({
+const buildCustomerSamples = ({
+  customer,
+  site,
+  spareCustomer,
+  spareSite,
+}: BusyCompany): Samples => ({
   createCustomer: { name: 'Corner Deli', lat: 40.7, lng: -74 },
-  getCustomer: idOf(customer),
+  getCustomer: pickId(customer),
   updateCustomer: { id: customer.id, lat: 40.7, lng: -74 },
-  deleteCustomer: idOf(spareCustomer),
-  listCustomerHistory: idOf(customer),
+  deleteCustomer: pickId(spareCustomer),
+  listCustomerHistory: pickId(customer),
   createSite: { customerId: customer.id, label: 'Annex' },
   updateSite: { id: site.id, city: 'Alder' },
-  deleteSite: idOf(spareSite),
+  deleteSite: pickId(spareSite),
 });
 
-const catalogSamples = ({ pest, technique, product, serviceType }: BusyCompany): Samples => ({
+const buildCatalogSamples = ({ pest, technique, product, serviceType }: BusyCompany): Samples => ({
   createPest: { name: 'Earwig' },
   updatePest: { id: pest.id, name: 'Black ant' },
-  deletePest: idOf(pest),
+  deletePest: pickId(pest),
   createTechnique: { name: 'Steam' },
   updateTechnique: { id: technique.id, name: 'Dust' },
-  deleteTechnique: idOf(technique),
+  deleteTechnique: pickId(technique),
   createProduct: { name: 'Wasp foam', unit: 'ml' },
   updateProduct: { id: product.id, activeIngredient: 'Fipronil' },
-  deleteProduct: idOf(product),
+  deleteProduct: pickId(product),
   createServiceType: { name: 'Wasp nest', durationMin: 30 },
   updateServiceType: { id: serviceType.id, priceCents: 5000 },
-  deleteServiceType: idOf(serviceType),
+  deleteServiceType: pickId(serviceType),
 });
 
-function visitSamples({ ana, ben, customer, site, visits, record }: BusyCompany): Samples {
+function buildVisitSamples({ ana, ben, customer, site, visits, record }: BusyCompany): Samples {
   const crew = { technicianId: ana.id, helperIds: [ben.id] };
   const place = { customerId: customer.id, siteId: site.id };
   const time = { startAt: at('19:00'), durationMin: 30 };
   return {
     listVisits: { technicianId: ana.id, customerId: customer.id },
-    getVisit: idOf(visits.completed),
-    listVisitEvents: idOf(visits.completed),
-    createVisit: { ...crew, ...place, ...time, serviceType: 'Ants', rebookedFromId: visits.toRebook.id },
+    getVisit: pickId(visits.completed),
+    listVisitEvents: pickId(visits.completed),
+    createVisit: {
+      ...crew,
+      ...place,
+      ...time,
+      serviceType: 'Ants',
+      rebookedFromId: visits.toRebook.id,
+    },
     updateVisit: { ...ref(visits.toEdit), ...crew, ...place },
     cancelVisit: ref(visits.toCancel),
     restoreVisit: ref(visits.cancelled),
@@ -76,20 +87,39 @@ function visitSamples({ ana, ben, customer, site, visits, record }: BusyCompany)
   };
 }
 
-function planningSamples(company: BusyCompany): Samples {
+function buildPlanningSamples(company: BusyCompany): Samples {
   const { ana, ben, customer, site, visits, repeats, unplaced, handed } = company;
   const crew = { technicianId: ben.id, helperIds: [ana.id] };
   const plan = { ...weeklyPlan(company, '13:00'), ...crew, siteId: site.id };
-  const fixes = (clock: string) => [{ date: '2027-06-30', startAt: at(clock, '2027-07-01'), ...crew }];
-  const following = { ...ref(repeats.toChange.visit), ...crew, siteId: site.id, fixes: fixes('09:00') };
+  const buildFixes = (clock: string) => [
+    { date: '2027-06-30', startAt: at(clock, '2027-07-01'), ...crew },
+  ];
+  const following = {
+    ...ref(repeats.toChange.visit),
+    ...crew,
+    siteId: site.id,
+    fixes: buildFixes('09:00'),
+  };
   return {
-    listOpenings: { durationMin: 60, technicianId: ana.id, helperIds: ben.id, customerId: customer.id, siteId: site.id, visitId: visits.toEdit.id },
-    proposeMoves: { visitIds: [visits.toEdit.id], away: { memberId: ana.id }, technicianIds: [ben.id] },
-    previewSeries: { ...plan, fixes: fixes('13:00') },
-    createSeries: { ...plan, fixes: fixes('13:00') },
+    listOpenings: {
+      durationMin: 60,
+      technicianId: ana.id,
+      helperIds: ben.id,
+      customerId: customer.id,
+      siteId: site.id,
+      visitId: visits.toEdit.id,
+    },
+    proposeMoves: {
+      visitIds: [visits.toEdit.id],
+      away: { memberId: ana.id },
+      technicianIds: [ben.id],
+    },
+    undoMoves: { visits: [ref(visits.moved)] },
+    previewSeries: { ...plan, fixes: buildFixes('13:00') },
+    createSeries: { ...plan, fixes: buildFixes('13:00') },
     listSeries: { customerId: customer.id },
-    getSeries: idOf(repeats.toEnd),
-    endSeries: idOf(repeats.toEnd),
+    getSeries: pickId(repeats.toEnd),
+    endSeries: pickId(repeats.toEnd),
     previewFollowing: following,
     updateFollowing: following,
     cancelFollowing: ref(repeats.toCancel.visit),
@@ -100,14 +130,14 @@ function planningSamples(company: BusyCompany): Samples {
   };
 }
 
-/** A good input for each call that needs one. None gets in the way of another. */
-export function sampleInputs(company: BusyCompany) {
+/** A valid input for the call `name`. Each sample stays valid after the others have been sent. */
+export function getSampleInput(company: BusyCompany, name: CallName) {
   const samples: Samples = {
-    ...accountSamples(company),
-    ...customerSamples(company),
-    ...catalogSamples(company),
-    ...visitSamples(company),
-    ...planningSamples(company),
+    ...buildAccountSamples(company),
+    ...buildCustomerSamples(company),
+    ...buildCatalogSamples(company),
+    ...buildVisitSamples(company),
+    ...buildPlanningSamples(company),
   };
-  return (name: CallName) => samples[name] ?? {};
+  return samples[name] ?? {};
 }
