@@ -7,15 +7,15 @@ import {
 import closeWithGrace from 'close-with-grace';
 import * as z from 'zod';
 import { startDevServer, type DevServerOptions } from './dev-server';
-import { DatabaseUnreachable, ensureDatabase, localDatabaseUrl } from './local-database';
+import { ensureDatabase, getLocalDatabaseUrl } from './local-database';
 
 const { HOST, PORT } = serverSettings.shape;
 const devSettings = z.object({ HOST, PORT, APP_PORT: PORT.unwrap().default(8081) });
 
-async function start(onMail: DevServerOptions['onMail']) {
+async function startFromEnvironment(onMail: DevServerOptions['onMail']) {
   const environment = loadEnvironment();
   const { HOST: host, PORT: port, APP_PORT: appPort } = readSettings(devSettings, environment);
-  const databaseUrl = localDatabaseUrl();
+  const databaseUrl = getLocalDatabaseUrl();
   await ensureDatabase(databaseUrl);
   const settings = {
     ...environment,
@@ -29,11 +29,10 @@ async function start(onMail: DevServerOptions['onMail']) {
   return { server, appPort };
 }
 
-/** Starts the dev server as the environment says, until a signal stops it. */
-export const launch = (onMail?: DevServerOptions['onMail']) =>
-  start(onMail).catch((error: NodeJS.ErrnoException) => {
-    const explainsItself = error instanceof SetupError || error instanceof DatabaseUnreachable;
+/** Runs the dev server until a signal stops it. A startup error exits the process with code 1. */
+export const launchDevServer = (onMail?: DevServerOptions['onMail']) =>
+  startFromEnvironment(onMail).catch((error: NodeJS.ErrnoException) => {
     if (error.code === 'EADDRINUSE') console.error(`${error.message}: set PORT to a free one.`);
-    else console.error(explainsItself ? error.message : error);
+    else console.error(error instanceof SetupError ? error.message : error);
     process.exit(1);
   });

@@ -1,4 +1,4 @@
-import { launch } from './launch';
+import { launchDevServer } from './launch';
 
-const { server } = await launch();
+const { server } = await launchDevServer();
 console.log(`Nightjar dev server: ${server.origin}`);

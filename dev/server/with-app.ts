@@ -2,9 +2,9 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { loadDemo } from './demo/load-demo';
 import { DEMO_PASSWORD, demoLogins } from './demo/logins';
-import { launch } from './launch';
+import { launchDevServer } from './launch';
 
-const { server, appPort } = await launch(({ to, subject, text }) =>
+const { server, appPort } = await launchDevServer(({ to, subject, text }) =>
   console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  ')}`),
 );
 await loadDemo({ db: server.db, now: server.clock() });
