@@ -19,6 +19,7 @@ import { crewOf, spanOf, timeOffSpan } from '@nightjar/domain/schedule/diary';
 import { editedVisit, scheduledVisit } from '@nightjar/domain/schedule/edits';
 import { afterStep } from '@nightjar/domain/schedule/status';
 import { toIso } from '@nightjar/domain/time/dates';
+import { resolveRange } from '@nightjar/domain/time/range';
 import { overlaps } from '@nightjar/domain/time/spans';
 import { withId, type Caller, type Handlers } from './tenant';
 
@@ -68,18 +69,15 @@ function alter(caller: Caller, id: string, next: (visit: VisitDetail) => VisitCh
   return save(caller, { before, after: next(before) });
 }
 
-const range = (from?: string, to?: string) => ({
-  start: from ? Date.parse(from) : -Infinity,
-  end: to ? Date.parse(to) : Infinity,
-});
-
 export const visitHandlers: Handlers = {
-  listVisits: (caller, { from, to, technicianId, customerId }) => ({
-    items: visibleVisits(caller)
-      .filter((visit) => overlaps(spanOf(visit), range(from, to)))
+  listVisits(caller, { from, to, technicianId, customerId }) {
+    const range = resolveRange({ from, to }, caller.tenant.company.timeZone);
+    const items = visibleVisits(caller)
+      .filter((visit) => overlaps(spanOf(visit), range))
       .filter((visit) => !technicianId || crewOf(visit).includes(technicianId))
-      .filter((visit) => !customerId || visit.customerId === customerId),
-  }),
+      .filter((visit) => !customerId || visit.customerId === customerId);
+    return { items };
+  },
   getVisit: (caller, { id }) => withId(visibleVisits(caller), id, 'Visit'),
   listVisitEvents(caller, input) {
     const { id } = withId(visibleVisits(caller), input.id, 'Visit');
@@ -107,7 +105,9 @@ export const visitHandlers: Handlers = {
     })),
   listTimeOff: ({ tenant, member }, { from, to }) => ({
     items: tenant.timeOff
-      .filter((off) => overlaps(timeOffSpan(off), range(from, to)))
+      .filter((off) =>
+        overlaps(timeOffSpan(off), resolveRange({ from, to }, tenant.company.timeZone)),
+      )
       .filter((off) => isOffice(member.role) || (off.memberId ?? member.id) === member.id),
   }),
   createTimeOff({ tenant }, input) {
