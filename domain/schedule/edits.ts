@@ -1,7 +1,8 @@
-import { ApiError } from '../api/errors';
+import { ApiError, invalid } from '../api/errors';
 import type { Role } from '../model/member';
 import type { Visit, VisitState, VisitStatus } from '../model/visit';
 import { trackedFields, type TrackedFields } from '../model/visit-event';
+import { problems } from '../problems';
 import { isOffice } from '../rights';
 import { assertVersion, wrongStatus } from './status';
 
@@ -48,7 +49,7 @@ export function applyEdits<V extends Required<TrackedFields>>(visit: V, edits: T
   return next;
 }
 
-/** Throws `wrong_status` or `forbidden` unless `role` may make these edits. */
+/** Throws `forbidden`, `wrong_status` or `invalid` unless `role` may apply `edits` to `visit`. */
 function assertMayEdit(role: Role, visit: Visit, edits: TrackedFields) {
   const changed = changedFields(visit, edits);
   const fixed = changed.find((field) => !fieldsByStatus[visit.status].includes(field));
@@ -59,6 +60,9 @@ function assertMayEdit(role: Role, visit: Visit, edits: TrackedFields) {
     throw new ApiError('forbidden', 'Only an admin can change a completed visit');
   }
   if (fixed) throw wrongStatus(visit, `change ${fixed} on`);
+  if (visit.status === 'completed' && edits.priceCents === null) {
+    throw invalid({ priceCents: problems.required });
+  }
 }
 
 /** The visit once `role` has made `edits` to the version of it that they saw. */

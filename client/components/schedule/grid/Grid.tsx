@@ -1,7 +1,7 @@
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useNow } from '@/hooks/useNow';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useFormat } from '@/i18n/useFormat';
@@ -123,7 +123,7 @@ export const Grid = memo(function Grid({
   ));
 
   return (
-    <View className="flex-1">
+    <GestureHandlerRootView>
       <Scroller
         ref={scroller}
         label={t('schedule.board')}
@@ -144,6 +144,6 @@ export const Grid = memo(function Grid({
         </GestureDetector>
       </Scroller>
       <DragCaption store={store} />
-    </View>
+    </GestureHandlerRootView>
   );
 });
