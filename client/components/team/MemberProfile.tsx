@@ -53,21 +53,24 @@ export function MemberProfile({ id }: { id: string }) {
             ]}
           />
           {isBookable(member) && <HoursSummary member={member} />}
-          <Section
-            title={t('team.timeOff.title')}
-            action={
-              member.active && (
+          {member.active && (
+            <Section
+              title={t('team.timeOff.title')}
+              action={
                 <Button
                   variant="quiet"
                   icon="add"
                   label={t('team.timeOff.add')}
                   onPress={addTimeOff}
                 />
-              )
-            }
-          >
-            <TimeOffList memberId={id} empty={<Text tone="muted">{t('team.timeOff.none')}</Text>} />
-          </Section>
+              }
+            >
+              <TimeOffList
+                memberId={id}
+                empty={<Text tone="muted">{t('team.timeOff.none')}</Text>}
+              />
+            </Section>
+          )}
           {isAdmin && member.active && id !== me.id && <DeactivateButton member={member} />}
           {editing && <MemberSheet member={member} onClose={() => setEditing(false)} />}
         </>

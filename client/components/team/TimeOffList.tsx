@@ -13,43 +13,45 @@ import { useFormat } from '@/i18n/useFormat';
 import { useCreateTimeOff, useDeleteTimeOff, useMemberLookup, useUpcomingTimeOff } from './queries';
 import { timeOffText } from './time-off-text';
 
-function TimeOffRow({ timeOff }: { timeOff: TimeOff }) {
+function TimeOffRow({ timeOff, isRemovable }: { timeOff: TimeOff; isRemovable: boolean }) {
   const { t } = useTranslation();
-  const create = useCreateTimeOff();
+  const createTimeOff = useCreateTimeOff();
   const deleteTimeOff = useDeleteTimeOff();
   const { id, companyId, ...details } = timeOff;
   const member = useMemberLookup()(timeOff.memberId);
-  const who = timeOff.memberId ? member?.name : t('team.timeOff.holiday');
-  const when = timeOffText(timeOff, useFormat());
+  const subject = timeOff.memberId ? member?.name : t('team.timeOff.holiday');
+  const period = timeOffText(timeOff, useFormat());
 
-  const remove = () =>
+  const removeTimeOff = () =>
     toastOutcome(deleteTimeOff.mutateAsync({ id }), t('team.timeOff.removed'), {
       label: t('common.undo'),
-      onPress: () => toastOutcome(create.mutateAsync(details), t('team.timeOff.added')),
+      onPress: () => toastOutcome(createTimeOff.mutateAsync(details), t('team.timeOff.added')),
     });
 
   return (
     <ListRow
       className="border border-line"
-      title={when}
-      subtitle={dotted(who, timeOff.reason)}
+      title={period}
+      subtitle={dotted(subject, timeOff.reason !== subject && timeOff.reason)}
       icon={member ? undefined : 'groups'}
       leading={member && <Avatar name={member.name} colorIndex={member.colorIndex} />}
       trailing={
-        <IconButton
-          icon="delete-outline"
-          variant="quiet"
-          color="muted"
-          label={t('common.removeNamed', { name: dotted(who, when) })}
-          disabled={deleteTimeOff.isPending}
-          onPress={remove}
-        />
+        isRemovable && (
+          <IconButton
+            icon="delete-outline"
+            variant="quiet"
+            color="muted"
+            label={t('common.removeNamed', { name: dotted(subject, period) })}
+            disabled={deleteTimeOff.isPending}
+            onPress={removeTimeOff}
+          />
+        )
       }
     />
   );
 }
 
-/** Time off from today on: one member's, or the whole team's. */
+/** Upcoming time off. With `memberId`, company holidays are listed but cannot be removed. */
 export function TimeOffList({ memberId, empty }: { memberId?: string; empty: ReactNode }) {
   return (
     <QueryView
@@ -61,7 +63,11 @@ export function TimeOffList({ memberId, empty }: { memberId?: string; empty: Rea
       {({ items }) => (
         <View className="gap-2">
           {items.map((timeOff) => (
-            <TimeOffRow key={timeOff.id} timeOff={timeOff} />
+            <TimeOffRow
+              key={timeOff.id}
+              timeOff={timeOff}
+              isRemovable={!memberId || timeOff.memberId === memberId}
+            />
           ))}
         </View>
       )}

@@ -32,7 +32,7 @@ export const team = {
     codeTitle: 'Invite code',
     expires: 'Expires {{date}}',
     instructions:
-      'An email with this code is on its way to {{email}}. It works once, with that address, until {{date}}.',
+      'This code was emailed to {{email}}. It works once, with that address, until {{date}}.',
     copy: 'Copy code',
     copied: 'Copied',
     withdraw: 'Withdraw',
