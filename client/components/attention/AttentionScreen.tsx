@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { FormScreen } from '@/components/common/FormScreen';
 import { QueryView } from '@/components/common/QueryView';
 import { Text } from '@/components/common/Text';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { HandedCard } from './HandedCard';
 import { useAttention, useAttentionCount } from './queries';
 import { buildRows, getRowKey, type Row } from './rows';
@@ -62,6 +63,7 @@ function AttentionRow({ row, onExpand }: { row: Row; onExpand: () => void }) {
 export function AttentionScreen({ navigation }: ScreenProps<'Attention'>) {
   const { t } = useTranslation();
   const query = useAttention();
+  const refreshProps = usePullToRefresh(query.refetch);
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   const openSchedule = () => navigation.popTo('Tabs', { screen: 'Schedule' });
   const empty = (
@@ -84,6 +86,7 @@ export function AttentionScreen({ navigation }: ScreenProps<'Attention'>) {
               <AttentionRow row={item} onExpand={() => setExpandedIds([...expandedIds, item.id])} />
             )}
             onEndReached={query.loadMore}
+            {...refreshProps}
           />
         )}
       </QueryView>

@@ -30,11 +30,12 @@ export function ItemCard({ item, note, phone, fix, children }: Props) {
   const { dismiss, busy } = useDismiss(item, subject.customerName);
 
   const buttons = (
-    <View className="flex-row gap-2">
-      <Button variant="outline" className="flex-1" {...fix} />
+    <View className="flex-row flex-wrap gap-2">
+      <Button variant="outline" {...fix} />
       <ContactActions phone={phone} />
       <Button
         variant="quiet"
+        className="-mr-1.5 ml-auto"
         label={t(item.kind === 'unplaced' ? 'attention.skip' : 'attention.dismiss')}
         busy={busy}
         onPress={dismiss}
@@ -46,8 +47,13 @@ export function ItemCard({ item, note, phone, fix, children }: Props) {
       <Text variant="strong">{subject.customerName}</Text>
       <Text>{words.place(subject)}</Text>
       <Text variant="small" tone="muted">
-        {dotted(subject.serviceType, subject.addressLine, phone)}
+        {dotted(subject.serviceType, subject.addressLine)}
       </Text>
+      {phone ? (
+        <Text selectable variant="small" tone="muted">
+          {phone}
+        </Text>
+      ) : null}
       {note ? (
         <Text variant="smallStrong" tone="warning" className="pt-1">
           {note}

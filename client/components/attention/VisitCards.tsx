@@ -1,8 +1,10 @@
 import type { AttentionOf } from '@nightjar/domain/model/attention';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useClashWords } from '@/components/booking/conflict/useClashWords';
 import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
 import { getMoveVisitsParams } from '@/components/team/move-visits-params';
 import { useFormat } from '@/i18n/useFormat';
 import { ItemCard } from './ItemCard';
@@ -20,12 +22,16 @@ export function AbsenceBanner({ firstItem: { clash, visit }, itemCount }: Absenc
   const params = timeOff
     ? getMoveVisitsParams(timeOff)
     : ({ technicianId: memberId, from: visit.startAt, step: 'review' } as const);
-  const moveAll = {
-    label: t('attention.moveAll'),
-    onPress: () => navigation.navigate('MoveVisits', params),
-  };
   return (
-    <Banner tone="conflict" text={brief(clash)} action={itemCount > 1 ? moveAll : undefined} />
+    <View className="flex-row items-center gap-2">
+      <Banner tone="conflict" className="flex-1" text={brief(clash)} />
+      {itemCount > 1 && (
+        <Button
+          label={t('attention.moveAll')}
+          onPress={() => navigation.navigate('MoveVisits', params)}
+        />
+      )}
+    </View>
   );
 }
 

@@ -4,23 +4,28 @@ import type { Slot } from '@nightjar/domain/model/series';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { slotOf } from '@nightjar/domain/planning/free-time';
 import { crewOf } from '@nightjar/domain/schedule/diary';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfferRow } from '@/components/booking/conflict/OfferRow';
 import { useClashWords } from '@/components/booking/conflict/useClashWords';
+import { FindTimeSheet } from '@/components/booking/find-time/FindTimeSheet';
 import { usePlaceWords } from '@/components/booking/usePlaceWords';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { dotted } from '@/components/common/dotted';
 import { Bound } from '@/components/common/fields/Bound';
 import { DateField } from '@/components/common/fields/DateField';
 import { MultiPickerField } from '@/components/common/fields/MultiPickerField';
 import { PickerField } from '@/components/common/fields/PickerField';
 import { TimeField } from '@/components/common/fields/TimeField';
 import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
 import { toMemberOption } from '@/components/team/member-option';
+import { useFormat } from '@/i18n/useFormat';
 import { useAdjustment, type Adjustment } from './useAdjustment';
 
-interface Props {
+interface AdjustSheetProps {
   move: ProposedMove;
   /** The proposal's other visits, with their proposed slots applied. */
   otherVisits: Visit[];
@@ -29,40 +34,64 @@ interface Props {
   onClose: () => void;
 }
 
-function ConflictCheck({
+function ConflictCheck({ adjustment: { clash, warnings } }: { adjustment: Adjustment }) {
+  const { brief, warning } = useClashWords();
+  if (clash) return <Banner tone="conflict" text={brief(clash)} />;
+  return [...new Set(warnings.map(warning))].map((text) => (
+    <Banner key={text} tone="warning" text={text} />
+  ));
+}
+
+function Alternatives({
   adjustment,
   onSelect,
-}: { adjustment: Adjustment } & Pick<Props, 'onSelect'>) {
+}: { adjustment: Adjustment } & Pick<AdjustSheetProps, 'onSelect'>) {
   const { t } = useTranslation();
-  const { brief, warning } = useClashWords();
   const words = usePlaceWords();
-  const { placement, date, clash, alternatives, warnings } = adjustment;
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const { placement, date, alternatives, setOpening } = adjustment;
   if (!placement) return null;
 
+  const { id, durationMin, customerId, siteId, helperIds } = placement;
   return (
     <View className="gap-2">
-      {clash && <Banner tone="conflict" text={brief(clash)} />}
-      {alternatives.map((offer) => (
+      {alternatives.map((alternative) => (
         <OfferRow
-          key={offer.technicianId + offer.startAt}
-          label={words.place(offer, date)}
+          key={alternative.technicianId + alternative.startAt}
+          label={words.place(alternative, date)}
           note={t('moves.adjust.free')}
-          onPress={() => onSelect(slotOf({ ...placement, ...offer }))}
+          onPress={() => onSelect(slotOf({ ...placement, ...alternative }))}
         />
       ))}
-      {[...new Set(warnings.map(warning))].map((text) => (
-        <Banner key={text} tone="warning" text={text} />
-      ))}
+      <Button
+        variant="quiet"
+        icon="manage-search"
+        label={t('booking.find.title')}
+        onPress={() => setIsSearchOpen(true)}
+      />
+      {isSearchOpen && (
+        <FindTimeSheet
+          wanted={{ visitId: id, durationMin, customerId, siteId, helperIds }}
+          from={date}
+          onClose={() => setIsSearchOpen(false)}
+          onPick={(opening) => {
+            setIsSearchOpen(false);
+            setOpening(opening);
+          }}
+        />
+      )}
     </View>
   );
 }
 
-export function AdjustSheet({ move, otherVisits, onSelect, onClose }: Props) {
+export function AdjustSheet({ move, otherVisits, onSelect, onClose }: AdjustSheetProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const adjustment = useAdjustment(move, otherVisits, onSelect);
   const { form, members, clash } = adjustment;
+  const { visit, to } = move;
   const options = members
-    .filter((member) => isBookable(member) || crewOf(move.to ?? move.visit).includes(member.id))
+    .filter((member) => isBookable(member) || crewOf(to ?? visit).includes(member.id))
     .map(toMemberOption);
 
   const footer = (
@@ -84,13 +113,16 @@ export function AdjustSheet({ move, otherVisits, onSelect, onClose }: Props) {
     </>
   );
   return (
-    <Sheet title={move.visit.customerName} onClose={onClose} footer={footer}>
+    <Sheet title={visit.customerName} onClose={onClose} footer={footer}>
+      <Text variant="small" tone="muted">
+        {dotted(visit.serviceType, format.duration(visit.durationMin), visit.addressLine)}
+      </Text>
       <Bound form={form} name="technicianId">
         {(field) => (
           <PickerField {...field} label={t('booking.crew.technician')} options={options} />
         )}
       </Bound>
-      {move.visit.helperIds.length > 0 && (
+      {visit.helperIds.length > 0 && (
         <Bound form={form} name="helperIds">
           {(field) => (
             <MultiPickerField
@@ -110,7 +142,8 @@ export function AdjustSheet({ move, otherVisits, onSelect, onClose }: Props) {
           {(field) => <TimeField {...field} className="flex-1" label={t('moves.adjust.start')} />}
         </Bound>
       </View>
-      <ConflictCheck adjustment={adjustment} onSelect={onSelect} />
+      <ConflictCheck adjustment={adjustment} />
+      <Alternatives adjustment={adjustment} onSelect={onSelect} />
     </Sheet>
   );
 }

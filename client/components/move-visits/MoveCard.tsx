@@ -1,5 +1,6 @@
 import type { ProposedMove } from '@nightjar/domain/model/move-proposal';
 import type { Slot } from '@nightjar/domain/model/series';
+import { dateOfVisit } from '@nightjar/domain/planning/free-time';
 import { getMoveOutcome } from '@nightjar/domain/planning/proposed-move';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,15 +16,21 @@ import { Text } from '@/components/common/Text';
 import { useMemberLookup } from '@/components/team/queries';
 import { useFormat } from '@/i18n/useFormat';
 
-const tones = { sameTime: 'done', newTime: 'info', newDay: 'info', unmoved: 'warning' } as const;
+export const outcomeTones = {
+  sameTime: 'done',
+  newTime: 'info',
+  newDay: 'info',
+  unmoved: 'warning',
+} as const;
 
 /** Two lines: the visit's slot after the move, and its slot before. */
 export function MoveDescription({ move: { visit, to } }: { move: ProposedMove }) {
   const { t } = useTranslation();
+  const { zone } = useFormat();
   const words = usePlaceWords();
 
-  function formatSlot(slot: Slot) {
-    const place = words.place(slot);
+  function formatSlot(slot: Slot, omittedDate?: string) {
+    const place = words.place(slot, omittedDate);
     const names = slot.helperIds.map(words.name).join(', ');
     return names ? t('moves.withHelpers', { place, names }) : place;
   }
@@ -32,7 +39,9 @@ export function MoveDescription({ move: { visit, to } }: { move: ProposedMove })
     <>
       <Text>{formatSlot(to ?? visit)}</Text>
       <Text variant="small" tone={to ? 'muted' : 'warning'}>
-        {to ? t('moves.was', { place: formatSlot(visit) }) : t('moves.unmovedHint')}
+        {to
+          ? t('moves.was', { place: formatSlot(visit, dateOfVisit(to, zone)) })
+          : t('moves.unmovedHint')}
       </Text>
     </>
   );
@@ -59,7 +68,7 @@ export function MoveCard({ move, applyError, onPress }: MoveCardProps) {
         <Text variant="strong" className="flex-1">
           {visit.customerName}
         </Text>
-        <Badge tone={tones[outcome]} label={t(`moves.outcome.${outcome}`)} />
+        <Badge tone={outcomeTones[outcome]} label={t(`moves.outcome.${outcome}`)} />
       </View>
       <View className="flex-row items-center gap-2.5">
         <Avatar name={lead?.name ?? ''} colorIndex={lead?.colorIndex} size={36} />

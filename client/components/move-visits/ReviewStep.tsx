@@ -9,15 +9,15 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Badge } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
 import { CardList } from '@/components/common/CardList';
 import { confirmDiscard } from '@/components/common/confirm-discard';
-import { dotted } from '@/components/common/dotted';
 import { FormScreen } from '@/components/common/FormScreen';
 import { QueryView } from '@/components/common/QueryView';
 import { useFormat } from '@/i18n/useFormat';
 import { AdjustSheet } from './AdjustSheet';
-import { MoveCard } from './MoveCard';
+import { MoveCard, outcomeTones } from './MoveCard';
 import { NothingToMove } from './NothingToMove';
 import type { MoveScope } from './queries';
 import { ReviewFooter } from './ReviewFooter';
@@ -32,11 +32,16 @@ function OutcomeSummary({ moves }: { moves: ProposedMove[] }) {
   if (groups.size === 1 && groups.has('sameTime')) {
     return <Banner tone="done" text={t('moves.allKeep', { count: moves.length })} />;
   }
-  const counts = moveOutcomes.map((outcome) => {
-    const count = groups.get(outcome)?.length;
-    return count !== undefined && t(`moves.count.${outcome}`, { count });
-  });
-  return <Banner tone={groups.has('unmoved') ? 'warning' : 'info'} text={dotted(...counts)} />;
+  return (
+    <View role="status" className="flex-row flex-wrap gap-1.5">
+      {moveOutcomes.map((outcome) => {
+        const count = groups.get(outcome)?.length;
+        if (!count) return null;
+        const label = t(`moves.count.${outcome}`, { count });
+        return <Badge key={outcome} tone={outcomeTones[outcome]} label={label} />;
+      })}
+    </View>
+  );
 }
 
 function ProposalList({ scope, proposal }: { scope: MoveScope; proposal: Proposal }) {

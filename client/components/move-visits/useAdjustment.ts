@@ -1,5 +1,6 @@
 import { clock, date } from '@nightjar/domain/model/fields';
 import type { ProposedMove } from '@nightjar/domain/model/move-proposal';
+import type { Opening } from '@nightjar/domain/model/opening';
 import type { Slot } from '@nightjar/domain/model/series';
 import { visitFields, type Visit } from '@nightjar/domain/model/visit';
 import { findAlternatives } from '@nightjar/domain/planning/alternatives';
@@ -25,6 +26,11 @@ const toSlot = (values: z.infer<typeof adjustmentSchema>, zone: string): Slot =>
   startAt: toIso(toInstant(values.date, clockToMinute(values.time), zone)),
 });
 
+function toDateAndTime(startAt: string, zone: string) {
+  const wallTime = toWall(Date.parse(startAt), zone);
+  return { date: wallTime.date, time: minuteToClock(wallTime.minute) };
+}
+
 /** The form of one move, validated against the schedule with `otherVisits` already moved. */
 export function useAdjustment(
   { visit, to }: ProposedMove,
@@ -33,10 +39,9 @@ export function useAdjustment(
 ) {
   const { zone } = useFormat();
   const { technicianId, helperIds, startAt } = to ?? visit;
-  const start = toWall(Date.parse(startAt), zone);
   const form = useZodForm(
     adjustmentSchema,
-    { technicianId, helperIds, date: start.date, time: minuteToClock(start.minute) },
+    { technicianId, helperIds, ...toDateAndTime(startAt, zone) },
     (submitted): void => {
       if (!clash) onSelect(toSlot(submitted, zone));
     },
@@ -49,13 +54,26 @@ export function useAdjustment(
   const unmovedVisits = day.visits.filter(({ id }) => !movedIds.has(id));
   const team = { ...day, diary: createDiary([...unmovedVisits, ...otherVisits], day.timeOff) };
   const clash = placement && findClash(team, placement);
+  const alternatives = placement && day.isLoaded ? findAlternatives(team, placement) : [];
+  const replacedLeadId = placement?.technicianId === visit.technicianId ? null : visit.technicianId;
+
+  /** Only fills the form: the server computes openings without `otherVisits`, so it may conflict. */
+  function setOpening(opening: Opening) {
+    form.reset({
+      ...form.getValues(),
+      technicianId: opening.technicianId,
+      ...toDateAndTime(opening.startAt, zone),
+    });
+  }
+
   return {
     form,
+    setOpening,
     placement,
     clash,
     date: values?.date,
     members: day.members,
-    alternatives: clash && day.isLoaded ? findAlternatives(team, placement) : [],
+    alternatives: alternatives.filter((alternative) => alternative.technicianId !== replacedLeadId),
     warnings: placement && !clash ? findWarnings(team, placement, visit) : [],
   };
 }
