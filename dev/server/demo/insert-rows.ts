@@ -1,8 +1,10 @@
 import type { Db } from '@nightjar/server/db/connect';
 import type { Tables } from '@nightjar/server/db/tables';
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 
-export type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
+/** A jsonb column takes its value as selected, not stringified: whole rows are sent as JSON. */
+export type Row<Table extends keyof Tables> =
+  Insertable<Tables[Table]> | Omit<Selectable<Tables[Table]>, 'id'>;
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 

@@ -1,4 +1,5 @@
 import { remindersOf } from '@nightjar/domain/notifications/reminders';
+import { describeChange } from '@nightjar/domain/schedule/changes';
 import { scheduledVisit } from '@nightjar/domain/schedule/edits';
 import { DAY, HOUR, MINUTE, toIso } from '@nightjar/domain/time/dates';
 import type { Generation } from './generation';
@@ -59,7 +60,7 @@ function toVisit({ company, faker, now }: Generation, stop: Stop) {
 
 type DemoVisit = ReturnType<typeof toVisit>;
 
-function historyOf({ faker, now }: Generation, visit: DemoVisit, schedulerId: string) {
+function buildVisitEvents({ faker, now }: Generation, visit: DemoVisit, schedulerId: string) {
   const { companyId, id: visitId, technicianId, status } = visit;
   const bookedAt =
     Math.min(now, Date.parse(visit.startAt)) - faker.number.int({ min: 1, max: 12 }) * DAY;
@@ -70,8 +71,19 @@ function historyOf({ faker, now }: Generation, visit: DemoVisit, schedulerId: st
     ['started', technicianId, visit.startedAt],
     ['completed', technicianId, visit.completedAt],
   ] as const;
+  const booking = describeChange({ before: null, after: visit });
   return steps.flatMap(([kind, memberId, at]) =>
-    at ? { companyId, visitId, kind, memberId, at } : [],
+    at
+      ? {
+          companyId,
+          visitId,
+          kind,
+          memberId,
+          at,
+          before: {},
+          after: kind === 'booked' ? booking.after : {},
+        }
+      : [],
   );
 }
 
@@ -123,7 +135,7 @@ export async function storeStops(
   await insertRows(
     db,
     'visitEvents',
-    visits.flatMap((visit) => historyOf(generation, visit, schedulerId)),
+    visits.flatMap((visit) => buildVisitEvents(generation, visit, schedulerId)),
   );
   await insertRows(db, 'reminders', comingReminders(generation, visits));
   await storeRecords(
