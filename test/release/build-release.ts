@@ -1,5 +1,8 @@
 import { execFileSync } from 'node:child_process';
 
+// The Hermes compiler has no binary for Linux on Arm, so the bundles stay JavaScript there.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+
 function runNpm(...args: string[]) {
   execFileSync('npm', args, {
     cwd: new URL('../..', import.meta.url),
@@ -13,5 +16,6 @@ function runNpm(...args: string[]) {
 export default function buildRelease() {
   if (process.env.SKIP_BUILD) return;
   runNpm('run', 'build');
-  runNpm('run', 'build:phones', '--workspace', 'client');
+  const exportFlags = hasHermesCompiler ? [] : ['--no-bytecode'];
+  runNpm('run', 'build:phones', '--workspace', 'client', '--', ...exportFlags);
 }
