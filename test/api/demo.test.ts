@@ -60,6 +60,16 @@ describe('the demo', () => {
     expect(rows).toEqual([]);
   });
 
+  test("has each visit's original time and technician in its history", async () => {
+    const { api } = await signIn(demoLogins().admin);
+    const { items } = await api.listVisits({ from: toIso(server.clock()) });
+    const [{ id, startAt, durationMin, technicianId }] = items;
+    expect((await api.listVisitEvents({ id })).items.at(-1)).toMatchObject({
+      kind: 'booked',
+      after: { startAt, durationMin, technicianId },
+    });
+  });
+
   test('has items that need attention', async () => {
     const { api } = await signIn(demoLogins().scheduler);
     expect((await api.countAttention({})).byKind).toMatchObject({
