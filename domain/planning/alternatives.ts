@@ -2,20 +2,33 @@
 import { findEndStateConflict } from '../schedule/conflicts';
 import { crewOf, spanOf, type Booked, type Diary, type Placement } from '../schedule/diary';
 import { addDays, datesBetween, toIso } from '../time/dates';
-import { dateOfVisit, findNearestFree, idsOf, isOpen, nearestStarts, type Team } from './free-time';
+import { dateOfVisit, idsOf, isOpen, nearestStarts, type Team } from './free-time';
 import { freeColleagues } from './substitutes';
 
 export interface Alternative {
-  kind: 'after' | 'before' | 'same_time' | 'other_day';
+  kind: 'after' | 'before' | 'same_time' | 'same_day' | 'other_day';
   technicianId: string;
   startAt: string;
 }
 
-const MOST_ALTERNATIVES = 3;
+const MAX_ALTERNATIVE_COUNT = 3;
+
+/** Each colleague's free start nearest to the placement's, other than that start; nearest first. */
+function findSameDayAlternatives(team: Team, placement: Placement): Alternative[] {
+  const date = dateOfVisit(placement, team.zone);
+  return idsOf(team.members)
+    .filter((id) => !crewOf(placement).includes(id))
+    .flatMap((technicianId) => {
+      const [nearest] = nearestStarts(team, { ...placement, technicianId }, date);
+      return nearest && nearest.offset !== 0 ? { ...nearest, technicianId } : [];
+    })
+    .sort((a, b) => Math.abs(a.offset) - Math.abs(b.offset))
+    .map(({ technicianId, start }) => ({ kind: 'same_day', technicianId, startAt: toIso(start) }));
+}
 
 /**
- * Up to three free places: right after, right before, and the same time with someone else.
- * Where one is lacking, a later day up to `lastDate` or a further colleague takes its place.
+ * Returns up to three free slots, preferring: right after, right before, and the same time with a
+ * colleague. Missing ones are replaced by other times that day and later days up to `lastDate`.
  */
 export function findAlternatives(
   team: Team,
@@ -24,21 +37,35 @@ export function findAlternatives(
 ): Alternative[] {
   const { technicianId } = placement;
   const date = dateOfVisit(placement, team.zone);
-  const offer = (kind: Alternative['kind'], start?: number | null): Alternative[] =>
-    start ? [{ kind, technicianId, startAt: toIso(start) }] : [];
+  const toAlternatives = (kind: Alternative['kind'], starts: { start: number }[]) =>
+    starts.map(({ start }) => ({ kind, technicianId, startAt: toIso(start) }));
 
-  const sameDay = nearestStarts(team, placement, date);
-  const colleagues = freeColleagues(team, placement, idsOf(team.members))
-    .map((id) => ({ kind: 'same_time' as const, technicianId: id, startAt: placement.startAt }))
-    .filter((colleague) => isOpen(team, { ...placement, ...colleague }));
-  const later = findNearestFree(team, placement, datesBetween(addDays(date, 1), lastDate));
+  const starts = nearestStarts(team, placement, date);
+  const groups: Alternative[][] = [
+    toAlternatives(
+      'after',
+      starts.filter(({ offset }) => offset > 0),
+    ),
+    toAlternatives(
+      'before',
+      starts.filter(({ offset }) => offset < 0),
+    ),
+    freeColleagues(team, placement, idsOf(team.members))
+      .map((id) => ({ kind: 'same_time' as const, technicianId: id, startAt: placement.startAt }))
+      .filter((colleague) => isOpen(team, { ...placement, ...colleague })),
+    findSameDayAlternatives(team, placement),
+    toAlternatives(
+      'other_day',
+      datesBetween(addDays(date, 1), lastDate).flatMap((day) =>
+        nearestStarts(team, placement, day).slice(0, 1),
+      ),
+    ),
+  ];
+  // The best of every group comes before the second best of any.
   return [
-    ...offer('after', sameDay.find(({ offset }) => offset > 0)?.start),
-    ...offer('before', sameDay.find(({ offset }) => offset < 0)?.start),
-    ...colleagues.slice(0, 1),
-    ...offer('other_day', later && Date.parse(later.startAt)),
-    ...colleagues.slice(1),
-  ].slice(0, MOST_ALTERNATIVES);
+    ...groups.flatMap((group) => group.slice(0, 1)),
+    ...groups.flatMap((group) => group.slice(1)),
+  ].slice(0, MAX_ALTERNATIVE_COUNT);
 }
 
 const inPlaceOf = <V extends Booked>(visit: V, { technicianId, startAt }: Booked): V => ({

@@ -113,11 +113,11 @@ test('a search takes dates or instants, starts no earlier than now, and is bound
 });
 
 describe('for a clash', () => {
-  const wanted = { technicianId: 'ana', startAt: at('09:30'), durationMin: 30 };
+  const requested = { technicianId: 'ana', startAt: at('09:30'), durationMin: 30 };
 
   test('the alternatives are right after, right before, and the same time with the least busy', () => {
     expect(
-      findAlternatives(team({ visits: [visit('ana', '09:00'), visit('ben', '14:00')] }), wanted),
+      findAlternatives(team({ visits: [visit('ana', '09:00'), visit('ben', '14:00')] }), requested),
     ).toEqual([
       { kind: 'after', technicianId: 'ana', startAt: at('10:00') },
       { kind: 'before', technicianId: 'ana', startAt: at('08:30') },
@@ -126,9 +126,29 @@ describe('for a clash', () => {
   });
 
   test('someone who works alone is offered their next working day', () => {
-    expect(findAlternatives(team({ timeOff: [dayOff('ana')], size: 1 }), wanted, MONDAY)).toEqual([
-      { kind: 'other_day', technicianId: 'ana', startAt: at('09:30', MONDAY) },
+    expect(
+      findAlternatives(team({ timeOff: [dayOff('ana')], size: 1 }), requested, MONDAY),
+    ).toEqual([{ kind: 'other_day', technicianId: 'ana', startAt: at('09:30', MONDAY) }]);
+  });
+
+  test('with nobody free at that time, colleagues’ nearest times are offered', () => {
+    const visits = [
+      visit('ana', '08:00', 480),
+      visit('ben', '08:00', 180),
+      visit('chen', '08:00', 120),
+    ];
+    expect(findAlternatives(team({ visits }), requested)).toEqual([
+      { kind: 'after', technicianId: 'ana', startAt: at('16:00') },
+      { kind: 'same_day', technicianId: 'chen', startAt: at('10:00') },
+      { kind: 'same_day', technicianId: 'ben', startAt: at('11:00') },
     ]);
+  });
+
+  test('later days fill the list when nothing is free that day', () => {
+    const staff = team({ timeOff: [dayOff(null)] });
+    expect(findAlternatives(staff, requested, '2027-03-19').map(({ startAt }) => startAt)).toEqual(
+      [MONDAY, '2027-03-16', '2027-03-17'].map((date) => at('09:30', date)),
+    );
   });
 
   test('every alternative, and the nearest free time, can be booked', () => {

@@ -23,7 +23,8 @@ export const conflict = {
     later: 'later that day',
     earlier: 'earlier that day',
     same_time: 'same time',
-    other_day: 'next free day',
+    same_day: 'same day',
+    other_day: 'another day',
   },
   changeTime: 'Change time',
   warning: {

@@ -19,8 +19,8 @@ import { ClashCard } from './ClashCard';
 import { OfferRow } from './OfferRow';
 import { useClashWords } from './useClashWords';
 
-/** Far enough to reach past a long weekend. */
-const DAYS_AHEAD = 4;
+/** Covers three working days after a Friday. */
+const DAYS_AHEAD = 5;
 
 interface Props {
   conflict: Conflict<Visit>;
