@@ -50,12 +50,18 @@ export type Clash = z.infer<typeof clash>;
 export const slot = visit.pick({ technicianId: true, helperIds: true, startAt: true });
 export type Slot = z.infer<typeof slot>;
 
+const hoursWarning = z.object({ code: z.literal('outside_hours'), memberId: stored.id });
+export type HoursWarning = z.infer<typeof hoursWarning>;
+
 export const occurrence = z.object({
   date: stored.date.describe('The date that the rule gives, wherever the visit then goes'),
   startAt: stored.instant,
   visitId: stored.id.optional(),
   clash: clash.optional().describe('Why it cannot be booked; it then waits in Needs attention'),
-  suggestion: slot.optional().describe('A free time near a clash'),
+  warning: hoursWarning
+    .optional()
+    .describe('In a preview: it is bookable, but outside working hours'),
+  suggestion: slot.optional().describe('A free time nearby, for a date with a clash or a warning'),
 });
 export type Occurrence = z.infer<typeof occurrence>;
 

@@ -9,7 +9,7 @@ import {
   monthDayChoices,
   patternToRule,
   plainPattern,
-  repeatPresets,
+  getRepeatPresets,
   ruleToPattern,
   shiftPattern,
 } from './pattern';
@@ -193,7 +193,7 @@ describe('a pattern', () => {
   });
 
   test('has presets, and offers both "fourth" and "last" where both hold', () => {
-    expect(patternToRule(repeatPresets('2027-02-26').quarterly, '2027-02-26')).toBe(
+    expect(patternToRule(getRepeatPresets('2027-02-26').quarterly, '2027-02-26')).toBe(
       'FREQ=MONTHLY;INTERVAL=3;BYMONTHDAY=26',
     );
     expect(monthDayChoices('2027-02-26').map(({ nth }) => nth)).toEqual([undefined, 4, LAST]);

@@ -102,24 +102,35 @@ export interface Replanned {
   released: Entry[];
 }
 
-function onSameDates(following: Following, changes: Changes, zone: string, now: number): Replanned {
+/** Each visit keeps its day, which differs from its due date if a fix moved it. */
+function replanOnSameDates(
+  following: Following,
+  changes: Changes,
+  zone: string,
+  now: number,
+): Replanned {
   const { plan, anchor, later } = following;
   const { startTime } = changes;
-  const change = (entry: Entry): Wanted => {
+  const applyChanges = (entry: Entry): Wanted => {
     const current = entry.visit ?? { ...plan, ...entry };
-    const day = entry === anchor ? dateOfVisit(current, zone) : entry.date;
+    const day = dateOfVisit(current, zone);
     const startAt = startTime ? toIso(startOn(day, { startTime }, zone)) : current.startAt;
     return { ...detailsOf(current, changes), id: entry.visit?.id, date: entry.date, startAt };
   };
   return {
     plan: { ...plan, ...detailsOf(plan, changes), startTime: startTime ?? plan.startTime },
-    wanted: [anchor, ...later.filter((entry) => followsPlan(entry, plan, now))].map(change),
+    wanted: [anchor, ...later.filter((entry) => followsPlan(entry, plan, now))].map(applyChanges),
     kept: later.filter((entry) => !followsPlan(entry, plan, now)),
     released: [],
   };
 }
 
-function onNewDates(following: Following, changes: Changes, zone: string, now: number): Replanned {
+function replanOnNewDates(
+  following: Following,
+  changes: Changes,
+  zone: string,
+  now: number,
+): Replanned {
   const { anchor, later, previousDate } = following;
   const { date: anchorDay, minute } = toWall(Date.parse(anchor.visit.startAt), zone);
   const startDate = changes.startDate ?? anchorDay;
@@ -127,7 +138,7 @@ function onNewDates(following: Following, changes: Changes, zone: string, now: n
     throw invalid({ startDate: problems.beforeEarlierRepeat });
   }
   const rule = changes.rule ?? shiftedRule(following, startDate, zone);
-  const { plan: edited, kept: exceptions } = onSameDates(following, changes, zone, now);
+  const { plan: edited, kept: exceptions } = replanOnSameDates(following, changes, zone, now);
   const repeat = { ...edited, startDate, rule };
   const atLeast = changes.rule ? 1 : later.length + 1;
   const { dates, next } = firstDueDates(repeat, zone, dateOf(now, zone), atLeast);
@@ -165,5 +176,10 @@ export function replan(
   const { plan, anchor } = following;
   const rule = changes.rule === plan.rule ? undefined : changes.rule;
   const sameDay = !changes.startDate || changes.startDate === dateOfVisit(anchor.visit, zone);
-  return (sameDay && !rule ? onSameDates : onNewDates)(following, { ...changes, rule }, zone, now);
+  return (sameDay && !rule ? replanOnSameDates : replanOnNewDates)(
+    following,
+    { ...changes, rule },
+    zone,
+    now,
+  );
 }

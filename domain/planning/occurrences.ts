@@ -1,7 +1,8 @@
 import { isBookable } from '../model/member';
-import type { Clash } from '../model/series';
+import type { Clash, HoursWarning } from '../model/series';
 import { findConflict } from '../schedule/conflicts';
-import { crewOf, type Booked, type Placement } from '../schedule/diary';
+import { crewOf, spanOf, type Booked, type Placement } from '../schedule/diary';
+import { isWithinHours } from '../schedule/hours';
 import { dateOf } from '../time/zone';
 import { createDraft } from './draft';
 import { datesAround, type Team } from './free-time';
@@ -55,6 +56,25 @@ export function checkDates<D extends Due, V extends Booked>(
     draft.pencilIn(due);
     return { due };
   });
+}
+
+/**
+ * Maps each of `dues` that is outside a crew member's working hours, such as a 15th that falls on a
+ * Sunday, to a warning. Empty if all of them are: that is the requested time, not a calendar effect.
+ */
+export function findHoursWarnings(
+  { members, zone }: Pick<Team, 'members' | 'zone'>,
+  dues: readonly Due[],
+): Map<Due, HoursWarning> {
+  const warnings = new Map<Due, HoursWarning>();
+  for (const due of dues) {
+    const member = members
+      .filter(({ id }) => crewOf(due).includes(id))
+      .find(({ workingHours }) => !isWithinHours(workingHours, spanOf(due), zone));
+    if (member) warnings.set(due, { code: 'outside_hours', memberId: member.id });
+  }
+  if (warnings.size === dues.length) warnings.clear();
+  return warnings;
 }
 
 /** The days on which to look for another place; from today on for a date that has gone by. */

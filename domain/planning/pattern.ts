@@ -55,13 +55,14 @@ export const plainPattern = (
   end: { kind: 'never' },
 });
 
-export const repeatPresets = (startDate: string) => ({
+/** The one-tap repeats from `startDate`. The monthly ones fall on `monthDay`. */
+export const getRepeatPresets = (startDate: string, monthDay = monthDayChoices(startDate)[0]) => ({
   weekly: plainPattern('week', 1, startDate),
-  monthly: plainPattern('month', 1, startDate),
-  everyTwoMonths: plainPattern('month', 2, startDate),
-  quarterly: plainPattern('month', 3, startDate),
+  monthly: { ...plainPattern('month', 1, startDate), monthDay },
+  everyTwoMonths: { ...plainPattern('month', 2, startDate), monthDay },
+  quarterly: { ...plainPattern('month', 3, startDate), monthDay },
 });
-export type RepeatPreset = keyof ReturnType<typeof repeatPresets>;
+export type RepeatPreset = keyof ReturnType<typeof getRepeatPresets>;
 
 const isLast = (day: MonthDay) => (day.kind === 'date' ? day.day : day.nth) === LAST;
 
@@ -79,6 +80,18 @@ export function shiftPattern(pattern: RepeatPattern, from: string, to: string): 
       alike.find((day) => isLast(day) === isLast(pattern.monthDay)) ?? alike[0] ?? choices[0],
   };
 }
+
+/** Whether the pattern's weekday or day of the month describes `date`. Ignores months and interval. */
+export function describesDate({ unit, weekdays, monthDay }: RepeatPattern, date: string): boolean {
+  if (unit === 'day') return true;
+  if (unit === 'week') return weekdays.includes(weekdayOf(date));
+  return monthDayChoices(date).some((choice) => isSameMonthDay(choice, monthDay));
+}
+
+const isSameMonthDay = (a: MonthDay, b: MonthDay) =>
+  a.kind === 'date'
+    ? b.kind === 'date' && a.day === b.day
+    : b.kind === 'weekday' && a.nth === b.nth && a.weekday === b.weekday;
 
 const codeOf = (weekday: number) => WEEKDAY_CODES[weekday - 1] ?? '';
 const weekdayIn = (code: string) => WEEKDAY_CODES.indexOf(code.slice(-2)) + 1;

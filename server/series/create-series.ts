@@ -9,7 +9,7 @@ import { checkPlaces } from '../schedule/check-places';
 import { bookDates } from './book-dates';
 import { checkCrew } from './check-crew';
 import { savePlan } from './queries';
-import { survey, toOccurrences, withFixes } from './survey';
+import { buildOccurrences, previewOccurrences, survey, withFixes } from './survey';
 
 const unset = { siteId: null, helperIds: [], notes: null, priceCents: null };
 
@@ -30,12 +30,13 @@ async function draftSeries(context: Context, input: CleanInput<'createSeries'>) 
 
 export const previewSeries: Action<'previewSeries'> = async (context, input) => {
   const { wanted, outlook } = await draftSeries(context, input);
-  return { ...outlook, occurrences: await toOccurrences(context, await survey(context, wanted)) };
+  const surveyed = await survey(context, wanted);
+  return { ...outlook, occurrences: await previewOccurrences(context, surveyed) };
 };
 
 export const createSeries: Action<'createSeries'> = async (context, input) => {
   const { plan, wanted, outlook } = await draftSeries(context, input);
   await savePlan(context, plan);
   const booked = await bookDates(context, plan.id, wanted, input);
-  return { ...outlook, id: plan.id, occurrences: await toOccurrences(context, booked) };
+  return { ...outlook, id: plan.id, occurrences: await buildOccurrences(context, booked) };
 };

@@ -1,10 +1,12 @@
 import { invalid } from '@nightjar/domain/api/errors';
-import type { Fix, Occurrence } from '@nightjar/domain/model/series';
+import type { Fix, HoursWarning, Occurrence } from '@nightjar/domain/model/series';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { detailsOf, type Wanted } from '@nightjar/domain/planning/following';
 import { idsOf, slotOf } from '@nightjar/domain/planning/free-time';
 import {
-  checkDates, LEEWAY_DAYS,
+  checkDates,
+  findHoursWarnings,
+  LEEWAY_DAYS,
   leewayOf,
   staysPut,
   suggestPlaces,
@@ -15,7 +17,7 @@ import { crewOf, spanOf, type Placement } from '@nightjar/domain/schedule/diary'
 import { cover } from '@nightjar/domain/time/spans';
 import { dateOf } from '@nightjar/domain/time/zone';
 import type { CompanyContext } from '../context';
-import { loadTeam, teamWith } from '../openings/load-team';
+import { findTeammates, loadTeam, teamWith } from '../openings/load-team';
 import { visitsInTheWay } from '../schedule/check-times';
 import { findVisits } from '../visits/find-visits';
 
@@ -91,17 +93,29 @@ export async function findSuggestions(
   };
 }
 
-export async function toOccurrences(
+/** Each date with its clash or its entry in `warnings`, and a suggestion if it has either. */
+export async function buildOccurrences(
   context: CompanyContext,
   surveyed: readonly Surveyed[],
+  warnings: ReadonlyMap<Due, HoursWarning> = new Map(),
 ): Promise<Occurrence[]> {
-  const dues = (clashing: boolean) =>
-    surveyed.filter(({ clash }) => Boolean(clash) === clashing).map(({ due }) => due);
-  const dates = surveyed.map(({ due }) => due.date);
-  const suggestionFor = await findSuggestions(context, dues(true), { places: dues(false), dates });
+  const dues = surveyed.map(({ due }) => due);
+  const flagged = surveyed.flatMap(({ due, clash }) => (clash || warnings.has(due) ? due : []));
+  const getSuggestion = await findSuggestions(context, flagged, {
+    places: dues.filter((due) => !flagged.includes(due)),
+    dates: dues.map(({ date }) => date),
+  });
   return surveyed.map(({ due, clash }) => ({
     date: due.date,
     startAt: due.startAt,
-    ...(clash ? { clash, suggestion: suggestionFor(due) } : { visitId: due.id }),
+    ...(clash ? { clash } : { visitId: due.id, warning: warnings.get(due) }),
+    suggestion: getSuggestion(due),
   }));
+}
+
+/** `buildOccurrences`, with a warning on the dates that fall outside working hours. */
+export async function previewOccurrences(context: CompanyContext, surveyed: readonly Surveyed[]) {
+  const team = { members: await findTeammates(context), zone: context.company.timeZone };
+  const dues = surveyed.map(({ due }) => due);
+  return buildOccurrences(context, surveyed, findHoursWarnings(team, dues));
 }

@@ -10,7 +10,7 @@ import { bookDates } from './book-dates';
 import { checkCrew } from './check-crew';
 import { lockFollowing } from './lock-following';
 import { savePlan } from './queries';
-import { survey, toOccurrences, withFixes } from './survey';
+import { buildOccurrences, previewOccurrences, survey, withFixes } from './survey';
 
 async function draftChange(context: Context, changes: CleanInput<'updateFollowing'>) {
   const following = await lockFollowing(context, changes);
@@ -57,7 +57,7 @@ async function refile({ db, company }: Context, from: string, { plan, kept, rele
 export const previewFollowing: Action<'previewFollowing'> = async (context, changes) => {
   const { wanted, replaced, outlook } = await draftChange(context, changes);
   const surveyed = await survey(context, wanted, replaced);
-  return { ...outlook, occurrences: await toOccurrences(context, surveyed) };
+  return { ...outlook, occurrences: await previewOccurrences(context, surveyed) };
 };
 
 export const updateFollowing: Action<'updateFollowing'> = async (context, changes) => {
@@ -67,5 +67,5 @@ export const updateFollowing: Action<'updateFollowing'> = async (context, change
   await savePlan(context, plan);
   await refile(context, draft.from, draft);
   const booked = await bookDates(context, plan.id, wanted, { replaced, notifyCustomer });
-  return { ...outlook, id: plan.id, occurrences: await toOccurrences(context, booked) };
+  return { ...outlook, id: plan.id, occurrences: await buildOccurrences(context, booked) };
 };

@@ -44,6 +44,49 @@ async function passWeeks(weeks, servers = [server]) {
   }
 }
 
+describe('dates outside working hours', () => {
+  // 15 August 2027 is a Sunday.
+  const buildMonthly = (fields = {}) => weekly({ rule: 'FREQ=MONTHLY;COUNT=3', ...fields });
+  const findWarned = async (input) =>
+    (await api.previewSeries(input)).occurrences.filter(({ warning }) => warning);
+
+  test('a preview warns of a Sunday and suggests the Monday', async () => {
+    expect(await findWarned(buildMonthly())).toMatchObject([
+      {
+        date: '2027-08-15',
+        warning: { code: 'outside_hours', memberId: team.ana.id },
+        suggestion: { technicianId: team.ana.id, startAt: at('09:00', '2027-08-16') },
+      },
+    ]);
+  });
+
+  test('a preview warns of a helper’s day off', async () => {
+    const workingHours = [{ weekday: 2, start: '08:00', end: '17:00' }];
+    await api.setWorkingHours({ id: team.ben.id, workingHours });
+    const input = buildMonthly({ rule: 'FREQ=MONTHLY;COUNT=2', helperIds: [team.ben.id] });
+    expect(await findWarned(input)).toMatchObject([
+      { date: '2027-07-15', warning: { memberId: team.ben.id } },
+    ]);
+  });
+
+  test('a repeat that is wholly outside working hours has no warning per date', async () => {
+    expect(await findWarned(buildMonthly({ startTime: '22:00' }))).toEqual([]);
+  });
+
+  test('a date with a warning is still booked', async () => {
+    const series = await api.createSeries(buildMonthly());
+    expect(await startsOf(series)).toContain(at('09:00', '2027-08-15'));
+  });
+
+  test('a new start time keeps a fixed date on the day that it was moved to', async () => {
+    const fixes = [{ date: '2027-08-15', startAt: at('09:00', '2027-08-16') }];
+    const series = await api.createSeries(buildMonthly({ fixes }));
+    const [first] = await visitsOf(series);
+    await api.updateFollowing({ ...ref(first), startTime: '14:00' });
+    expect((await startsOf(series)).at(-1)).toBe(at('14:00', '2027-08-16'));
+  });
+});
+
 describe('a new repeat', () => {
   test('reports a taken ninth date, books the rest, and keeps that date in sight', async () => {
     const taken = await team.book('', { startAt: at('08:30', tuesday(8)) });

@@ -23,12 +23,13 @@ export function usePlaceWords() {
     return shared ? member.name : short;
   }
 
+  /** "Wed 13 Jan, 10:00", without the day if it is `knownDate`. */
+  const formatStart = (spot: Spot, knownDate?: string) =>
+    (dateOfVisit(spot, f.zone) === knownDate ? f.time : f.dateTime)(spot.startAt);
+
   /** "Wed 13 Jan, 10:00 with Ana", without the day if it is `knownDate`. */
   const place = (spot: Spot, knownDate?: string) =>
-    t('conflict.offer', {
-      when: (dateOfVisit(spot, f.zone) === knownDate ? f.time : f.dateTime)(spot.startAt),
-      name: name(spot.technicianId),
-    });
+    t('conflict.offer', { when: formatStart(spot, knownDate), name: name(spot.technicianId) });
 
-  return { name, place };
+  return { name, place, formatStart };
 }

@@ -34,18 +34,20 @@ function VisitLine({ label, visit }: { label: string; visit: Visit | null }) {
 export function CustomerCard({ customer, onClear }: Props) {
   const { t } = useTranslation();
   const { lastVisit, nextVisit } = customer;
-  const contact = dotted(addressText(customer), customer.phone);
+  const contactDetails = [addressText(customer), customer.phone].filter(Boolean);
 
   return (
     <View className="rounded-3xl bg-field px-4 py-1">
       <View className="min-h-11 flex-row items-center">
         <View className="flex-1 py-2">
           <Text variant="strong">{customer.name}</Text>
-          {contact !== '' && (
-            <Text variant="small" tone="muted">
-              {contact}
-            </Text>
-          )}
+          <View className="flex-row flex-wrap gap-x-3">
+            {contactDetails.map((detail) => (
+              <Text key={detail} variant="small" tone="muted" className="shrink">
+                {detail}
+              </Text>
+            ))}
+          </View>
         </View>
         {onClear && (
           <IconButton

@@ -19,13 +19,14 @@ interface Props {
   value: Whose;
   onChange: (value: Whose) => void;
   error?: string;
+  siteError?: string;
   /** The site can be changed but the customer cannot. */
   fixed?: boolean;
 }
 
 const MAIN = 'main';
 
-function SiteField({ customer, value, onChange }: Props & { customer: CustomerDetail }) {
+function SiteField({ customer, value, onChange, siteError }: Props & { customer: CustomerDetail }) {
   const { t } = useTranslation();
   const sites = [
     { ...customer, id: MAIN, label: t('booking.customer.mainSite') },
@@ -41,6 +42,7 @@ function SiteField({ customer, value, onChange }: Props & { customer: CustomerDe
         label: site.label,
         hint: addressText(site),
       }))}
+      error={siteError}
       value={value.siteId ?? MAIN}
       valueLabel={text ?? t('booking.customer.removedSite')}
       onChange={(id) => onChange({ customerId: customer.id, siteId: id === MAIN ? null : id })}

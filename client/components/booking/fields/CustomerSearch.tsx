@@ -2,7 +2,7 @@ import { limits } from '@nightjar/domain/limits';
 import type { Customer } from '@nightjar/domain/model/customer';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { dotted } from '@/components/common/dotted';
 import { ErrorState } from '@/components/common/ErrorState';
 import { TextField } from '@/components/common/fields/TextField';
@@ -12,8 +12,9 @@ import { Text } from '@/components/common/Text';
 import { useDebounced } from '@/components/common/useDebounced';
 import { useCustomers } from '@/components/customers/queries';
 import { NewCustomerSheet } from './NewCustomerSheet';
+import { rankCustomers } from './rank-customers';
 
-const MOST_MATCHES = 6;
+const MAX_MATCH_COUNT = 6;
 
 interface Props {
   error?: string;
@@ -22,7 +23,7 @@ interface Props {
 
 const describe = ({ addressLine, city, phone }: Customer) => dotted(addressLine ?? city, phone);
 
-/** Matches appear under the field as it is typed in. Enter takes the only one. */
+/** Matches appear under the field as it is typed in. Enter picks the highlighted match. */
 export function CustomerSearch({ error, onPick }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
@@ -31,31 +32,46 @@ export function CustomerSearch({ error, onPick }: Props) {
   const q = useDebounced(typed);
   const search = useCustomers({ q });
   const matches = q ? search.data : undefined;
+  const visibleMatches = rankCustomers(matches ?? [], q).slice(0, MAX_MATCH_COUNT);
+  const [highlightIndex, setHighlightIndex] = useState(-1);
+  const isStale = q !== typed || search.isPlaceholderData;
+  const highlighted = isStale
+    ? undefined
+    : visibleMatches[visibleMatches.length === 1 ? 0 : highlightIndex];
 
   // Ready for typing at once, and back in view when a save finds it blank.
   const input = useRef<TextInput>(null);
   useEffect(() => input.current?.focus(), [error]);
 
-  function pickOnlyMatch() {
-    const [only, ...others] = q === typed && !search.isPlaceholderData ? (matches ?? []) : [];
-    if (only && others.length === 0) onPick(only.id);
+  function changeText(newText: string) {
+    setText(newText);
+    setHighlightIndex(-1);
   }
 
-  function results() {
+  function moveHighlight(event: TextInputKeyPressEvent) {
+    const { key } = event.nativeEvent;
+    if (key !== 'ArrowDown' && key !== 'ArrowUp') return;
+    event.preventDefault();
+    const nextIndex = highlightIndex + (key === 'ArrowDown' ? 1 : -1);
+    if (visibleMatches[nextIndex]) setHighlightIndex(nextIndex);
+  }
+
+  function renderResults() {
     if (search.error) return <ErrorState error={search.error} onRetry={search.refetch} />;
     if (!matches) return <Skeleton rows={2} rowHeight={44} />;
     return (
       <>
-        {matches.slice(0, MOST_MATCHES).map((customer) => (
+        {visibleMatches.map((customer) => (
           <ListRow
             key={customer.id}
             icon={customer.type === 'commercial' ? 'storefront' : 'home'}
             title={customer.name}
             subtitle={describe(customer)}
+            selected={customer === highlighted}
             onPress={() => onPick(customer.id)}
           />
         ))}
-        {(matches.length === 0 || matches.length > MOST_MATCHES) && (
+        {(matches.length === 0 || matches.length > MAX_MATCH_COUNT) && (
           <Text variant="small" tone="muted" className="px-3 py-2">
             {t(matches.length === 0 ? 'booking.customer.noMatch' : 'booking.customer.more')}
           </Text>
@@ -76,13 +92,14 @@ export function CustomerSearch({ error, onPick }: Props) {
         autoCorrect={false}
         autoComplete="off"
         value={text}
-        onChange={setText}
-        onSubmitEditing={pickOnlyMatch}
-        error={error}
+        onChange={changeText}
+        onKeyPress={moveHighlight}
+        onSubmitEditing={() => highlighted && onPick(highlighted.id)}
+        error={error && typed ? t('booking.customer.notPicked') : error}
       />
       {typed !== '' && (
         <View className="rounded-2xl border border-line p-1">
-          {results()}
+          {renderResults()}
           <ListRow
             icon="person-add"
             title={t('booking.customer.add')}

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
-import { Chip } from '@/components/common/Chip';
 import { Field } from '@/components/common/fields/Field';
+import { Text } from '@/components/common/Text';
 import { toggled } from '@/components/common/toggled';
+import { Touchable } from '@/components/common/Touchable';
 import { useFormat } from '@/i18n/useFormat';
 
 interface Props {
@@ -12,8 +13,8 @@ interface Props {
 }
 
 interface Choices {
-  choices: readonly number[];
-  nameOf: (choice: number, length: 'short' | 'long') => string;
+  rows: readonly (readonly number[])[];
+  getName: (choice: number, length: 'short' | 'long') => string;
 }
 
 export const oneTo = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
@@ -21,18 +22,33 @@ export const oneTo = (last: number) => Array.from({ length: last }, (_, index) =
 export const weekFrom = (firstWeekday: number) =>
   oneTo(7).map((nth) => ((firstWeekday + nth - 2) % 7) + 1);
 
-function ToggleChips({ label, value, onChange, error, choices, nameOf }: Props & Choices) {
+/** A grid of equal-width toggles. `Chip` is too wide for seven in a row on a phone. */
+function ToggleChips({ label, value, onChange, error, rows, getName }: Props & Choices) {
+  function renderToggle(choice: number) {
+    const selected = value.includes(choice);
+    return (
+      <Touchable
+        key={choice}
+        aria-label={getName(choice, 'long')}
+        aria-pressed={selected}
+        accessibilityState={{ selected }}
+        onPress={() => onChange(toggled(value, choice))}
+        className={`min-h-11 min-w-11 grow items-center justify-center rounded-full border ${selected ? 'border-ink bg-ink' : 'border-line bg-white'}`}
+      >
+        <Text variant="smallStrong" tone={selected ? 'white' : 'ink'}>
+          {getName(choice, 'short')}
+        </Text>
+      </Touchable>
+    );
+  }
+
   return (
     <Field label={label} error={error}>
-      <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
-        {choices.map((choice) => (
-          <Chip
-            key={choice}
-            label={nameOf(choice, 'short')}
-            aria-label={nameOf(choice, 'long')}
-            selected={value.includes(choice)}
-            onPress={() => onChange(toggled(value, choice))}
-          />
+      <View role="group" aria-label={label} className="gap-1">
+        {rows.map((row) => (
+          <View key={row.join()} className="flex-row flex-wrap gap-1">
+            {row.map(renderToggle)}
+          </View>
         ))}
       </View>
     </Field>
@@ -41,9 +57,11 @@ function ToggleChips({ label, value, onChange, error, choices, nameOf }: Props &
 
 export function WeekdayChips(props: Props) {
   const f = useFormat();
-  return <ToggleChips {...props} choices={weekFrom(f.firstWeekday)} nameOf={f.weekday} />;
+  return <ToggleChips {...props} rows={[weekFrom(f.firstWeekday)]} getName={f.weekday} />;
 }
 
+const MONTH_ROWS = [oneTo(6), oneTo(12).slice(6)];
+
 export function MonthChips(props: Props) {
-  return <ToggleChips {...props} choices={oneTo(12)} nameOf={useFormat().monthName} />;
+  return <ToggleChips {...props} rows={MONTH_ROWS} getName={useFormat().monthName} />;
 }

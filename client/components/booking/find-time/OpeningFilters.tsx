@@ -6,6 +6,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Chip } from '@/components/common/Chip';
 import { DateField } from '@/components/common/fields/DateField';
 import { Picker } from '@/components/common/Picker';
+import { Segmented } from '@/components/common/Segmented';
 import { useBookableMembers } from '@/components/team/queries';
 import { problemText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/useFormat';
@@ -20,6 +21,7 @@ interface Props {
 }
 
 const ANYONE = 'anyone';
+const PARTS_OF_DAY = [undefined, 'morning', 'afternoon'] as const;
 
 function TechnicianChip({ value: { technicianId }, onChange }: Props) {
   const { t } = useTranslation();
@@ -36,7 +38,8 @@ function TechnicianChip({ value: { technicianId }, onChange }: Props) {
   return (
     <>
       <Chip
-        icon="person"
+        className="shrink grow"
+        trailingIcon="expand-more"
         label={chosen}
         aria-label={t('common.labelled', { label, value: chosen })}
         selected={technicianId !== undefined}
@@ -99,25 +102,28 @@ export function OpeningFilters(props: Props) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         <TechnicianChip {...props} />
-        {(['morning', 'afternoon'] as const).map((part) => (
-          <Chip
-            key={part}
-            label={t(`booking.find.${part}`)}
-            selected={value.partOfDay === part}
-            onPress={() => onChange({ partOfDay: value.partOfDay === part ? undefined : part })}
-          />
-        ))}
         <Chip
-          icon="date-range"
+          className="shrink grow"
           label={days}
+          trailingIcon={daysOpen ? 'expand-less' : 'expand-more'}
           aria-label={t('common.labelled', { label, value: days })}
-          selected={daysOpen}
+          aria-expanded={daysOpen}
+          selected={value.weekdays.length > 0}
           onPress={() => setDaysOpen(!daysOpen)}
         />
       </View>
       {daysOpen && <DayFilters {...props} />}
+      <Segmented
+        label={t('booking.find.partOfDay')}
+        options={PARTS_OF_DAY.map((part) => ({
+          value: part,
+          label: t(`booking.find.${part ?? 'anyTime'}`),
+        }))}
+        value={value.partOfDay}
+        onChange={(partOfDay) => onChange({ partOfDay })}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { addDays } from '@nightjar/domain/time/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/common/Banner';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryView } from '@/components/common/QueryView';
 import { Segmented } from '@/components/common/Segmented';
@@ -57,10 +58,8 @@ export function OpeningsFinder({ wanted, technicianId, from = '', onPick }: Find
         value={filters.order}
         onChange={(order) => change({ order })}
       />
-      {(estimated || filters.order === 'travel') && (
-        <Text variant="small" tone="muted" className="px-1">
-          {t(estimated ? 'booking.find.estimate' : 'booking.find.needsAddress')}
-        </Text>
+      {filters.order === 'travel' && estimated === false && (
+        <Banner tone="info" text={t('booking.find.needsAddress')} />
       )}
       {search ? (
         <QueryView query={openings} isEmpty={({ items }) => items.length === 0} empty={empty}>
@@ -73,6 +72,11 @@ export function OpeningsFinder({ wanted, technicianId, from = '', onPick }: Find
       ) : (
         <Text tone="muted" className="px-1">
           {t('booking.find.unfinished')}
+        </Text>
+      )}
+      {estimated && (
+        <Text variant="small" tone="muted" className="px-1">
+          {t('booking.find.estimate')}
         </Text>
       )}
     </View>

@@ -3,6 +3,7 @@ import { findWarnings } from '@nightjar/domain/schedule/warnings';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
+import { Text } from '@/components/common/Text';
 import { useClashWords } from '../conflict/useClashWords';
 import { usePlaceWords } from '../usePlaceWords';
 import type { Draft, DraftProps } from './useVisitForm';
@@ -37,7 +38,11 @@ export function Checks({ draft }: DraftProps) {
   return (
     <View className="gap-2">
       {conflict && (
-        <Banner tone="conflict" text={t('booking.when.clash', { clash: brief(conflict) })} />
+        <Banner tone="conflict" text={t('booking.when.clash')}>
+          <Text variant="small" tone="conflict">
+            {brief(conflict)}
+          </Text>
+        </Banner>
       )}
       {[...new Set(warnings)].map((text) => (
         <Banner key={text} tone="warning" text={text} />

@@ -16,7 +16,7 @@ export function TechnicianField({ draft }: DraftProps) {
     .find(({ id }) => id === draft.customer.data?.usualTechnicianId)?.id;
 
   const suggest = useEffectEvent((technicianId: string) => {
-    if (!draft.values.technicianId) draft.set({ technicianId });
+    if (!draft.values.technicianId) draft.setValues({ technicianId });
   });
   useEffect(() => {
     if (usualId) suggest(usualId);
@@ -30,7 +30,7 @@ export function TechnicianField({ draft }: DraftProps) {
           label={t('booking.crew.technician')}
           placeholder={t('booking.crew.choose')}
           options={options}
-          onChange={(technicianId) => draft.set({ technicianId })}
+          onChange={(technicianId) => draft.setValues({ technicianId })}
         />
       )}
     </Bound>

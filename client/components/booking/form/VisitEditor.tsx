@@ -5,14 +5,14 @@ import { Segmented } from '@/components/common/Segmented';
 import { VisitCard } from '@/components/today/VisitCard';
 import { ConflictSheet } from '../conflict/ConflictSheet';
 import { hasFollowing, scopes } from '../repeats/scope';
-import { TakenDatesSheet } from '../repeats/TakenDatesSheet';
+import { UnresolvedDatesSheet } from '../repeats/UnresolvedDatesSheet';
 import { useShareDraft } from './useShareDraft';
 import { useVisitForm, type DraftProps, type Start } from './useVisitForm';
 import { VisitFields } from './VisitFields';
 import { VisitFooter } from './VisitFooter';
 
 /** How much of a saved visit, or of its repeat, the form changes. */
-function Reach({ draft: { saved, values, set } }: DraftProps) {
+function Reach({ draft: { saved, values, setValues } }: DraftProps) {
   const { t } = useTranslation();
   if (saved && saved.status !== 'scheduled') {
     return (
@@ -30,7 +30,7 @@ function Reach({ draft: { saved, values, set } }: DraftProps) {
         label={t('booking.scope.label')}
         options={scopes.map((value) => ({ value, label: t(`booking.scope.${value}`) }))}
         value={values.scope}
-        onChange={(scope) => set({ scope })}
+        onChange={(scope) => setValues({ scope })}
       />
     )
   );
@@ -66,7 +66,13 @@ export function VisitEditor({ title, ...start }: Start & { title: string }) {
       <Reach draft={draft} />
       <VisitFields draft={draft} />
       <Refusal draft={draft} />
-      {question && <TakenDatesSheet taken={question.subject} onAnswer={question.answer} />}
+      {question && (
+        <UnresolvedDatesSheet
+          occurrences={question.subject}
+          technicianId={draft.values.technicianId}
+          onAnswer={question.answer}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -16,7 +16,7 @@ import { Checks } from './Checks';
 import { HelpersField, TechnicianField } from './CrewFields';
 import type { DraftProps } from './useVisitForm';
 
-function What({ draft: { form, values, set, canEdit } }: DraftProps) {
+function What({ draft: { form, values, setValues, canEdit } }: DraftProps) {
   // Renaming the service of a visit under way must not touch its length or price.
   const ahead = canEdit('startAt');
   return (
@@ -26,7 +26,7 @@ function What({ draft: { form, values, set, canEdit } }: DraftProps) {
           className="flex-1"
           value={values}
           error={form.formState.errors.serviceType?.message}
-          onChange={(service) => set(ahead ? service : { serviceType: service.serviceType })}
+          onChange={(service) => setValues(ahead ? service : { serviceType: service.serviceType })}
         />
       )}
       <Bound form={form} name="durationMin">
@@ -36,7 +36,7 @@ function What({ draft: { form, values, set, canEdit } }: DraftProps) {
   );
 }
 
-function When({ draft: { form, set } }: DraftProps) {
+function When({ draft: { form, setValues } }: DraftProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row gap-3">
@@ -46,7 +46,7 @@ function When({ draft: { form, set } }: DraftProps) {
             {...field}
             className="flex-[5]"
             label={t('booking.when.date')}
-            onChange={(startDate) => set({ startDate })}
+            onChange={(startDate) => setValues({ startDate })}
           />
         )}
       </Bound>
@@ -102,7 +102,7 @@ function Details({ draft: { form, saved, customer, canEdit } }: DraftProps) {
 
 /** In the order of a phone call, and only what the visit's status still lets this member change. */
 export function VisitFields({ draft }: DraftProps) {
-  const { form, values, saved, repeats, canEdit } = draft;
+  const { form, values, repeats, canEdit } = draft;
   return (
     <>
       {canEdit('customerId') && (
@@ -111,10 +111,11 @@ export function VisitFields({ draft }: DraftProps) {
             <CustomerField
               value={values}
               error={error}
+              siteError={form.formState.errors.siteId?.message}
               fixed={values.scope === 'following'}
               // A tick was meant for one customer's address, and not for the next one's.
               onChange={(whose) =>
-                draft.set({
+                draft.setValues({
                   ...whose,
                   notifyCustomer: values.notifyCustomer && whose.customerId === values.customerId,
                 })
@@ -132,7 +133,7 @@ export function VisitFields({ draft }: DraftProps) {
       )}
       <Checks draft={draft} />
       {canEdit('startAt') && <Availability draft={draft} />}
-      {(!saved || repeats.active) && <RepeatField draft={draft} />}
+      {draft.canRepeat && <RepeatField draft={draft} />}
       {repeats.active && <RepeatPreview repeats={repeats} />}
       {canEdit('helperIds') && <HelpersField draft={draft} />}
       <Details draft={draft} />

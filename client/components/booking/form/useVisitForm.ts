@@ -1,17 +1,17 @@
 import { date } from '@nightjar/domain/model/fields';
 import type { Visit } from '@nightjar/domain/model/visit';
-import { shiftPattern } from '@nightjar/domain/planning/pattern';
 import { findConflict, type Conflict } from '@nightjar/domain/schedule/conflicts';
 import type { Placement } from '@nightjar/domain/schedule/diary';
 import { editableFields, type EditableField } from '@nightjar/domain/schedule/edits';
 import { addDays } from '@nightjar/domain/time/dates';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useZodForm } from '@/components/common/fields/useZodForm';
 import { useCustomer } from '@/components/customers/queries';
 import { useSession } from '@/hooks/useSession';
 import { isRefusal } from '@/services/errors';
 import { conflictOf } from '../conflict/conflict-of';
 import { useTeamDays } from '../queries';
+import { getPatternFor, type RepeatChoice } from '../repeats/repeat-choice';
 import { useRepeatBooking } from '../repeats/useRepeatBooking';
 import type { Spot } from '../usePlaceWords';
 import { useLanding } from './useLanding';
@@ -42,6 +42,7 @@ export function useVisitForm({ initial, visit, rebookedFromId }: Start) {
   /** The last whole date: the day on show while another is being typed. */
   const [day, setDay] = useState(initial.startDate);
   if (values.startDate !== day && isDate(values.startDate)) setDay(values.startDate);
+  const repeatChoice = useRef<RepeatChoice>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   const { saved, review, startReview } = useSavedVisit(form, visit);
@@ -53,15 +54,16 @@ export function useVisitForm({ initial, visit, rebookedFromId }: Start) {
   const self = saved ?? writes.findOwn(team.visits);
   const placement = placementOf(values, zone, self);
 
-  /** Sets values together with those that follow from them. */
-  function set(changes: Partial<VisitValues>) {
+  /** Applies `changes`, and updates the values that depend on them: `helperIds` and `repeat`. */
+  function setValues(changes: Partial<VisitValues>) {
     const { technicianId, helperIds, startDate, repeat } = { ...form.getValues(), ...changes };
-    const all = { ...changes, helperIds: helperIds.filter((id) => id !== technicianId) };
-    if (repeat && startDate !== day && isDate(startDate)) {
-      all.repeat = shiftPattern(repeat, day, startDate);
+    const updates = { ...changes, helperIds: helperIds.filter((id) => id !== technicianId) };
+    if (changes.repeat) repeatChoice.current = { pattern: changes.repeat, startDate: day };
+    if (repeat && repeatChoice.current && startDate !== day && isDate(startDate)) {
+      updates.repeat = getPatternFor(repeatChoice.current, startDate);
     }
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    for (const [name, value] of Object.entries(all)) {
+    for (const [name, value] of Object.entries(updates)) {
+      const options = { shouldDirty: true, shouldValidate: name in form.formState.errors };
       form.setValue(name as keyof VisitValues, value, options);
     }
   }
@@ -114,8 +116,11 @@ export function useVisitForm({ initial, visit, rebookedFromId }: Start) {
     // A repeat's clashes, its first date's too, are the preview's to tell.
     conflict:
       placement && !(repeats.active && repeats.ready) ? findConflict(team.diary, placement) : null,
-    set,
-    place: ({ technicianId, startAt }: Spot) => set({ technicianId, ...wallStart(startAt, zone) }),
+    setValues,
+    /** A repeat cannot be linked to a missed visit, which would stay in Needs attention. */
+    canRepeat: saved ? repeats.active : !rebookedFromId,
+    place: ({ technicianId, startAt }: Spot) =>
+      setValues({ technicianId, ...wallStart(startAt, zone) }),
     dismissRefusal: () => setRefusal(null),
     canEdit: (field: EditableField) =>
       !saved || editableFields(member.role, saved.status).includes(field),

@@ -8,7 +8,7 @@ import type { ZodForm } from '@/components/common/fields/useZodForm';
 import { Segmented } from '@/components/common/Segmented';
 import { useFormat } from '@/i18n/useFormat';
 import { oneTo, weekFrom } from '../fields/ToggleChips';
-import type { RepeatValues } from './repeat-values';
+import { MONTH_DAY_KINDS, type RepeatValues } from './repeat-values';
 import { weeksOfMonth } from './rule-words';
 import { useRuleWords } from './useRuleWords';
 
@@ -72,7 +72,7 @@ function ByWeekday({ form }: EditorProps) {
 export function MonthDayFields({ form }: EditorProps) {
   const { t } = useTranslation();
   const label = t('repeats.editor.on');
-  const options = (['date', 'weekday'] as const).map((value) => ({
+  const options = MONTH_DAY_KINDS.map((value) => ({
     value,
     label: t(`repeats.editor.by.${value}`),
   }));

@@ -11,42 +11,52 @@ import { usePlaceWords } from '../usePlaceWords';
 
 interface Props {
   occurrence: Occurrence;
+  /** The repeat's lead, whom a suggestion need not name. */
+  technicianId: string;
   /** Its suggestion has been accepted. */
   fixed?: boolean;
   action?: ReactNode;
 }
 
-/** One date of a repeat: free, or with its clash and the free time nearby. */
-export function OccurrenceRow({ occurrence, fixed, action }: Props) {
+const icons = { conflict: 'error-outline', warning: 'warning-amber', done: 'check' } as const;
+
+/** One date of a repeat: free, or with its clash or warning and the suggested time. */
+export function OccurrenceRow({ occurrence, technicianId, fixed, action }: Props) {
   const { t } = useTranslation();
   const f = useFormat();
-  const { brief } = useClashWords();
-  const { place } = usePlaceWords();
-  const { startAt, clash, suggestion } = occurrence;
-  const taken = clash && !fixed;
-  const instead = suggestion && { place: place(suggestion, dateOfVisit(occurrence, f.zone)) };
+  const clashWords = useClashWords();
+  const words = usePlaceWords();
+  const { startAt, clash, warning, suggestion } = occurrence;
+  const problem = clash ? clashWords.brief(clash) : warning && clashWords.warning(warning);
+  const problemTone = clash ? 'conflict' : 'warning';
+  const tone = problem && !fixed ? problemTone : 'done';
+  const formatSlot = suggestion?.technicianId === technicianId ? words.formatStart : words.place;
+  const suggested = suggestion && {
+    place: formatSlot(suggestion, dateOfVisit(occurrence, f.zone)),
+  };
+  const unfixableKey = clash ? 'repeats.preview.noFix' : 'conflict.nothingNear';
 
   return (
     <View role="listitem" className="flex-row items-center gap-2 py-1.5">
       <View className="self-start pt-0.5">
-        <Icon name={taken ? 'warning' : 'check'} size={18} color={taken ? 'conflict' : 'done'} />
+        <Icon name={icons[tone]} size={18} color={tone} />
       </View>
       <View className="flex-1">
         <Text>{f.dateShort(startAt)}</Text>
-        {taken && (
-          <Text variant="small" tone="conflict">
-            {brief(clash)}
+        {tone !== 'done' && (
+          <Text variant="small" tone={tone}>
+            {problem}
           </Text>
         )}
-        {clash && (
+        {problem !== undefined && (
           <Text variant="small" tone={fixed ? 'done' : 'muted'}>
-            {instead
-              ? t(fixed ? 'repeats.preview.moved' : 'repeats.preview.free', instead)
-              : t('repeats.preview.noFix')}
+            {suggested
+              ? t(fixed ? 'repeats.preview.moved' : 'repeats.preview.free', suggested)
+              : t(unfixableKey)}
           </Text>
         )}
       </View>
-      {clash ? action : <Text tone="muted">{f.time(startAt)}</Text>}
+      {problem ? action : <Text tone="muted">{f.time(startAt)}</Text>}
     </View>
   );
 }

@@ -1,16 +1,20 @@
 import {
+  describesDate,
+  getRepeatPresets,
+  monthDayChoices,
   patternToRule,
-  repeatPresets,
   ruleToPattern,
   shiftPattern,
 } from '@nightjar/domain/planning/pattern';
-import type { RepeatPattern, RepeatPreset } from '@nightjar/domain/planning/pattern';
+import type { MonthDay, RepeatPattern, RepeatPreset } from '@nightjar/domain/planning/pattern';
 import { dateOfVisit } from '@nightjar/domain/planning/free-time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/common/fields/PickerField';
+import { Segmented } from '@/components/common/Segmented';
 import type { Draft, DraftProps } from '../form/useVisitForm';
 import { useSeries } from '../queries';
+import { MONTH_DAY_KINDS } from './repeat-values';
 import { RepeatEditor } from './RepeatEditor';
 import { useRuleWords } from './useRuleWords';
 
@@ -31,24 +35,50 @@ function usePlanPattern({ saved, day, team, repeats }: Draft): RepeatPattern | n
   };
 }
 
+/** Switches a monthly repeat between the two ways to name its start: "the 15th", "the third Tuesday". */
+function MonthDaySwitch({
+  draft: {
+    values: { repeat },
+    day,
+    setValues,
+  },
+}: DraftProps) {
+  const { t } = useTranslation();
+  if (repeat?.unit !== 'month' || !describesDate(repeat, day)) return null;
+
+  function selectKind(kind: MonthDay['kind']) {
+    const monthDay = monthDayChoices(day).find((choice) => choice.kind === kind);
+    if (repeat && monthDay) setValues({ repeat: { ...repeat, monthDay } });
+  }
+  return (
+    <Segmented
+      label={t('repeats.monthDay.label')}
+      options={MONTH_DAY_KINDS.map((value) => ({ value, label: t(`repeats.monthDay.${value}`) }))}
+      value={repeat.monthDay.kind}
+      onChange={selectKind}
+    />
+  );
+}
+
 export function RepeatField({ draft }: DraftProps) {
   const { day, saved } = draft;
   const { repeat } = draft.values;
   const { t } = useTranslation();
   const words = useRuleWords();
   const [editing, setEditing] = useState(false);
-  const planned = usePlanPattern(draft);
-  const inForce = repeat ?? planned;
+  const planPattern = usePlanPattern(draft);
+  const effectivePattern = repeat ?? planPattern;
 
-  const presets = repeatPresets(day);
+  const keepsMonthDay = repeat?.unit === 'month' && describesDate(repeat, day);
+  const presets = getRepeatPresets(day, keepsMonthDay ? repeat.monthDay : undefined);
   const names = Object.keys(presets) as RepeatPreset[];
   const rule = repeat && patternToRule(repeat, day);
   const preset = names.find((name) => patternToRule(presets[name], day) === rule);
 
-  function choose(choice: string) {
-    const name = names.find((one) => one === choice);
-    if (choice === CUSTOM) setEditing(true);
-    else draft.set({ repeat: name ? presets[name] : null });
+  function selectOption(option: string) {
+    const name = names.find((candidate) => candidate === option);
+    if (option === CUSTOM) setEditing(true);
+    else draft.setValues({ repeat: name ? presets[name] : null });
   }
 
   const options = [
@@ -66,16 +96,17 @@ export function RepeatField({ draft }: DraftProps) {
         label={t('repeats.label')}
         options={options}
         value={repeat ? (preset ?? CUSTOM) : NONE}
-        hint={inForce ? words.pattern(inForce, day) : undefined}
-        onChange={choose}
+        hint={effectivePattern ? words.pattern(effectivePattern, day) : undefined}
+        onChange={selectOption}
       />
+      <MonthDaySwitch draft={draft} />
       {editing && (
         <RepeatEditor
-          pattern={inForce ?? presets.monthly}
+          pattern={effectivePattern ?? presets.monthly}
           startDate={day}
           onClose={() => setEditing(false)}
           onDone={(pattern) => {
-            draft.set({ repeat: pattern });
+            draft.setValues({ repeat: pattern });
             setEditing(false);
           }}
         />

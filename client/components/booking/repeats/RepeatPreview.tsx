@@ -12,10 +12,10 @@ import { errorText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/useFormat';
 import { isRefusal } from '@/services/errors';
 import { OccurrenceRow } from './OccurrenceRow';
-import type { RepeatBooking } from './useRepeatBooking';
+import { hasProblem, type RepeatBooking } from './useRepeatBooking';
 
-/** Further free dates fold away; a clash never does. */
-const FIRST_SHOWN = 6;
+/** Later dates are collapsed, except those with a clash or a warning. */
+const COLLAPSED_ROW_COUNT = 6;
 
 interface Props {
   repeats: RepeatBooking;
@@ -36,11 +36,25 @@ function FixButton({ repeats, occurrence }: Props & { occurrence: Occurrence }) 
   );
 }
 
+function StatusBadge({ unresolved }: { unresolved: readonly Occurrence[] }) {
+  const { t } = useTranslation();
+  const clashCount = unresolved.filter(({ clash }) => clash).length;
+  if (clashCount > 0) {
+    return <Badge tone="conflict" label={t('repeats.preview.clashes', { count: clashCount })} />;
+  }
+  if (unresolved.length === 0) return <Badge tone="done" label={t('repeats.preview.allFree')} />;
+  return (
+    <Badge tone="warning" label={t('repeats.preview.warningBadge', { count: unresolved.length })} />
+  );
+}
+
 function Dates({ repeats, occurrences, continues, leftAlone }: Props & SeriesPreview) {
   const { t } = useTranslation();
-  const [unfolded, setUnfolded] = useState(false);
-  const taken = occurrences.filter(repeats.isTaken);
-  const shown = occurrences.filter(({ clash }, index) => unfolded || clash || index < FIRST_SHOWN);
+  const [expanded, setExpanded] = useState(false);
+  const unresolved = occurrences.filter(repeats.isUnresolved);
+  const visible = occurrences.filter(
+    (occurrence, index) => expanded || hasProblem(occurrence) || index < COLLAPSED_ROW_COUNT,
+  );
   const notes = [
     ...(continues ? [t('repeats.preview.continues')] : []),
     ...(leftAlone.length > 0 ? [t('repeats.preview.leftAlone', { count: leftAlone.length })] : []),
@@ -50,26 +64,27 @@ function Dates({ repeats, occurrences, continues, leftAlone }: Props & SeriesPre
     <Card>
       <View className="gap-2">
         <View className="flex-row items-center justify-between gap-2">
-          <Text variant="strong">{t('repeats.preview.count', { count: occurrences.length })}</Text>
-          {taken.length > 0 ? (
-            <Badge tone="conflict" label={t('repeats.preview.clashes', { count: taken.length })} />
-          ) : (
-            <Badge tone="done" label={t('repeats.preview.allFree')} />
-          )}
+          <Text variant="strong">
+            {t(continues ? 'repeats.preview.firstCount' : 'repeats.preview.count', {
+              count: occurrences.length,
+            })}
+          </Text>
+          <StatusBadge unresolved={unresolved} />
         </View>
-        {taken.some(({ suggestion }) => suggestion) && (
+        {unresolved.some(({ suggestion }) => suggestion) && (
           <Button
             variant="outline"
             icon="done-all"
             label={t('repeats.preview.acceptAll')}
-            onPress={() => repeats.accept(taken)}
+            onPress={() => repeats.accept(unresolved)}
           />
         )}
         <View role="list" aria-label={t('repeats.preview.dates')}>
-          {shown.map((occurrence) => (
+          {visible.map((occurrence) => (
             <OccurrenceRow
               key={occurrence.date}
               occurrence={occurrence}
+              technicianId={repeats.technicianId}
               fixed={repeats.isFixed(occurrence)}
               action={
                 occurrence.suggestion && <FixButton repeats={repeats} occurrence={occurrence} />
@@ -77,11 +92,11 @@ function Dates({ repeats, occurrences, continues, leftAlone }: Props & SeriesPre
             />
           ))}
         </View>
-        {shown.length < occurrences.length && (
+        {visible.length < occurrences.length && (
           <Button
             variant="quiet"
             label={t('repeats.preview.showAll', { count: occurrences.length })}
-            onPress={() => setUnfolded(true)}
+            onPress={() => setExpanded(true)}
           />
         )}
         {notes.map((note) => (

@@ -4,13 +4,15 @@ import { date } from '@nightjar/domain/model/fields';
 import { dayOfMonth, monthDayChoices, monthOf } from '@nightjar/domain/planning/pattern';
 import type { RepeatEnd, RepeatPattern } from '@nightjar/domain/planning/pattern';
 import { problems } from '@nightjar/domain/problems';
-import { weekdayOf } from '@nightjar/domain/time/dates';
+import { addDays, weekdayOf } from '@nightjar/domain/time/dates';
 import * as z from 'zod';
 
 export const units = ['day', 'week', 'month', 'year'] as const;
+export const MONTH_DAY_KINDS = ['date', 'weekday'] as const;
 export const endings = ['never', 'on', 'after'] as const;
 
-const USUAL_COUNT = 4;
+const DEFAULT_COUNT = 4;
+const DEFAULT_LENGTH_DAYS = 364;
 
 const upTo = (max: number, problem: string) => z.int(problem).min(1, problem).max(max, problem);
 const count = upTo(limits.repeatCount, problems.ruleCount);
@@ -19,7 +21,7 @@ const fields = z.object({
   unit: z.enum(units),
   every: upTo(limits.repeatInterval, problems.ruleInterval),
   weekdays: z.array(z.number()),
-  by: z.enum(['date', 'weekday']),
+  by: z.enum(MONTH_DAY_KINDS),
   day: z.number(),
   nth: z.number(),
   weekday: z.number(),
@@ -63,8 +65,8 @@ export function toValues(
     seasonal: pattern.unit !== 'year' && pattern.months.length > 0,
     months: pattern.months.length > 0 ? pattern.months : [monthOf(startDate)],
     ends: end.kind,
-    lastDate: end.kind === 'on' ? end.date : '',
-    count: end.kind === 'after' ? end.count : USUAL_COUNT,
+    lastDate: end.kind === 'on' ? end.date : addDays(startDate, DEFAULT_LENGTH_DAYS),
+    count: end.kind === 'after' ? end.count : DEFAULT_COUNT,
   };
 }
 

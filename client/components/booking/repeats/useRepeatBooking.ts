@@ -10,6 +10,8 @@ import { mayHaveSaved } from '../form/useVisitWrites';
 import { followingOf, placementOf, seriesOf, type VisitValues } from '../form/visit-values';
 import { useQuestion } from '../useQuestion';
 
+export const hasProblem = ({ clash, warning }: Occurrence) => Boolean(clash ?? warning);
+
 const fixesFor = (occurrences: readonly Occurrence[]): Fix[] =>
   occurrences.flatMap(({ date, suggestion }) => (suggestion ? { date, ...suggestion } : []));
 
@@ -54,18 +56,18 @@ export function useRepeatBooking(values: VisitValues, saved?: Visit) {
   const { ready, preview } = usePreview(values, saved, !sent);
 
   const isFixed = (occurrence: Occurrence) => accepted.includes(keyOf(occurrence));
-  const isTaken = (occurrence: Occurrence) => Boolean(occurrence.clash) && !isFixed(occurrence);
+  const isUnresolved = (occurrence: Occurrence) => hasProblem(occurrence) && !isFixed(occurrence);
   const accept = (some: readonly Occurrence[]) =>
     setAccepted((keys) => [...keys, ...some.filter((one) => one.suggestion).map(keyOf)]);
   const undo = (one: Occurrence) => setAccepted((keys) => keys.filter((key) => key !== keyOf(one)));
 
-  /** Null if the user, shown the dates that are taken, goes back to the form. */
-  async function settleFixes() {
+  /** Asks about unresolved dates and returns the fixes to send, or null if the user cancels. */
+  async function confirmFixes() {
     const { data } = sent ? preview : await preview.refetch({ throwOnError: true });
     const occurrences = data?.occurrences ?? [];
-    const taken = occurrences.filter(isTaken);
-    const answer = sent || taken.length === 0 ? 'leave' : await question.ask(taken);
-    if (answer === 'fix') accept(taken);
+    const unresolved = occurrences.filter(isUnresolved);
+    const answer = sent || unresolved.length === 0 ? 'leave' : await question.ask(unresolved);
+    if (answer === 'fix') accept(unresolved);
     return answer && fixesFor(answer === 'fix' ? occurrences : occurrences.filter(isFixed));
   }
 
@@ -78,7 +80,7 @@ export function useRepeatBooking(values: VisitValues, saved?: Visit) {
   }
 
   async function save(clean: VisitValues) {
-    const fixes = await settleFixes();
+    const fixes = await confirmFixes();
     if (!fixes) return null;
     setSent(true);
     try {
@@ -92,12 +94,13 @@ export function useRepeatBooking(values: VisitValues, saved?: Visit) {
   const active = saved ? values.scope === 'following' : values.repeat !== null;
   return {
     active,
+    technicianId: values.technicianId,
     ready,
     sent,
     preview,
     question: question.open,
     isFixed,
-    isTaken,
+    isUnresolved,
     accept,
     undo,
     save,
