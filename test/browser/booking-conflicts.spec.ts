@@ -1,16 +1,8 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
-import {
-  button,
-  choose,
-  chooseCustomer,
-  dialog,
-  field,
-  muteLiveUpdates,
-  savedVisits,
-  slotPath,
-} from './support/booking';
+import { choose, chooseCustomer, muteLiveUpdates, savedVisits, slotPath } from './support/booking';
+import { button, dialog, textbox } from './support/locators';
 
 test('check 3: a booking over a visit is refused, and shows that visit', async ({
   page,
@@ -38,8 +30,8 @@ test('check 3: a booking over a visit is refused, and shows that visit', async (
   await button(refusal, 'Cancel').click();
   await button(form, 'Book visit').click();
   await button(refusal, 'Change time').click();
-  await expect(field(form, 'Start')).toBeFocused();
-  await expect(field(form, 'Notes')).toHaveValue('Side door');
+  await expect(textbox(form, 'Start')).toBeFocused();
+  await expect(textbox(form, 'Notes')).toHaveValue('Side door');
   expect(await savedVisits(team)).toHaveLength(1);
 });
 

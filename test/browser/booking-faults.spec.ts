@@ -1,16 +1,8 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
-import {
-  button,
-  choose,
-  dialog,
-  field,
-  loseNextReply,
-  muteLiveUpdates,
-  savedVisits,
-  slotPath,
-} from './support/booking';
+import { choose, loseNextReply, muteLiveUpdates, savedVisits, slotPath } from './support/booking';
+import { button, dialog, textbox } from './support/locators';
 
 const tryAgain = /^(Retry|Book visit|Book plan|Save)$/;
 
@@ -92,7 +84,7 @@ for (const told of ['told', 'not told']) {
 
     const review = page.getByRole('status').filter({ hasText: 'Updated elsewhere — review' });
     await expect(review).toContainText(/Start changed to: Tue, Jun 15, 2:00/);
-    await expect(field(page, 'Start')).toHaveValue(/2:00/);
+    await expect(textbox(page, 'Start')).toHaveValue(/2:00/);
     await button(page, 'Save').click();
     await expect(dialog(page, 'Edit visit')).toBeHidden();
     expect(await savedVisits(team)).toMatchObject([
@@ -129,7 +121,7 @@ test('leaving a form with something typed asks first', async ({ page, open, team
   await fillIn(page, { Notes: 'Side door' });
   await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
-  await expect(field(page, 'Notes')).toHaveValue('Side door');
+  await expect(textbox(page, 'Notes')).toHaveValue('Side door');
 
   await button(page, 'Cancel').click();
   await button(page, 'Discard').click();

@@ -1,15 +1,8 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
-import {
-  button,
-  choose,
-  chooseCustomer,
-  dialog,
-  field,
-  savedVisits,
-  slotPath,
-} from './support/booking';
+import { choose, chooseCustomer, savedVisits, slotPath } from './support/booking';
+import { button, dialog, textbox } from './support/locators';
 
 test('check 4: a visit that starts as another ends is saved', async ({ page, open, team }) => {
   await team.book('09:00');
@@ -88,6 +81,31 @@ test('a service brings its length and price, and a site its address', async ({
   ]);
 });
 
+test('a site that was removed is refused beside its field', async ({ page, open, team }) => {
+  const customerId = team.customer.id;
+  const { id: siteId } = await team.api.createSite({
+    customerId,
+    label: 'Warehouse',
+    addressLine: '3 Dock Rd',
+  });
+  await team.api.deleteSite({ id: siteId });
+  await open(team.admin, slotPath(team, '09:00', { customerId, siteId }));
+  await button(page, 'Book visit').click();
+
+  await expect(dialog(page, 'New visit').getByRole('alert')).toContainText('Choose one');
+});
+
+test('the arrow keys and Enter pick a customer', async ({ page, open, team }) => {
+  await team.addCustomer('Harbor Hotel');
+  await open(team.admin, slotPath(team, '09:00'));
+  await fillIn(page, { Customer: 'harbor' });
+  await expect(button(page, /^Harbor Hotel/)).toBeVisible();
+  for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+
+  await expect(button(page, 'Change customer')).toBeVisible();
+  await expect(dialog(page, 'New visit')).toContainText('Harbor Hotel');
+});
+
 test('warnings show as the fields change, and do not refuse', async ({ page, open, team }) => {
   await team.book('09:00');
   await open(team.admin, slotPath(team, '11:00', { customerId: team.customer.id }));
@@ -163,7 +181,7 @@ test('a started visit keeps its start, and can still be shortened', async ({
   await team.ana.api.startVisit({ id, version });
   await open(team.admin, `/book?visitId=${id}`);
   await expect(page.getByText('This visit has started')).toBeVisible();
-  await expect(field(page, 'Start')).toBeHidden();
+  await expect(textbox(page, 'Start')).toBeHidden();
   await fillIn(page, { Duration: '30' });
   await button(page, 'Save').click();
 

@@ -1,7 +1,8 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
-import { button, dialog, savedVisits } from './support/booking';
+import { savedVisits } from './support/booking';
+import { button, dialog } from './support/locators';
 
 test('cancelling asks first, and can be undone', async ({ page, open, team }) => {
   const { id } = await team.book('09:00');

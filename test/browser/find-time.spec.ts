@@ -1,6 +1,7 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
-import { button, choose, chooseCustomer, dialog, savedVisits } from './support/booking';
+import { choose, chooseCustomer, savedVisits } from './support/booking';
+import { button, dialog, radio } from './support/locators';
 
 const openings = (page) => page.getByRole('group', { name: 'Free times' }).getByRole('button');
 
@@ -36,7 +37,7 @@ test('a visit is moved to a Thursday afternoon with one technician', async ({
   await open(team.admin, `/book?visitId=${id}`);
   await button(dialog(page, 'Edit visit'), 'Find a time').click();
   await choose(page, 'Technician', 'Ben Okafor');
-  await button(page, 'Afternoon').click();
+  await radio(page, 'Afternoon').click();
   await button(page, /^Dates and weekdays/).click();
   await button(page, 'Thursday').click();
   await expect(openings(page).first()).toHaveAccessibleName(

@@ -1,7 +1,8 @@
 import { at, TODAY } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
-import { button, choose, chooseCustomer, dialog, savedVisits, slotPath } from './support/booking';
+import { choose, chooseCustomer, savedVisits, slotPath } from './support/booking';
+import { button, dialog, radio } from './support/locators';
 
 const tuesdays = ['06-15', '06-22', '06-29', '07-06', '07-13', '07-20'].map((day) => `2027-${day}`);
 
@@ -61,6 +62,30 @@ test('a taken date that is not fixed waits in Needs attention', async ({ page, o
 
   await expect(page.getByText(/1 date waits in Needs attention/)).toBeVisible();
   expect(await team.api.countAttention({})).toEqual({ count: 1 });
+});
+
+test('a monthly date that falls on a Sunday is moved to the Monday', async ({
+  page,
+  open,
+  team,
+}) => {
+  await open(team.admin, slotPath(team, '09:00', { customerId: team.customer.id }));
+  await choose(page, 'Repeat', 'Monthly');
+  await button(page, 'Book plan').click();
+  await button(dialog(page, /dates are outside working hours$/), 'Fix and book').click();
+
+  await expect(dialog(page, 'New visit')).toBeHidden();
+  expect((await startsOf(team))[2]).toBe(at('09:00', '2027-08-16'));
+});
+
+test('“Same weekday” keeps a monthly plan on working days', async ({ page, open, team }) => {
+  await open(team.admin, slotPath(team, '09:00', { customerId: team.customer.id }));
+  await choose(page, 'Repeat', 'Monthly');
+  await radio(page, 'Same weekday').click();
+
+  await expect(dialog(page, 'New visit')).toContainText(
+    /Monthly.*Every month on the third Tuesday.*All free/,
+  );
 });
 
 test('a custom repeat: last Fridays in summer, four times', async ({ page, open, team }) => {

@@ -1,22 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import { at, type Team } from '../../support/company';
-
-type Scope = Page | Locator;
-
-export const button = (scope: Scope, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
-
-export const dialog = (page: Page, name: string) => page.getByRole('dialog', { name, exact: true });
-
-export const field = (scope: Scope, name: string) =>
-  scope.getByRole('textbox', { name, exact: true });
+import { button, dialog, textbox } from './locators';
 
 /** The address of the form as an empty slot in Ana's column opens it. */
 export const slotPath = (team: Team, clock: string, more: Record<string, string> = {}) =>
   `/book?${new URLSearchParams({ technicianId: team.ana.id, startAt: at(clock), ...more })}`;
 
 export async function chooseCustomer(form: Locator, typed: string) {
-  await field(form, 'Customer').fill(typed);
+  await textbox(form, 'Customer').fill(typed);
   await form.getByRole('button', { name: typed }).click();
 }
 
