@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { invalid } from '../api/errors';
 import { visit } from '../planning/sample-teams.test-data';
 import { problems } from '../problems';
 import { editedVisit } from './edits';
@@ -14,7 +15,5 @@ test('the price of a scheduled visit can be cleared', () => {
 });
 
 test('the price of a completed visit cannot be cleared', () => {
-  expect(() => clearPrice('completed')).toThrow(
-    expect.objectContaining({ code: 'invalid', fields: { priceCents: problems.required } }),
-  );
+  expect(() => clearPrice('completed')).toThrow(invalid({ priceCents: problems.required }));
 });
