@@ -100,6 +100,26 @@ test('a pinch zooms the hours', async ({ page, team, open, isMobile }) => {
   await expect(page).toHaveURL(/\/schedule/);
 });
 
+test('the scroll position survives a resize across the tab bar’s breakpoint', async ({
+  page,
+  team,
+  open,
+  isMobile,
+}) => {
+  test.skip(isMobile);
+  await team.book('13:00');
+  await open(team.ana, '/schedule?view=week');
+  await expect(block(page, 'Tuesday', 'Harbor Bakery')).toBeInViewport();
+  const expectedTop = (await scrollOf(page)).y;
+
+  await page.setViewportSize({ width: 820, height: 900 });
+  await board(page).evaluate((element) => element.scrollBy(200, 0));
+  await expect.poll(async () => (await board(page).boundingBox())?.x).toBe(0);
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await expect.poll(async () => (await board(page).boundingBox())?.x).toBeGreaterThan(0);
+  await expect.poll(async () => (await scrollOf(page)).y).toBe(expectedTop);
+});
+
 test('a day that fails to load offers Retry', async ({ page, team, open }) => {
   await team.book('09:00', { startAt: at('09:00', '2027-08-03') });
   await page.route('**/api/v1/visits?*', (route) => route.fulfill({ status: 500 }));

@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Point } from '../layout/board';
 import { GUTTER_WIDTH, HEADER_HEIGHT, NO_VIEWPORT } from '../layout/viewport';
 import type { ScrollerProps } from './scroller-props';
@@ -23,14 +24,15 @@ export function Scroller({
 }: ScrollerProps) {
   const element = useRef<HTMLDivElement>(null);
   const isLocked = useRef(false);
-  const scrolled = useRef<Point>(undefined);
+  const lastOffset = useRef<Point>(undefined);
+  const lastWidth = useRef(0);
 
   useImperativeHandle(
     ref,
     () => ({
       viewport: () => (element.current ? viewportOf(element.current) : NO_VIEWPORT),
       scrollTo(offset) {
-        scrolled.current = offset;
+        lastOffset.current = offset;
         element.current?.scrollTo(offset.x, offset.y);
       },
       lock: (locked) => (isLocked.current = locked),
@@ -38,21 +40,29 @@ export function Scroller({
     [],
   );
 
-  useLayoutEffect(() => {
+  const reportViewport = useStableCallback(() => {
     const scroller = element.current;
     if (!scroller) return;
-    const measure = () => {
-      if (scroller.clientWidth === 0) return;
-      // When the tab bar becomes a rail the screen is moved in the page, which resets its scroll.
-      const isReset = scroller.scrollTop === 0 && scroller.scrollLeft === 0;
-      if (isReset && scrolled.current) scroller.scrollTo(scrolled.current.x, scrolled.current.y);
-      onViewport(viewportOf(scroller));
-    };
-    const observer = new ResizeObserver(measure);
-    observer.observe(scroller);
-    measure();
+    const isResized = scroller.clientWidth !== lastWidth.current;
+    lastWidth.current = scroller.clientWidth;
+    if (scroller.clientWidth === 0) return;
+    // Crossing the tab bar's breakpoint reinserts the element, which resets its offset to 0. The
+    // scroll event for that can precede the ResizeObserver callback.
+    const isReset = isResized && scroller.scrollTop === 0 && scroller.scrollLeft === 0;
+    if (isReset && lastOffset.current)
+      scroller.scrollTo(lastOffset.current.x, lastOffset.current.y);
+    const viewport = viewportOf(scroller);
+    lastOffset.current = viewport;
+    onViewport(viewport);
+  });
+
+  useLayoutEffect(() => {
+    if (!element.current) return;
+    const observer = new ResizeObserver(reportViewport);
+    observer.observe(element.current);
+    reportViewport();
     return () => observer.disconnect();
-  }, [onViewport]);
+  }, [reportViewport]);
 
   // `touch-action` is fixed as the finger lands, so a long press has to refuse the scroll instead.
   useEffect(() => {
@@ -72,7 +82,7 @@ export function Scroller({
       tabIndex={0}
       className="absolute inset-0 isolate touch-pan-x touch-pan-y overflow-auto overscroll-none bg-white -outline-offset-2 [overflow-anchor:none] [scrollbar-width:thin]"
       style={{ scrollPaddingTop: HEADER_HEIGHT, scrollPaddingLeft: GUTTER_WIDTH }}
-      onScroll={({ currentTarget }) => onViewport((scrolled.current = viewportOf(currentTarget)))}
+      onScroll={reportViewport}
     >
       <div
         className="grid w-max"

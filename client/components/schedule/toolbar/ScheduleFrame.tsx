@@ -38,9 +38,14 @@ function getSizeClass(width: number): Parts['sizeClass'] {
 
 function Title({ period, commands, sizeClass }: Parts) {
   const f = useFormat();
-  const { date, view, first, last } = period;
+  const { date, today, view, first, last } = period;
   const pickDate = () => commands.open('date');
-  if (sizeClass === 'phone') return <DateTitle text={f.month(date)} onPress={pickDate} />;
+  if (sizeClass === 'phone') {
+    const [year, month] = date.split('-');
+    const isCurrentYear = year === today.slice(0, 4);
+    const text = isCurrentYear ? f.month(date) : `${f.monthName(Number(month), 'short')} ${year}`;
+    return <DateTitle text={text} onPress={pickDate} />;
+  }
   const day = sizeClass === 'monitor' ? f.dateLong(date) : f.dateShort(date);
   // The arrows come first, so that they stay under the pointer as the title changes length.
   return (
