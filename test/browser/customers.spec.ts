@@ -87,8 +87,8 @@ test('history shows what was recorded, newest first, apart from what is ahead', 
 
   await open(team.admin, `/customers/${team.customer.id}`);
   await expect(button(page, /^Tue, Jun/)).toHaveText([
-    /Jun 15, 2:00 pm.*Scheduled/,
-    /Jun 8.*Completed.*Ana Ruiz.*Firebrat.*Roach gel.*20 g.*Spot baiting/,
+    /Jun 15, 2:00\spm.*Scheduled/,
+    /Jun 8.*Completed.*Ana Ruiz.*Firebrat.*Roach gel 20\sg.*Spot baiting.*\$150\.00 · Unpaid/,
     /Jun 1,/,
   ]);
 });

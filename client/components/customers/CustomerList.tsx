@@ -8,6 +8,7 @@ import { Banner } from '@/components/common/Banner';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryView } from '@/components/common/QueryView';
 import { Spinner } from '@/components/common/Spinner';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { errorText } from '@/i18n/errors';
 import type { useCustomers } from './queries';
 
@@ -22,6 +23,7 @@ const padding = { padding: 8 };
 
 export function CustomerList({ query, selectedId, empty, onOpen }: CustomerListProps) {
   const { t } = useTranslation();
+  const pullToRefresh = usePullToRefresh(query.refetch);
   const footer = (
     <View className="pb-20 pt-2">
       {query.isFetchingNextPage && <Spinner />}
@@ -39,6 +41,7 @@ export function CustomerList({ query, selectedId, empty, onOpen }: CustomerListP
     <QueryView query={query} isEmpty={(customers) => customers.length === 0} empty={empty}>
       {(customers) => (
         <FlashList
+          {...pullToRefresh}
           data={customers}
           extraData={selectedId}
           keyExtractor={({ id }) => id}

@@ -17,7 +17,8 @@ import { useMemberLookup } from '@/components/team/queries';
 import { useFormat } from '@/i18n/useFormat';
 import { useCustomerVisits } from './queries';
 
-function Entry({ visit }: { visit: VisitDetail }) {
+function VisitCard({ visit }: { visit: VisitDetail }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const technician = useMemberLookup()(visit.technicianId);
@@ -31,7 +32,17 @@ function Entry({ visit }: { visit: VisitDetail }) {
       </View>
       <Text tone="muted">{dotted(visit.serviceType, visit.siteLabel, technician?.name)}</Text>
       {visit.missedReason ? <Text tone="warning">{visit.missedReason}</Text> : null}
-      <RecordSummary record={visit} />
+      {visit.status === 'completed' && (
+        <View className="mt-2 gap-2 border-t border-grid pt-2.5">
+          <RecordSummary record={visit} />
+          <Text variant="smallStrong">
+            {dotted(
+              visit.priceCents !== null && format.money(visit.priceCents),
+              t(`terms.payment.${visit.paymentStatus}`),
+            )}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }
@@ -67,7 +78,7 @@ export function CustomerVisits({ customerId, upcoming, emptyText }: CustomerVisi
         {(visits) => (
           <>
             {visits.slice(0, shown).map((visit) => (
-              <Entry key={visit.id} visit={visit} />
+              <VisitCard key={visit.id} visit={visit} />
             ))}
             <FormError error={query.isFetchNextPageError && query.error} />
             {(visits.length > shown || query.hasNextPage) && (
