@@ -24,7 +24,7 @@ const test = base.extend({
 test.skip(Boolean(runningApp), 'Only the export has a Bugsnag key');
 test.use({ expectedErrors: /Maria Test|TypeError/ });
 
-async function crash(page, name) {
+async function throwUncaughtError(page, name) {
   const thrown = page.waitForEvent('pageerror');
   await page.evaluate((name) => {
     queueMicrotask(() => {
@@ -34,38 +34,40 @@ async function crash(page, name) {
   await thrown;
 }
 
-async function switchConsent(page) {
+async function toggleConsent(page) {
   const refreshed = page.waitForResponse('**/api/v1/me');
   await page.getByRole('switch', { name: 'Share crash reports' }).click();
   await refreshed;
 }
 
-test('crashes are reported only with consent, and hold nothing but ids', async ({
+test('a report, with ids only, is sent only while consent is on', async ({
   page,
   company,
   open,
   reports,
 }) => {
-  const classes = () =>
+  const getErrorClasses = () =>
     reports.map(({ body }) => JSON.parse(body).events[0].exceptions[0].errorClass);
-  const crashUntilReported = (name) =>
+  const throwUntilReported = (name) =>
     expect(async () => {
-      await crash(page, name);
-      expect(classes()).toContain(name);
+      await throwUncaughtError(page, name);
+      expect(getErrorClasses()).toContain(name);
     }).toPass();
 
   await open(company.admin, '/settings?q=Maria');
   await expect(page.getByRole('switch', { name: 'Share crash reports' })).not.toBeChecked();
   await page.waitForLoadState('networkidle');
-  await crash(page, 'BeforeConsent');
-  await switchConsent(page);
-  await crashUntilReported('WithConsent');
-  await switchConsent(page);
-  await crash(page, 'AfterWithdrawal');
-  await switchConsent(page);
-  await crashUntilReported('WithConsentAgain');
+  await throwUncaughtError(page, 'BeforeConsentError');
+  await toggleConsent(page);
+  await throwUntilReported('WithConsentError');
+  await toggleConsent(page);
+  await throwUncaughtError(page, 'AfterWithdrawalError');
+  await toggleConsent(page);
+  await throwUntilReported('WithConsentAgainError');
 
-  expect(new Set(classes())).toEqual(new Set(['WithConsent', 'WithConsentAgain']));
+  expect(new Set(getErrorClasses())).toEqual(
+    new Set(['WithConsentError', 'WithConsentAgainError']),
+  );
   expect(reports[0].headers['bugsnag-api-key']).toBe(BUGSNAG_KEY);
   expect(JSON.parse(reports[0].body).events[0]).toMatchObject({
     unhandled: true,
@@ -77,7 +79,7 @@ test('crashes are reported only with consent, and hold nothing but ids', async (
   }
 });
 
-test('a screen that crashes can be tried again, whether or not Bugsnag answers', async ({
+test('Try again recovers from a malformed response while Bugsnag is unreachable', async ({
   page,
   company,
   open,

@@ -1,11 +1,14 @@
 import type { Event } from '@bugsnag/expo';
 import axios from 'axios';
-import { toReport } from './bugsnag-report';
+import { buildPayload } from './bugsnag-report';
 import type { CrashIds, CrashService } from './crash-service';
 import { loadBugsnag } from './load-bugsnag';
 
-/** A fatal error closes a phone app only once its report has been tried. */
+/** After a fatal error, a phone app exits only when the request has settled. */
 const TIMEOUT_MS = 3000;
+
+/** Bounds the traffic from an error that is thrown in a loop. */
+export const MAX_REPORTS_PER_LAUNCH = 10;
 
 export interface BugsnagSettings {
   apiKey: string | undefined;
@@ -13,44 +16,45 @@ export interface BugsnagSettings {
   appVersion: string;
 }
 
-const drop = () => undefined;
+const ignoreError = () => undefined;
 
-/** Bugsnag's code is not even loaded until there is both a key and consent. */
+/** The Bugsnag SDK is loaded only when `apiKey` is set and `allow` has been called. */
 export function createBugsnagCrash({ apiKey, url, appVersion }: BugsnagSettings): CrashService {
-  let allowed: CrashIds | undefined;
-  let client: ReturnType<typeof start> | undefined;
+  let allowedIds: CrashIds | undefined;
+  let client: ReturnType<typeof createClient> | undefined;
+  let reportCount = 0;
 
-  // Bugsnag's own delivery would store a failed report on the phone and send it later, even
-  // after consent was withdrawn. So each is posted here, once, and then discarded.
-  async function deliver(event: Event) {
-    if (allowed) {
-      const headers = { 'Bugsnag-Api-Key': apiKey, 'Bugsnag-Payload-Version': '4' };
-      await axios
-        .post(url, toReport(event, allowed, appVersion), { headers, timeout: TIMEOUT_MS })
-        .catch(drop);
-    }
+  // The SDK's own delivery stores a failed report and resends it, even after consent is withdrawn.
+  // Returning false disables it, so each report is posted at most once.
+  async function sendReport(event: Event) {
+    if (!allowedIds || reportCount >= MAX_REPORTS_PER_LAUNCH) return false;
+    reportCount += 1;
+    const headers = { 'Bugsnag-Api-Key': apiKey, 'Bugsnag-Payload-Version': '4' };
+    await axios
+      .post(url, buildPayload(event, allowedIds, appVersion), { headers, timeout: TIMEOUT_MS })
+      .catch(ignoreError);
     return false;
   }
 
-  const start = async (key: string) =>
+  const createClient = async (key: string) =>
     (await loadBugsnag()).createClient({
       apiKey: key,
       autoTrackSessions: false,
       enabledBreadcrumbTypes: [],
       logger: null,
-      onError: deliver,
+      onError: sendReport,
     });
 
   return {
     allow(ids) {
-      allowed = ids;
-      if (apiKey) (client ??= start(apiKey)).catch(drop);
+      allowedIds = ids;
+      if (apiKey) (client ??= createClient(apiKey)).catch(ignoreError);
     },
     forbid() {
-      allowed = undefined;
+      allowedIds = undefined;
     },
     report(error) {
-      if (allowed) client?.then((bugsnag) => bugsnag.notify(error as Error)).catch(drop);
+      if (allowedIds) client?.then((bugsnag) => bugsnag.notify(error as Error)).catch(ignoreError);
     },
   };
 }
