@@ -76,6 +76,15 @@ test('a failed checkout says so and changes nothing', async ({ page, company, op
   await expect(page.getByText('7 days left', { exact: true })).toBeVisible();
 });
 
+test('a checkout that ends without a payment shows a message', async ({ page, company, open }) => {
+  await page.route('**/dev/plan', (route) => route.fulfill({ json: {} }));
+  await open(company.admin, '/plan');
+  await page.getByRole('button', { name: 'Choose monthly' }).click();
+
+  await expect(page.getByText('Your payment has not arrived yet')).toBeVisible();
+  await expect(page.getByText('7 days left', { exact: true })).toBeVisible();
+});
+
 test('an overdue payment is announced while the app stays open to use', async ({
   page,
   server,

@@ -14,7 +14,10 @@ export function GateScreen({ navigation }: ScreenProps<'Plan'>) {
 
   return (
     <Inset className="flex-1 bg-white">
-      <ScrollView contentContainerClassName="w-full max-w-3xl gap-4 self-center p-4 wide:grow wide:justify-center">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-3xl gap-4 self-center p-4 wide:grow wide:justify-center"
+      >
         <View className="flex-row items-center justify-between">
           <Wordmark size={36} />
           <Button

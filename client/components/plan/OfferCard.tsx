@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/i18n/useFormat';
 
@@ -41,14 +42,22 @@ export function OfferCard({ plan, offer, current, busy, onChoose }: OfferCardPro
       <Text variant="small" tone="muted">
         {t(`plan.billed.${term}`, { price: f.money(priceCents) })}
       </Text>
-      <Button
-        className="mt-2"
-        variant={term === 'annual' && !current ? 'gradient' : 'outline'}
-        label={current ? t('plan.current') : t(`plan.choose.${term}`)}
-        disabled={current}
-        busy={busy}
-        onPress={onChoose}
-      />
+      {current ? (
+        <View className="mt-2 min-h-11 flex-row items-center justify-center gap-1.5">
+          <Icon name="check-circle" color="done" />
+          <Text variant="strong" tone="done">
+            {t('plan.current')}
+          </Text>
+        </View>
+      ) : (
+        <Button
+          className="mt-2"
+          variant={term === 'annual' ? 'gradient' : 'outline'}
+          label={t(`plan.choose.${term}`)}
+          busy={busy}
+          onPress={onChoose}
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '@/components/common/dotted';
 import { ListRow } from '@/components/common/ListRow';
 import { usePlanStatus } from './usePlanStatus';
 
@@ -11,9 +12,10 @@ export function PlanRow() {
 
   return (
     <ListRow
+      className="-mx-3"
       icon="workspace-premium"
       title={t('screens.Plan')}
-      subtitle={t('common.labelled', { label: t(`plan.status.${status}`), value: headline })}
+      subtitle={dotted(t(`plan.status.${status}`), headline)}
       onPress={() => navigation.navigate('Plan', undefined, { pop: true })}
     />
   );

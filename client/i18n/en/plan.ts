@@ -35,6 +35,7 @@ export const plan = {
   choose: { monthly: 'Choose monthly', semiannual: 'Choose semi-annual', annual: 'Choose annual' },
   current: 'Your plan',
   activated: 'Your plan is active. Thank you!',
+  awaitingPayment: 'Your payment has not arrived yet. The plan starts as soon as it does.',
   restore: 'Already paid? Check again',
   nothingToRestore: 'No payment has been recorded yet.',
   contact: 'To start this plan, write to {{email}}.',

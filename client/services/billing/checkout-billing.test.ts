@@ -5,14 +5,20 @@ import { createCheckoutBilling } from './checkout-billing';
 
 vi.mock('expo-web-browser', () => ({ openBrowserAsync: vi.fn() }));
 
-test("checkout opens the chosen term's page, and is refused where there is none", async () => {
-  const offers = [
-    { term: 'monthly', checkoutUrl: null },
-    { term: 'annual', checkoutUrl: 'https://example.com/pay?term=annual' },
-  ];
-  const billing = createCheckoutBilling({ getPlan: async () => ({ offers }) });
+const ANNUAL_URL = 'https://example.com/pay?term=annual';
+const offers = [
+  { term: 'monthly', checkoutUrl: null },
+  { term: 'annual', checkoutUrl: ANNUAL_URL },
+];
+const billing = createCheckoutBilling({ getPlan: async () => ({ offers }) });
 
-  await expect(billing.startCheckout('monthly')).rejects.toThrow(NoCheckoutError);
+test("startCheckout opens the term's checkoutUrl in a tab", async () => {
   await billing.startCheckout('annual');
-  expect(openBrowserAsync).toHaveBeenCalledExactlyOnceWith(offers[1].checkoutUrl);
+  expect(openBrowserAsync).toHaveBeenCalledExactlyOnceWith(ANNUAL_URL, {
+    windowFeatures: { popup: false, noopener: true },
+  });
+});
+
+test('startCheckout rejects a term without a checkoutUrl', async () => {
+  await expect(billing.startCheckout('monthly')).rejects.toThrow(NoCheckoutError);
 });

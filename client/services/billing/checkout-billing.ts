@@ -2,7 +2,7 @@ import type { Api } from '@nightjar/domain/api/calls';
 import { openBrowserAsync } from 'expo-web-browser';
 import { NoCheckoutError, type BillingService } from './billing-service';
 
-/** Sends the buyer to the operator's checkout page. Only the server knows what came of it. */
+/** Opens the operator's checkout page. The payment's result is read from the server. */
 export function createCheckoutBilling(api: Pick<Api, 'getPlan'>): BillingService {
   const getStatus = () => api.getPlan({});
   return {
@@ -12,7 +12,8 @@ export function createCheckoutBilling(api: Pick<Api, 'getPlan'>): BillingService
       const { offers } = await api.getPlan({});
       const url = offers.find((offer) => offer.term === term)?.checkoutUrl;
       if (!url) throw new NoCheckoutError();
-      await openBrowserAsync(url);
+      // On the web the default is a popup, and closing one fires no `visibilitychange` to refetch on.
+      await openBrowserAsync(url, { windowFeatures: { popup: false, noopener: true } });
     },
   };
 }
