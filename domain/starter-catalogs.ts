@@ -1,3 +1,6 @@
+/** Satisfies the rule that a record has a pest when an inspection finds none. */
+export const NO_ACTIVITY_PEST = 'No activity found';
+
 /** What a new company's catalogs hold. Products depend on the supplier, so they start empty. */
 export const starterCatalogs = {
   pests: [
@@ -8,7 +11,7 @@ export const starterCatalogs = {
     'Fly',
     'Mosquito',
     'Mouse',
-    'No activity found',
+    NO_ACTIVITY_PEST,
     'Rat',
     'Silverfish',
     'Spider',

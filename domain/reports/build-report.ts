@@ -1,6 +1,7 @@
 import { groupBy } from '../group-by';
 import { limits } from '../limits';
 import type { Report } from '../model/report';
+import { NO_ACTIVITY_PEST } from '../starter-catalogs';
 import { datesBetween } from '../time/dates';
 import { countOf, figuresOf, type VisitTally } from './figures';
 import { productTotals, type ProductTally } from './product-totals';
@@ -15,17 +16,18 @@ export interface Tallies {
   products: readonly ProductTally[];
 }
 
-const mostFirst = (pests: Report['topPests']) =>
+const sortByCount = (pests: Report['topPests']) =>
   [...pests].sort((a, b) => b.count - a.count || (a.name < b.name ? -1 : 1));
 
-/** A pest typed as free text joins its namesakes, under the commonest spelling. */
-function topPests(pests: Report['topPests']) {
-  const spellings = groupBy(mostFirst(pests), ({ name }) => name.toLowerCase());
-  const merged = [...spellings.values()].map((same) => ({
-    name: same[0].name,
-    count: countOf(same),
+/** Merges names that differ only in case under the most frequent spelling. */
+function rankPests(pests: Report['topPests']) {
+  const spellingsByName = groupBy(sortByCount(pests), ({ name }) => name.toLowerCase());
+  spellingsByName.delete(NO_ACTIVITY_PEST.toLowerCase());
+  const merged = [...spellingsByName.values()].map((spellings) => ({
+    name: spellings[0].name,
+    count: countOf(spellings),
   }));
-  return mostFirst(merged).slice(0, limits.topPests);
+  return sortByCount(merged).slice(0, limits.topPests);
 }
 
 function technicianFigures(tallies: Tallies['byTechnician']) {
@@ -42,7 +44,7 @@ export function buildReport({ from, to }: Pick<Report, 'from' | 'to'>, tallies: 
     ...figuresOf(tallies.byDay),
     days: datesBetween(from, to).map((date) => ({ date, ...figuresOf(days.get(date) ?? []) })),
     technicians: technicianFigures(tallies.byTechnician),
-    topPests: topPests(tallies.pests),
+    topPests: rankPests(tallies.pests),
     products: productTotals(tallies.products),
   };
 }

@@ -3,18 +3,29 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/useFormat';
 import { Ranking } from './Ranking';
 import { RevenueChart } from './RevenueChart';
 
+/** The longest `value` that fits half of a phone's width in the title size. */
+const MAX_TITLE_LENGTH = 10;
+
 function Figure({ label, value }: { label: string; value: string }) {
+  const isWide = useIsWide();
   return (
-    <View role="group" aria-label={label} className="grow basis-40 gap-0.5 rounded-2xl bg-page p-4">
+    <View
+      role="group"
+      aria-label={label}
+      className="grow basis-36 gap-0.5 rounded-2xl bg-page p-3.5"
+    >
       <Text variant="small" tone="muted">
         {label}
       </Text>
-      <Text variant="title">{value}</Text>
+      <Text variant={value.length > MAX_TITLE_LENGTH && !isWide ? 'heading' : 'title'}>
+        {value}
+      </Text>
     </View>
   );
 }

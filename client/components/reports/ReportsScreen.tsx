@@ -10,6 +10,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { TabScreen } from '@/components/common/TabScreen';
 import { toastError } from '@/components/common/toast';
 import { shareImage } from '@/services/files/share-image';
+import { CustomRangeFields } from './CustomRangeFields';
 import { useReport } from './queries';
 import { RangeChooser } from './RangeChooser';
 import { ReportView } from './ReportView';
@@ -54,7 +55,13 @@ export function ReportsScreen() {
       actions={shareButton}
       above={<RangeChooser {...range} />}
     >
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView
+        // Resets the scroll offset, so that the date fields are in view.
+        key={range.choice}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+      >
+        {range.choice === 'custom' && <CustomRangeFields {...range} />}
         {range.valid ? (
           <QueryView query={query} isEmpty={isEmpty} empty={empty}>
             {(report) => <ReportView ref={view} report={report} />}
