@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { dotted } from '@/components/common/dotted';
-import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { toastOutcome } from '@/components/common/toast';
 import { useFormat } from '@/i18n/useFormat';
-import { type Catalog, type Entry, useUpdateEntry } from './queries';
+import type { Catalog, Entry } from './queries';
+import { useRetireEntry } from './useRetireEntry';
 
 function useDescription(entry: Entry) {
   const { t } = useTranslation();
@@ -33,38 +32,27 @@ interface EntryRowProps {
 
 export function EntryRow({ catalog, entry, onEdit }: EntryRowProps) {
   const { t } = useTranslation();
-  const update = useUpdateEntry(catalog);
-  const { id, name } = entry;
+  const { restoreEntry, isPending } = useRetireEntry(catalog);
+  const description = useDescription(entry);
 
-  const bringBack = () =>
-    toastOutcome(update.mutateAsync({ id, retired: false }), t('catalogs.broughtBack', { name }));
-  const retire = () =>
-    toastOutcome(update.mutateAsync({ id, retired: true }), t('catalogs.retiredNamed', { name }), {
-      label: t('common.undo'),
-      onPress: bringBack,
-    });
+  const restoreButton = (
+    <Button
+      variant="outline"
+      label={t('catalogs.bringBack')}
+      aria-label={t('catalogs.bringBackNamed', { name: entry.name })}
+      busy={isPending}
+      onPress={() => restoreEntry(entry)}
+    />
+  );
 
-  const verb = entry.retired ? 'bringBack' : 'retire';
   return (
     <View className="border-b border-grid">
       <ListRow
         className="-mx-3"
-        title={name}
-        subtitle={useDescription(entry)}
-        trailing={
-          <View className="flex-row gap-2">
-            {!entry.retired && (
-              <IconButton icon="edit" label={t('common.editNamed', { name })} onPress={onEdit} />
-            )}
-            <Button
-              variant="outline"
-              label={t(`catalogs.${verb}`)}
-              aria-label={t(`catalogs.${verb}Named`, { name })}
-              busy={update.isPending}
-              onPress={entry.retired ? bringBack : retire}
-            />
-          </View>
-        }
+        title={entry.name}
+        subtitle={description}
+        trailing={entry.retired ? restoreButton : undefined}
+        onPress={entry.retired ? undefined : onEdit}
       />
     </View>
   );

@@ -2,6 +2,7 @@ import { newCatalogEntry, newProduct, newServiceType, unit } from '@nightjar/dom
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type * as z from 'zod';
+import { Button } from '@/components/common/Button';
 import { Bound } from '@/components/common/fields/Bound';
 import { MoneyField } from '@/components/common/fields/MoneyField';
 import { NumberField } from '@/components/common/fields/NumberField';
@@ -9,6 +10,7 @@ import { SelectField } from '@/components/common/fields/SelectField';
 import { TextField } from '@/components/common/fields/TextField';
 import { useZodForm, type ZodForm } from '@/components/common/fields/useZodForm';
 import { FormSheet } from '@/components/common/FormSheet';
+import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import {
   type Catalog,
@@ -18,6 +20,7 @@ import {
   useCreateEntry,
   useUpdateEntry,
 } from './queries';
+import { useRetireEntry } from './useRetireEntry';
 
 const plain = { schema: newCatalogEntry, blank: { name: '' } };
 const kinds: Record<Catalog, { schema: z.ZodType<EntryValues, EntryDraft>; blank: EntryDraft }> = {
@@ -92,6 +95,30 @@ interface EntrySheetProps {
   onClose: () => void;
 }
 
+function RetireRow({ catalog, entry, onClose }: Required<EntrySheetProps>) {
+  const { t } = useTranslation();
+  const { retireEntry, isPending } = useRetireEntry(catalog);
+
+  async function handlePress() {
+    if (await retireEntry(entry)) onClose();
+  }
+
+  return (
+    <View className="flex-row items-center gap-3 rounded-2xl bg-page p-3">
+      <Text variant="small" tone="muted" className="flex-1">
+        {t('catalogs.retireHint')}
+      </Text>
+      <Button
+        variant="outline"
+        icon="archive"
+        label={t('catalogs.retire')}
+        busy={isPending}
+        onPress={handlePress}
+      />
+    </View>
+  );
+}
+
 export function EntrySheet({ catalog, entry, onClose }: EntrySheetProps) {
   const { t } = useTranslation();
   const create = useCreateEntry(catalog);
@@ -115,6 +142,7 @@ export function EntrySheet({ catalog, entry, onClose }: EntrySheetProps) {
       </Bound>
       {catalog === 'products' && <ProductFields form={form} />}
       {catalog === 'serviceTypes' && <ServiceFields form={form} />}
+      {entry && <RetireRow catalog={catalog} entry={entry} onClose={onClose} />}
     </FormSheet>
   );
 }

@@ -23,7 +23,7 @@ export const catalogs = {
   },
   serviceTypes: {
     title: 'Services',
-    purpose: 'What you book, with its usual length and price.',
+    purpose: 'What you book, its length and price.',
     add: 'Add service',
     edit: 'Edit service',
     empty: 'No services yet',
@@ -41,7 +41,7 @@ export const catalogs = {
   registration: 'Reg. {{number}}',
   measuredIn: 'Measured in {{unit}}',
   retire: 'Retire',
-  retireNamed: 'Retire {{name}}',
+  retireHint: 'No longer in use? Past records will keep it.',
   retiredNamed: '{{name}} retired',
   retired: 'Retired',
   retiredHint: 'No longer offered. Past records still show them.',
