@@ -20,6 +20,7 @@ export function MoreScreen({ navigation }: TabProps<'More'>) {
           {more.map((name) => (
             <ListRow
               key={name}
+              className="-mx-3"
               icon={menuIcons[name]}
               title={t(`screens.${name}`)}
               onPress={() => navigation.navigate(name)}

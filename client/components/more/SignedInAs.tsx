@@ -10,8 +10,8 @@ export function SignedInAs({ compact = false }) {
   const role = t(`terms.role.${member.role}`);
 
   return (
-    <View className="shrink flex-row items-center gap-2.5">
-      <Avatar name={member.name} colorIndex={member.colorIndex} size={compact ? 32 : 48} />
+    <View className="shrink flex-row items-center gap-3">
+      <Avatar name={member.name} colorIndex={member.colorIndex} size={compact ? 32 : 40} />
       <View className="shrink">
         <Text variant={compact ? 'smallStrong' : 'strong'} numberOfLines={1}>
           {member.name}

@@ -53,6 +53,7 @@ export function CompanySettings() {
   return (
     <Section title={t('settings.company.title')}>
       <ListRow
+        className="-mx-3"
         icon="storefront"
         title={name}
         subtitle={t('settings.company.summary', { currency, zone: zoneCity(timeZone) })}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
-import { SwitchRow } from '@/components/common/SwitchRow';
 import { toast, toastError } from '@/components/common/toast';
 import { useSession } from '@/hooks/useSession';
 import { useFormat } from '@/i18n/useFormat';
@@ -31,25 +30,17 @@ function PendingDeletion({ requestedAt }: { requestedAt: string }) {
 
 export function DataSettings() {
   const { t } = useTranslation();
-  const update = useChangeCompany('updateCompany');
-  const company = { ...useSession().company, ...(update.isPending && update.variables) };
+  const { company } = useSession();
   const [deleting, setDeleting] = useState(false);
 
   return (
     <Section title={t('settings.data.title')}>
-      <SwitchRow
-        label={t('settings.data.consent')}
-        hint={t('settings.data.consentHint')}
-        value={company.thirdPartyConsent}
-        onChange={(thirdPartyConsent) =>
-          update.mutateAsync({ thirdPartyConsent }).catch(toastError)
-        }
-      />
       <ExportRow />
       {company.deletionRequestedAt ? (
         <PendingDeletion requestedAt={company.deletionRequestedAt} />
       ) : (
         <ListRow
+          className="-mx-3"
           icon="delete-outline"
           title={t('settings.deletion.request')}
           subtitle={t('settings.deletion.hint', { days: DELETION_DAYS })}

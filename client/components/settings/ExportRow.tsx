@@ -9,6 +9,7 @@ export function ExportRow() {
   return (
     <>
       <ListRow
+        className="-mx-3"
         icon="download"
         title={t('settings.export.title')}
         subtitle={t('settings.export.hint')}

@@ -28,6 +28,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
           {exportNames.map((kind) => (
             <ListRow
               key={kind}
+              className="-mx-3"
               title={t(`settings.export.kinds.${kind}`)}
               trailing={running === kind ? <Spinner /> : <Icon name="download" color="muted" />}
               onPress={() => exportFile(kind)}

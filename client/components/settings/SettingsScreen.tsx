@@ -11,6 +11,7 @@ import { useSession } from '@/hooks/useSession';
 import { CompanySettings } from './CompanySettings';
 import { DataSettings } from './DataSettings';
 import { NotificationSettings } from './NotificationSettings';
+import { PrivacySettings } from './PrivacySettings';
 
 const column = 'max-w-3xl shrink grow basis-96 gap-6';
 
@@ -27,6 +28,7 @@ function Settings() {
             <SignOutButton />
           </View>
           <NotificationSettings />
+          {role === 'admin' && <PrivacySettings />}
         </View>
         {role === 'admin' && (
           <View className={column}>
@@ -47,7 +49,7 @@ export function SettingsScreen() {
   const isWide = useIsWide();
   return (
     <TabScreen title={t('screens.Settings')} back={!isWide}>
-      <ScrollView contentContainerClassName="p-4 wide:p-8">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-4 wide:p-8">
         <Settings />
       </ScrollView>
     </TabScreen>

@@ -4,8 +4,8 @@ export const settings = {
     title: 'Notifications',
     pushEnabled: { label: 'Send me notifications', hint: 'To your phone, or else by email' },
     remindersEnabled: { label: 'Visit reminders', hint: 'An hour before each of your visits' },
-    digestEnabled: { label: 'Morning summary', hint: "The day's visits, at seven" },
-    changesEnabled: { label: 'Schedule changes', hint: "When today's or tomorrow's work changes" },
+    digestEnabled: { label: 'Morning summary', hint: 'The day’s visits, sent at 7:00' },
+    changesEnabled: { label: 'Schedule changes', hint: 'When today’s or tomorrow’s work changes' },
   },
   company: {
     title: 'Company',
@@ -17,6 +17,7 @@ export const settings = {
   },
   data: {
     title: 'Your data',
+    privacy: 'Privacy',
     consent: 'Share crash reports',
     consentHint: 'Sent to Bugsnag, a third party. They hold ids, never names or anything typed',
   },
@@ -37,7 +38,7 @@ export const settings = {
       exportPests: 'Pest catalog',
       exportProducts: 'Product catalog',
       exportTechniques: 'Technique catalog',
-      exportServiceTypes: 'Service types',
+      exportServiceTypes: 'Service catalog',
     },
   },
   deletion: {
