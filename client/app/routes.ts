@@ -32,7 +32,7 @@ export type StackParams = {
   SignIn: undefined;
   SignUp: undefined;
   Join: { code?: string; email?: string } | undefined;
-  ResetPassword: { code?: string; email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Customer: { id: string };

@@ -35,7 +35,7 @@ export function JoinScreen({ route }: ScreenProps<'Join'>) {
       <Bound form={form} name="email">
         {(field) => <TextField {...field} {...inputs.email()} />}
       </Bound>
-      <Bound form={form} name="password">
+      <Bound form={form} name="password" submitOnReturn>
         {(field) => (
           <PasswordField {...field} {...inputs.newPassword()} label={t('auth.password')} />
         )}

@@ -13,7 +13,7 @@ import { BackToSignIn } from './BackToSignIn';
 import { inputs } from './inputs';
 import { useSendResetCode, useStartSession } from './queries';
 
-function AskForCode({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+function RequestCodeForm({ email, onSent }: { email: string; onSent: (email: string) => void }) {
   const { t } = useTranslation();
   const sendCode = useSendResetCode();
   const form = useZodForm(forgotPassword, { email }, async (input) => {
@@ -32,11 +32,11 @@ function AskForCode({ email, onSent }: { email: string; onSent: (email: string) 
   );
 }
 
-function ChoosePassword({ email, code }: { email: string; code: string }) {
+function NewPasswordForm({ email }: { email: string }) {
   const { t } = useTranslation();
   const form = useZodForm(
     resetPassword,
-    { email, code, password: '' },
+    { email, code: '', password: '' },
     useStartSession('resetPassword'),
   );
 
@@ -45,7 +45,7 @@ function ChoosePassword({ email, code }: { email: string; code: string }) {
       <Bound form={form} name="code">
         {(field) => <TextField {...field} {...inputs.code()} label={t('auth.reset.code')} />}
       </Bound>
-      <Bound form={form} name="password">
+      <Bound form={form} name="password" submitOnReturn>
         {(field) => (
           <PasswordField {...field} {...inputs.newPassword()} label={t('auth.newPassword')} />
         )}
@@ -58,30 +58,32 @@ function ChoosePassword({ email, code }: { email: string; code: string }) {
 
 export function ResetPasswordScreen({ route: { params } }: ScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
-  const [{ email, code, sent }, setStep] = useState({
-    email: params?.email ?? '',
-    code: params?.code ?? '',
-    sent: Boolean(params?.email),
-  });
+  const [email, setEmail] = useState(params?.email ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function handleCodeSent(recipient: string) {
+    setEmail(recipient);
+    setIsCodeSent(true);
+  }
 
   return (
     <AuthLayout
       title={t('auth.reset.title')}
-      intro={sent ? t('auth.reset.sent', { email }) : t('auth.reset.intro')}
+      intro={isCodeSent ? t('auth.reset.sent', { email }) : t('auth.reset.intro')}
       footer={<BackToSignIn question={t('auth.reset.remembered')} />}
     >
-      {sent ? (
+      {isCodeSent ? (
         <>
-          <ChoosePassword email={email} code={code} />
+          <NewPasswordForm email={email} />
           <Button
             variant="quiet"
             className="-my-2 self-center"
             label={t('auth.reset.again')}
-            onPress={() => setStep({ email, code: '', sent: false })}
+            onPress={() => setIsCodeSent(false)}
           />
         </>
       ) : (
-        <AskForCode email={email} onSent={(to) => setStep({ email: to, code: '', sent: true })} />
+        <RequestCodeForm email={email} onSent={handleCodeSent} />
       )}
     </AuthLayout>
   );

@@ -62,7 +62,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         variant="quiet"
         className="-my-2 self-center"
         label={t('auth.signIn.forgot')}
-        onPress={() => navigation.navigate('ResetPassword')}
+        onPress={() =>
+          navigation.navigate('ResetPassword', { email: form.getValues('email') || undefined })
+        }
       />
     </AuthLayout>
   );

@@ -3,29 +3,40 @@ import { Button } from '@/components/common/Button';
 import { confirm } from '@/components/common/confirm';
 import { useOnline } from '@/hooks/useOnline';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { sessionEnded } from '@/store/session';
+import { selectHasUnsaved, selectUnsentVisitCount } from '@/store/unsent';
+
+/** The text of the confirmation dialog, or undefined if signing out needs none. */
+function useSignOutWarning() {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const count = useAppSelector(selectUnsentVisitCount);
+  const hasUnsaved = useAppSelector(selectHasUnsaved);
+
+  if (count > 0) {
+    return {
+      title: t('auth.signOut.unsentTitle', { count }),
+      message: t(hasUnsaved ? 'auth.signOut.unsavedMessage' : 'auth.signOut.unsentMessage'),
+    };
+  }
+  if (isOnline) return undefined;
+  return { title: t('shell.signOutOffline.title'), message: t('shell.signOutOffline.message') };
+}
 
 export function SignOutButton() {
   const { t } = useTranslation();
   const { api } = useServices();
   const dispatch = useAppDispatch();
-  const online = useOnline();
-
-  const confirmOffline = () =>
-    confirm({
-      icon: 'cloud-off',
-      title: t('shell.signOutOffline.title'),
-      message: t('shell.signOutOffline.message'),
-      confirmLabel: t('shell.signOut'),
-    });
+  const warning = useSignOutWarning();
+  const label = t('shell.signOut');
 
   async function signOut() {
-    if (!online && !(await confirmOffline())) return;
-    // The device forgets the token either way; unheard, the session lapses by itself.
+    if (warning && !(await confirm({ ...warning, icon: 'cloud-off', confirmLabel: label }))) return;
+    // The token is deleted locally even if the request fails; the session then expires unused.
     api.signOut({}).catch(() => undefined);
     dispatch(sessionEnded('signedOut'));
   }
 
-  return <Button variant="outline" icon="logout" label={t('shell.signOut')} onPress={signOut} />;
+  return <Button variant="outline" icon="logout" label={label} onPress={signOut} />;
 }

@@ -58,7 +58,7 @@ export function SignUpScreen() {
       <Bound form={form} name="email">
         {(field) => <TextField {...field} {...inputs.email()} />}
       </Bound>
-      <Bound form={form} name="password">
+      <Bound form={form} name="password" submitOnReturn>
         {(field) => (
           <PasswordField {...field} {...inputs.newPassword()} label={t('auth.password')} />
         )}

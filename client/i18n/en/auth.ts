@@ -20,6 +20,12 @@ export const auth = {
     forgot: 'Forgot password?',
     newHere: 'New to Nightjar?',
   },
+  signOut: {
+    unsentTitle_one: '{{count}} record has not reached the office',
+    unsentTitle_other: '{{count}} records have not reached the office',
+    unsentMessage: 'Your work stays on this device until you sign in here again.',
+    unsavedMessage: 'This device could not save your work. It will be lost if you sign out.',
+  },
   signUp: {
     link: 'Create a company',
     title: 'Create your company',

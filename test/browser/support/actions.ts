@@ -25,9 +25,15 @@ export async function signIn(page: Page, { member }: Session, password = PASSWOR
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
-export async function signOut(page: Page) {
+/** `expectedWarning` is text in the confirmation dialog, if one is expected. */
+export async function signOut(page: Page, expectedWarning?: string) {
   await openTab(page, 'Settings');
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  const button = page.getByRole('button', { name: 'Sign out' });
+  await button.click();
+  if (expectedWarning) {
+    await expect(page.getByText(expectedWarning)).toBeVisible();
+    await button.last().click();
+  }
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 }
 
