@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import { API_PREFIX } from '@nightjar/domain/api/define';
 import { notFound } from '@nightjar/domain/api/errors';
@@ -6,7 +7,7 @@ import Fastify, { type FastifyServerOptions } from 'fastify';
 import { sql } from 'kysely';
 import type { Services } from './context';
 import { sendError } from './http/errors';
-import { speakJson } from './http/json';
+import { configureJson } from './http/json';
 import { serveOpenApi } from './http/openapi';
 import { serveRoutes } from './http/router';
 import { sendSecurityHeaders } from './http/security-headers';
@@ -23,8 +24,14 @@ const quickCompression: FastifyCompressOptions = {
 
 /** The HTTP server, not yet listening. */
 export async function buildApp(services: Services, options: FastifyServerOptions = {}) {
-  const app = Fastify({ bodyLimit: limits.bodyBytes, frameworkErrors: sendError, ...options });
-  speakJson(app);
+  const app = Fastify({
+    bodyLimit: limits.bodyBytes,
+    frameworkErrors: sendError,
+    // Lets the schema, which names the field, reject an overlong id.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    ...options,
+  });
+  configureJson(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('Address'), request, reply));
 

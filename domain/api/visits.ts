@@ -1,18 +1,17 @@
 import * as z from 'zod';
-import { cursor, id, instant } from '../model/fields';
+import { cursor, dateOrInstant, id } from '../model/fields';
 import { visitDetail } from '../model/record';
 import { moves, newVisit, versioned, visit, visitChanges } from '../model/visit';
 import { visitEvent } from '../model/visit-event';
-import { problems } from '../problems';
 import { defineCalls, listOf } from './define';
 
+const rangeBound = dateOrInstant.describe(
+  "An instant, or a date for its midnight in the company's zone",
+);
+
 const visitFilter = z
-  .object({ from: instant, to: instant, technicianId: id, customerId: id, cursor })
-  .partial()
-  .refine(({ from, to }) => !from || !to || from < to, {
-    path: ['to'],
-    error: problems.endBeforeStart,
-  });
+  .object({ from: rangeBound, to: rangeBound, technicianId: id, customerId: id, cursor })
+  .partial();
 
 const read = { method: 'GET', access: 'member', topics: ['visits'] } as const;
 const write = { method: 'POST', access: 'office', output: visit, topics: ['visits'] } as const;

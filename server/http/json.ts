@@ -1,21 +1,31 @@
+import { invalid } from '@nightjar/domain/api/errors';
 import type { FastifyInstance } from 'fastify';
 import type { ZodType } from 'zod';
 
-/** Inputs are checked by their zod schemas. Answers are only described by theirs, for speed. */
-export function speakJson(app: FastifyInstance) {
-  app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
+const omitEmptyParameters = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+/** Requests are validated by their zod schemas. Responses are not, for speed. */
+export function configureJson(app: FastifyInstance) {
+  app.setValidatorCompiler<ZodType>(({ schema, httpPart }) => (requestPart?: object) => {
+    const input = requestPart ?? {};
+    const { data, error } = schema.safeParse(
+      httpPart === 'querystring' ? omitEmptyParameters(input) : input,
+    );
     return error ? { error } : { value: data };
   });
-  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setSerializerCompiler(() => (response) => JSON.stringify(response));
 
-  // Many clients name the content type on every request, also on one without a body.
-  const parse = app.getDefaultJsonParser('error', 'error');
+  // Many clients send a content-type header even without a body, so an empty body means {}.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => {
-      void parse(request, body || '{}', done);
+      void parseJson(request, body || '{}', done);
     },
   );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) => {
+    done(body ? invalid({ body: 'content-type must be application/json' }) : null, {});
+  });
 }

@@ -8,6 +8,7 @@ import { addDays } from '@nightjar/domain/time/dates';
 import { dateOf, daysSpan, toInstant } from '@nightjar/domain/time/zone';
 import type { Context } from '../context';
 import type { Action } from '../http/router';
+import { findVisits } from '../visits/find-visits';
 import { hasOnCrew, overlapping, placeColumn, selectVisits } from '../visits/select-visits';
 import { assertMembers, teamWith } from './load-team';
 
@@ -53,10 +54,12 @@ async function loadLocatedTeam(
 }
 
 export const listOpenings: Action<'listOpenings'> = async (context, query) => {
-  const { customerId, siteId, order, limit } = query;
+  const { customerId, siteId, visitId, order, limit } = query;
   const zone = context.company.timeZone;
   const { start, end } = searchSpan(query, zone, context.now);
   const place = customerId ? await findPlace(context, customerId, siteId) : undefined;
+  // Throws not_found for an unknown visitId.
+  if (visitId) await findVisits(context, [visitId]);
 
   // The soonest openings are nearly always in the first few days, so the search widens as needed.
   const daysToOffer = Math.ceil(limit / MOST_IN_A_DAY);
