@@ -18,6 +18,10 @@ export const proposalRequest = z.object({
     .max(limits.proposalDates)
     .optional()
     .describe('Move the visits to these days instead of keeping their times'),
+  allowLaterDates: z
+    .boolean()
+    .optional()
+    .describe('Visits that do not fit on `dates` may move to the 28 days after the last one'),
 });
 export type ProposalRequest = z.infer<typeof proposalRequest>;
 

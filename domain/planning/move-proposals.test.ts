@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { findEndStateConflict } from '../schedule/conflicts';
 import { createDiary, crewOf } from '../schedule/diary';
 import { overlaps } from '../time/spans';
-import { findNewPlaces } from './move-proposals';
+import { proposePlacements } from './move-proposals';
 import {
   anyTeam,
   at,
@@ -18,7 +18,7 @@ import {
 import { fillSeats } from './seating';
 
 function propose(staff, visits, wishes = {}) {
-  const places = findNewPlaces(staff, visits, wishes);
+  const places = proposePlacements(staff, visits, wishes);
   return visits.map(({ id }) => places.get(id)).map((to) => to && [...crewOf(to), to.startAt]);
 }
 
@@ -74,7 +74,7 @@ test('whatever is ticked, any part of the proposal can be applied', () => {
   fc.assert(
     fc.property(anyTeam(2), fc.oneof(fc.constant({}), anyWishes), coins, (staff, wishes, coin) => {
       const ticked = staff.visits.filter(() => coin.next().value);
-      const places = findNewPlaces(staff, ticked, wishes);
+      const places = proposePlacements(staff, ticked, wishes);
       const moved = ticked
         .filter(({ id }) => places.has(id))
         .map((one) => ({ ...one, ...places.get(one.id) }));
@@ -182,3 +182,17 @@ test('a picked day is packed tight when that is the only way to fit everything',
     ['ana', at('16:00', MONDAY)],
   ]);
 });
+
+test.each([
+  [false, undefined],
+  [true, ['ana', at('16:00', '2027-03-16')]],
+])(
+  'with allowLaterDates %s, a visit that does not fit on dates gets %j',
+  (allowLaterDates, expected) => {
+    const selected = [visit('ana', '08:00'), visit('ana', '16:00')];
+    const visits = [...selected, visit('ana', '09:00', 480, { startAt: at('09:00', MONDAY) })];
+    expect(
+      propose(team({ visits, size: 1 }), selected, { dates: [MONDAY], allowLaterDates }),
+    ).toEqual([['ana', at('08:00', MONDAY)], expected]);
+  },
+);

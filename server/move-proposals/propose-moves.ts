@@ -1,5 +1,10 @@
 import { dateOfVisit, datesAround, slotOf } from '@nightjar/domain/planning/free-time';
-import { findNewPlaces, NEARBY_DAYS, type Places } from '@nightjar/domain/planning/move-proposals';
+import {
+  listOverflowDates,
+  NEARBY_DAYS,
+  proposePlacements,
+  type Placements,
+} from '@nightjar/domain/planning/move-proposals';
 import { createProposedMove } from '@nightjar/domain/planning/proposed-move';
 import type { Action } from '../http/router';
 import { assertMembers, findTeammates, loadTeam } from '../openings/load-team';
@@ -18,12 +23,13 @@ export const proposeMoves: Action<'proposeMoves'> = async (context, { visitIds, 
   const visitDates = [
     ...new Set(visits.map((visit) => dateOfVisit(visit, context.company.timeZone))),
   ];
-  let placements: Places = new Map();
+  let placements: Placements = new Map();
   // Most visits fit on their current date, so the search range widens only when some do not.
   for (const nearbyDays of options.dates ? [0] : [0, 3, NEARBY_DAYS]) {
     if (placements.size === visits.length) break;
     const dates = options.dates ?? visitDates.flatMap((date) => datesAround(date, nearbyDays));
-    placements = findNewPlaces(await loadTeam(context, dates), visits, { ...options, nearbyDays });
+    const team = await loadTeam(context, [...dates, ...listOverflowDates(options)]);
+    placements = proposePlacements(team, visits, { ...options, nearbyDays });
   }
   return {
     items: visits.map((visit) => {

@@ -107,7 +107,8 @@ export const commands = {
   moveDay(step) {
     const { visits, date, selectItem } = step;
     const dates = [addDays(date, selectItem([0, 1, 2])), addDays(date, 3)];
-    return applyProposal(step, filterByDate(visits, date), { dates });
+    const allowLaterDates = selectItem([true, false]);
+    return applyProposal(step, filterByDate(visits, date), { dates, allowLaterDates });
   },
 
   async addTimeOff(step) {

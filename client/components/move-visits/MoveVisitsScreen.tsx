@@ -59,10 +59,11 @@ function MoveSteps({ scope, visits, startsAtReview }: MoveStepsProps) {
   if (request) {
     return (
       <ReviewStep
+        key={JSON.stringify(request)}
         scope={scope}
         request={request}
         isFirstStep={startsAtReview}
-        onEditOptions={() => setRequest(null)}
+        onChangeRequest={setRequest}
         onApplied={showResult}
       />
     );

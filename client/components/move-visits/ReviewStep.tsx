@@ -6,7 +6,7 @@ import {
   listMovedVisits,
   moveOutcomes,
 } from '@nightjar/domain/planning/proposed-move';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
@@ -44,7 +44,13 @@ function OutcomeSummary({ moves }: { moves: ProposedMove[] }) {
   );
 }
 
-function ProposalList({ scope, proposal }: { scope: MoveScope; proposal: Proposal }) {
+interface ProposalListProps {
+  scope: MoveScope;
+  proposal: Proposal;
+  notice: ReactNode;
+}
+
+function ProposalList({ scope, proposal, notice }: ProposalListProps) {
   const { t } = useTranslation();
   const { moves } = proposal;
   const [editedMove, setEditedMove] = useState<ProposedMove>();
@@ -53,6 +59,7 @@ function ProposalList({ scope, proposal }: { scope: MoveScope; proposal: Proposa
     <View className="gap-3 pb-3 pt-1">
       <ScopeHeading scope={scope} visits={moves.map(({ visit }) => visit)} />
       <OutcomeSummary moves={moves} />
+      {notice}
       {moves.length === limits.moves && (
         <Banner text={t('moves.firstBatch', { count: limits.moves })} />
       )}
@@ -86,9 +93,10 @@ function ProposalList({ scope, proposal }: { scope: MoveScope; proposal: Proposa
 interface ReviewStepProps {
   scope: MoveScope;
   request: ProposalRequest;
-  /** If true, the header's back button closes the screen instead of calling `onEditOptions`. */
+  /** If true, the header's back button closes the screen instead of opening the selection step. */
   isFirstStep: boolean;
-  onEditOptions: () => void;
+  /** Replaces `request`; null returns to the selection step. */
+  onChangeRequest: (request: ProposalRequest | null) => void;
   onApplied: (result: MoveResult) => void;
 }
 
@@ -96,18 +104,31 @@ export function ReviewStep({
   scope,
   request,
   isFirstStep,
-  onEditOptions,
+  onChangeRequest,
   onApplied,
 }: ReviewStepProps) {
   const { t } = useTranslation();
   const proposal = useProposal(request, onApplied);
   const { query, moves, isDirty, applyMoves } = proposal;
 
-  function editOptions() {
+  function changeRequest(nextRequest: ProposalRequest | null) {
     if (proposal.isApplying) return;
-    if (isDirty) void confirmDiscard(onEditOptions);
-    else onEditOptions();
+    if (isDirty) void confirmDiscard(() => onChangeRequest(nextRequest));
+    else onChangeRequest(nextRequest);
   }
+  const editOptions = () => changeRequest(null);
+
+  const overflowCount = query.data?.items.filter(({ to }) => !to).length ?? 0;
+  const overflowBanner = request.dates && !request.allowLaterDates && overflowCount > 0 && (
+    <Banner
+      tone="warning"
+      text={t('moves.overflow', { count: overflowCount })}
+      action={{
+        label: t('moves.useLaterDays'),
+        onPress: () => changeRequest({ ...request, allowLaterDates: true }),
+      }}
+    />
+  );
 
   return (
     <FormScreen
@@ -122,7 +143,7 @@ export function ReviewStep({
         isEmpty={({ items }) => items.length === 0}
         empty={<NothingToMove />}
       >
-        {() => <ProposalList scope={scope} proposal={proposal} />}
+        {() => <ProposalList scope={scope} proposal={proposal} notice={overflowBanner} />}
       </QueryView>
     </FormScreen>
   );

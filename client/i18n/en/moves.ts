@@ -23,6 +23,9 @@ export const moves = {
   review_one: 'Review {{count}} move',
   review_other: 'Review {{count}} moves',
   options: 'Options',
+  overflow_one: 'There is no room for {{count}} visit on the chosen days.',
+  overflow_other: 'There is no room for {{count}} visits on the chosen days.',
+  useLaterDays: 'Use later days',
   allKeep_one: 'The visit keeps its time',
   allKeep_other: 'All {{count}} visits keep their times',
   count: {
