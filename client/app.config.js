@@ -39,7 +39,8 @@ module.exports = ({ projectRoot }) => {
     web: { output: 'single', favicon: asset('favicon.png'), themeColor: colors.page },
     plugins: [
       'expo-font',
-      'expo-localization',
+      // The app is English-only, and mirroring would invert the schedule's drag coordinates.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-notifications',
         { icon: asset('notification-icon.png'), color: colors.brand, defaultChannel: 'visits' },

@@ -11,6 +11,8 @@ function project(platform) {
   const { transform, transformIgnorePatterns } = require(`${preset}/jest-preset`);
   const [transformer, options] = transform[SOURCE];
   const configFile = path.join(rootDir, 'client/babel.config.js');
+  // Metro handles `import()` in the app; Jest's CommonJS runtime cannot.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
 
   return {
     preset,
@@ -21,11 +23,15 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [path.join(__dirname, 'support/device.js')],
     moduleNameMapper: { '^@/(.*)': '<rootDir>/client/$1' },
-    transform: { [SOURCE]: [transformer, { ...options, configFile }] },
+    transform: { [SOURCE]: [transformer, { ...options, configFile, plugins }] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${modules.join('|')}|`),
     ),
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: path.join(__dirname, 'support/compile-styles.cjs'),
+  testTimeout: 300_000,
+};

@@ -1,6 +1,11 @@
 /** The parts of a phone that the presets leave out, from each library's own mock where it has one. */
 import { jest } from '@jest/globals';
+import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import './hermes';
+import './styles';
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // Required at import on a phone. No request is sent to it: the API is in memory.
 process.env.EXPO_PUBLIC_API_URL = 'https://nightjar.invalid';
@@ -34,6 +39,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Only Metro can compile the style sheet, and the in-memory server has no socket.
+// `styles.js` registers the style sheet, and the in-memory server has no socket.
 jest.mock('@/global.css', () => ({}));
 jest.mock('@/services/live-connection', () => ({ connectLive: () => ({ close() {}, wake() {} }) }));

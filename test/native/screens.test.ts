@@ -1,0 +1,68 @@
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { carryOut } from '../support/carry-out';
+import { fillIn, find, press, setUpPhone } from './support/app';
+import { openLink } from './support/system';
+
+const phone = setUpPhone();
+
+async function openAsAdmin(path) {
+  await phone.launch(phone.team.admin);
+  await openLink(path);
+}
+
+test('the customer search filters the list', async () => {
+  await phone.team.addCustomer('Maria Test');
+  await openAsAdmin('customers');
+  await find('button', /Harbor Bakery/);
+  await fillIn({ 'Search name, phone or address': 'maria' });
+  await waitFor(() => expect(screen.queryByText('Harbor Bakery')).toBeNull());
+  expect(screen.getByText('Maria Test')).toBeOnTheScreen();
+});
+
+test('saving a new customer opens their details', async () => {
+  await openAsAdmin('customers');
+  await press('Add customer');
+  await fillIn({ Name: 'Maria Test', Phone: '555 010 9999' });
+  await press('Save');
+  expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
+});
+
+test('the report shows the revenue of completed visits', async () => {
+  const { api, book } = phone.team;
+  await carryOut(api, await book('06:00'), { priceCents: 10_000 });
+  await carryOut(api, await book('07:00'), { priceCents: 20_000 });
+  await openAsAdmin('reports');
+  expect(await screen.findByText('$300.00')).toBeOnTheScreen();
+});
+
+test('a deletion request is confirmed in a sheet and shown in Settings', async () => {
+  await openAsAdmin('settings');
+  await press(/Request data deletion/);
+  await press('Request deletion');
+  expect(await screen.findByText(/will be deleted on .*15/)).toBeOnTheScreen();
+});
+
+test('a switch passes its label to the native view', async () => {
+  await openAsAdmin('settings');
+  expect(await find('switch', 'Visit reminders')).toHaveProp(
+    'accessibilityLabel',
+    'Visit reminders',
+  );
+});
+
+test.each([
+  ['catalogs', 'Cockroach'],
+  ['team', 'Ben Okafor'],
+  ['team/:memberId', 'Working hours'],
+  ['team/:memberId/hours', 'Monday'],
+  ['time-off', 'Save'],
+  ['find-time', 'Find a time'],
+  ['move-visits', 'Move visits'],
+  ['attention', 'Needs attention'],
+  ['plan', 'Plan'],
+  ['more', 'Catalogs'],
+])('the link nightjar://%s renders its screen', async (path, expectedText) => {
+  await openAsAdmin(path.replace(':memberId', phone.team.ana.id));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
