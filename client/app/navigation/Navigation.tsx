@@ -3,6 +3,7 @@ import {
   getStateFromPath,
   NavigationContainer,
   type Theme,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { useMemo, useState, type PropsWithChildren } from 'react';
@@ -39,18 +40,27 @@ export function Navigation({ links, launchLink, children }: PropsWithChildren<Na
     [links, opensItself],
   );
 
+  // The route passed to `formatter` is stale after a state reset, as on Back after a reload.
+  const navigationRef = useNavigationContainerRef();
+  const [routeName, setRouteName] = useState<string>();
+  const updateRouteName = () => setRouteName(navigationRef.getCurrentRoute()?.name);
+  const title =
+    routeName && routeName !== 'Tabs'
+      ? t('shell.pageTitle', { screen: t(`screens.${routeName as ScreenName}`) })
+      : t('common.appName');
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       linking={linking}
       initialState={initialState}
-      onStateChange={launchLink?.forget}
-      documentTitle={{
-        formatter: (_, route) =>
-          route && route.name !== 'Tabs'
-            ? t('shell.pageTitle', { screen: t(`screens.${route.name as ScreenName}`) })
-            : t('common.appName'),
+      onReady={updateRouteName}
+      onStateChange={() => {
+        updateRouteName();
+        launchLink?.forget();
       }}
+      documentTitle={{ formatter: () => title }}
     >
       {children}
     </NavigationContainer>

@@ -1,8 +1,5 @@
-/** Removes built-ins that Node has and Hermes lacks, so that code calling them fails here too. */
+/** Removes the `Intl` APIs that Node has and Hermes lacks, so that calling one fails here too. */
 const missingBuiltIns = [
-  [Array.prototype, ['toSorted']],
-  [Object, ['groupBy']],
-  [Map, ['groupBy']],
   [
     Intl,
     [
