@@ -1,6 +1,6 @@
 /** The parts of a phone that the presets leave out, from each library's own mock where it has one. */
 import { jest } from '@jest/globals';
-import { Dimensions } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import './hermes';
 import './styles';
@@ -27,6 +27,15 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
   getCalendars: () => [{ firstWeekday: 1, uses24hourClock: false, timeZone: 'America/New_York' }],
 }));
+
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 // Nothing is laid out here, and a list with no height would draw no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
