@@ -159,4 +159,29 @@ describe.each([
     });
     expect((await team.api.cancelDeletion({})).deletionRequestedAt).toBeNull();
   });
+
+  test('swaps two visits in one call', async () => {
+    const [first, second] = [await team.book('09:00'), await team.book('10:00')];
+    const moves = [
+      { ...ref(first), startAt: second.startAt },
+      { ...ref(second), startAt: first.startAt },
+    ];
+    expect((await team.api.moveVisits({ moves })).items).toMatchObject([
+      { id: first.id, startAt: at('10:00') },
+      { id: second.id, startAt: at('09:00') },
+    ]);
+  });
+
+  test('applies no move if one of them conflicts', async () => {
+    const visits = [await team.book('09:00'), await team.book('10:00')];
+    const moves = visits.map((visit) => ({ ...ref(visit), startAt: at('14:00') }));
+    expect((await refusal(team.api.moveVisits({ moves }))).code).toBe('visit_conflict');
+    expect((await team.api.listVisits({})).items).toEqual(visits);
+  });
+
+  test("refuses to clear a completed visit's price", async () => {
+    const visit = await complete(await begin('09:00'));
+    const request = team.api.updateVisit({ ...ref(visit), priceCents: null });
+    expect((await refusal(request)).fields).toHaveProperty('priceCents');
+  });
 });

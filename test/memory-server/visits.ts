@@ -28,13 +28,15 @@ export const visibleVisits = ({ tenant, member }: Caller) =>
     .filter((visit) => isOffice(member.role) || crewOf(visit).includes(member.id))
     .sort((a, b) => a.startAt.localeCompare(b.startAt));
 
-function save({ tenant, member, now }: Caller, change: VisitChange): VisitDetail {
+/** The visit as `change` would store it. Throws if its customer or crew cannot be booked. */
+function buildVisit({ tenant }: Caller, change: VisitChange): VisitDetail {
   const { before, after } = change;
-  if (!isChange(change)) return withId(tenant.visits, after.id, 'Visit');
   const customer = withId(tenant.customers, after.customerId, 'Customer');
-  if (claimsPlace(change) && customer.archived)
+  if (claimsPlace(change) && customer.archived) {
     throw invalid({ customerId: problems.customerArchived });
-  const visit = {
+  }
+  if (claimsTime(change)) assertCrewCanGo(change, tenant.members);
+  return {
     pests: [],
     products: [],
     techniques: [],
@@ -48,25 +50,43 @@ function save({ tenant, member, now }: Caller, change: VisitChange): VisitDetail
     customerPhone: customer.phone,
     version: (before?.version ?? 0) + 1,
   };
-  if (claimsTime(change)) {
-    assertCrewCanGo(change, tenant.members);
-    const conflict = findEndStateConflict(tenant.visits, tenant.timeOff, [visit]);
-    if (conflict) throw conflictError(conflict);
-  }
-  tenant.visits = [...tenant.visits.filter(({ id }) => id !== visit.id), visit];
-  tenant.events.unshift({
-    ...describeChange(change),
-    id: tenant.events.length,
-    visitId: visit.id,
-    memberId: member.id,
-    at: toIso(now),
-  });
-  return visit;
 }
 
-function alter(caller: Caller, id: string, next: (visit: VisitDetail) => VisitChange['after']) {
+/** Stores all of `requestedChanges` or none, checking the end state for conflicts. */
+function saveChanges(caller: Caller, requestedChanges: VisitChange[]) {
+  const { tenant, member, now } = caller;
+  const changes = requestedChanges
+    .filter(isChange)
+    .map((change) => ({ ...change, after: buildVisit(caller, change) }));
+  const placedVisits = changes.filter(claimsTime).map(({ after }) => after);
+  const conflict = findEndStateConflict(tenant.visits, tenant.timeOff, placedVisits);
+  if (conflict) throw conflictError(conflict);
+
+  for (const change of changes) {
+    const visit = change.after;
+    tenant.visits = [...tenant.visits.filter(({ id }) => id !== visit.id), visit];
+    tenant.events.unshift({
+      ...describeChange(change),
+      id: tenant.events.length,
+      visitId: visit.id,
+      memberId: member.id,
+      at: toIso(now),
+    });
+  }
+}
+
+function saveVisit(caller: Caller, change: VisitChange) {
+  saveChanges(caller, [change]);
+  return withId(caller.tenant.visits, change.after.id, 'Visit');
+}
+
+function changeVisit(
+  caller: Caller,
+  id: string,
+  transform: (visit: VisitDetail) => VisitChange['after'],
+) {
   const before = withId(visibleVisits(caller), id, 'Visit');
-  return save(caller, { before, after: next(before) });
+  return saveVisit(caller, { before, after: transform(before) });
 }
 
 export const visitHandlers: Handlers = {
@@ -84,21 +104,29 @@ export const visitHandlers: Handlers = {
     return { items: caller.tenant.events.filter(({ visitId }) => visitId === id) };
   },
   createVisit: (caller, input) =>
-    save(caller, {
+    saveVisit(caller, {
       before: null,
       after: scheduledVisit({ ...input, id: randomUUID(), companyId: caller.member.companyId }),
     }),
   updateVisit: (caller, input) =>
-    alter(caller, input.id, (visit) => editedVisit(caller.member.role, visit, input)),
+    changeVisit(caller, input.id, (visit) => editedVisit(caller.member.role, visit, input)),
+  moveVisits(caller, { moves }) {
+    const changes = moves.map((move) => {
+      const before = withId(visibleVisits(caller), move.id, 'Visit');
+      return { before, after: editedVisit(caller.member.role, before, move) };
+    });
+    saveChanges(caller, changes);
+    return { items: moves.map(({ id }) => withId(caller.tenant.visits, id, 'Visit')) };
+  },
   cancelVisit: (caller, { id, version }) =>
-    alter(caller, id, (visit) => afterStep('cancel', visit, version)),
+    changeVisit(caller, id, (visit) => afterStep('cancel', visit, version)),
   restoreVisit: (caller, { id, version }) =>
-    alter(caller, id, (visit) => afterStep('restore', visit, version)),
+    changeVisit(caller, id, (visit) => afterStep('restore', visit, version)),
   startVisit: (caller, input) =>
-    alter(caller, input.id, (visit) => startedVisit(visit, input, caller.now)),
-  missVisit: (caller, input) => alter(caller, input.id, (visit) => missedVisit(visit, input)),
+    changeVisit(caller, input.id, (visit) => startedVisit(visit, input, caller.now)),
+  missVisit: (caller, input) => changeVisit(caller, input.id, (visit) => missedVisit(visit, input)),
   completeVisit: (caller, input) =>
-    alter(caller, input.id, (visit) => ({
+    changeVisit(caller, input.id, (visit) => ({
       ...completedVisit(visit, input, caller.now),
       ...recordLines(input, caller.tenant, randomUUID),
       technicianNotes: input.technicianNotes ?? null,
