@@ -12,7 +12,9 @@ test('.env.example lists every setting, and works as it stands', () => {
 });
 
 test('every missing setting is named at once', () => {
-  expect(() => readSettings(serverSettings, {})).toThrow(/DATABASE_URL is missing.*PUBLIC_URL is.*MAIL_FROM is.*SMTP_URL is/s);
+  expect(() => readSettings(serverSettings, {})).toThrow(
+    /DATABASE_URL is missing.*PUBLIC_URL is.*MAIL_FROM is.*SMTP_URL is/s,
+  );
 });
 
 test.each([

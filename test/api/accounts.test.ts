@@ -18,42 +18,61 @@ beforeEach(async () => {
 
 const wait = (days) => server.setClock(toIso(server.clock() + days * DAY));
 const mailsTo = async (email) => (await server.outbox()).mails.filter(({ to }) => to === email);
-const successes = async (calls) => (await Promise.allSettled(calls)).filter(({ status }) => status === 'fulfilled');
+const successes = async (calls) =>
+  (await Promise.allSettled(calls)).filter(({ status }) => status === 'fulfilled');
 
 describe('signing up and in', () => {
   test('a new company is on trial, can book its founder, and has catalogs', async () => {
     expect(await admin.api.getMe({})).toMatchObject({
       member: { role: 'admin', takesVisits: true, workingHours: { length: 5 } },
-      company: { subStatus: 'trialing', trialEndsAt: at('06:00', '2027-06-22'), thirdPartyConsent: false },
+      company: {
+        subStatus: 'trialing',
+        trialEndsAt: at('06:00', '2027-06-22'),
+        thirdPartyConsent: false,
+      },
     });
     const names = async (list) => (await list({})).items.map(({ name }) => name);
-    expect(await names(admin.api.listPests)).toEqual(expect.arrayContaining(['Cockroach', 'No activity found']));
-    expect(await names(admin.api.listTechniques)).toEqual(expect.arrayContaining(['Baiting', 'Inspection']));
+    expect(await names(admin.api.listPests)).toEqual(
+      expect.arrayContaining(['Cockroach', 'No activity found']),
+    );
+    expect(await names(admin.api.listTechniques)).toEqual(
+      expect.arrayContaining(['Baiting', 'Inspection']),
+    );
     expect(await names(admin.api.listProducts)).toEqual([]);
   });
 
   test('an address has one account, whatever its case, even in a race', async () => {
     const emails = ['twin@example.com', ' Twin@Example.com ', 'TWIN@example.com'];
-    expect(await successes(emails.map((email) => createCompany(server, { email, companyName: 'Twin' })))).toHaveLength(1);
+    expect(
+      await successes(emails.map((email) => createCompany(server, { email, companyName: 'Twin' }))),
+    ).toHaveLength(1);
     expect((await server.pool.query("select from companies where name = 'Twin'")).rowCount).toBe(1);
-    expect((await refusal(createCompany(server, { email: emails[0] }))).fields).toEqual({ email: problems.emailTaken });
+    expect((await refusal(createCompany(server, { email: emails[0] }))).fields).toEqual({
+      email: problems.emailTaken,
+    });
   });
 
   test('any real zone is taken, and no other', async () => {
     const timeZone = 'America/Argentina/Buenos_Aires';
     expect((await createCompany(server, { timeZone })).admin.company.timeZone).toBe(timeZone);
-    expect((await refusal(createCompany(server, { timeZone: 'Mars/Base' }))).fields).toEqual({ timeZone: problems.timeZone });
+    expect((await refusal(createCompany(server, { timeZone: 'Mars/Base' }))).fields).toEqual({
+      timeZone: problems.timeZone,
+    });
   });
 
   test('a wrong password and an unknown address get the same answer', async () => {
     const wrong = await refusal(visitor.signIn({ email: admin.member.email, password: 'guess' }));
     expect(wrong.status).toBe(401);
-    expect(await refusal(visitor.signIn({ email: 'no@example.com', password: PASSWORD }))).toEqual(wrong);
+    expect(await refusal(visitor.signIn({ email: 'no@example.com', password: PASSWORD }))).toEqual(
+      wrong,
+    );
   });
 
   test('a password works however the keyboard composes its accents', async () => {
     const { member } = (await createCompany(server, { password: 'caf\u00e9 at dusk' })).admin;
-    expect(await visitor.signIn({ email: member.email, password: 'cafe\u0301 at dusk' })).toMatchObject({ member });
+    expect(
+      await visitor.signIn({ email: member.email, password: 'cafe\u0301 at dusk' }),
+    ).toMatchObject({ member });
   });
 
   test('passwords are stored under Argon2id, and tokens as hashes', async () => {
@@ -62,11 +81,15 @@ describe('signing up and in', () => {
        where token_hash = sha256(convert_to($1, 'utf8'))`,
       [admin.token],
     );
-    expect(rows).toEqual([{ password_hash: expect.stringMatching(/^\$argon2id\$v=19\$m=19456,t=2/) }]);
+    expect(rows).toEqual([
+      { password_hash: expect.stringMatching(/^\$argon2id\$v=19\$m=19456,t=2/) },
+    ]);
   });
 
   test('signing out ends that session and its device, and no other', async () => {
-    const phone = server.api((await visitor.signIn({ email: admin.member.email, password: PASSWORD })).token);
+    const phone = server.api(
+      (await visitor.signIn({ email: admin.member.email, password: PASSWORD })).token,
+    );
     await phone.registerDevice({ token: 'a phone', platform: 'ios' });
     await phone.signOut({});
     expect((await refusal(phone.getMe({}))).status).toBe(401);
@@ -115,7 +138,7 @@ describe('a forgotten password', () => {
     expect((await visitor.signIn(reset)).member.id).toBe(admin.id);
   });
 
-  test("a code is good for its own account only, and for half an hour", async () => {
+  test('a code is good for its own account only, and for half an hour', async () => {
     const { member } = await company.addMember('Ana Ruiz');
     const reset = await requestCode(member);
     const refused = { status: 400, fields: { code: problems.resetCode } };
@@ -133,9 +156,12 @@ describe('a forgotten password', () => {
 });
 
 describe('invites', () => {
-  const invite = () => admin.api.createInvite({ email: `sam+${admin.member.email}`, role: 'scheduler' });
-  const accept = ({ code, email }) => visitor.acceptInvite({ code, email, name: 'Sam', password: PASSWORD });
-  const expectRefused = async (given) => expect((await refusal(accept(given))).fields).toEqual({ code: problems.inviteCode });
+  const invite = () =>
+    admin.api.createInvite({ email: `sam+${admin.member.email}`, role: 'scheduler' });
+  const accept = ({ code, email }) =>
+    visitor.acceptInvite({ code, email, name: 'Sam', password: PASSWORD });
+  const expectRefused = async (given) =>
+    expect((await refusal(accept(given))).fields).toEqual({ code: problems.inviteCode });
 
   test("the mail's link lets its addressee join once, in the given role", async () => {
     const { email } = await invite();
@@ -160,7 +186,9 @@ describe('invites', () => {
   });
 
   test('a member cannot be invited again', async () => {
-    expect((await refusal(admin.api.createInvite(admin.member))).fields).toEqual({ email: problems.alreadyMember });
+    expect((await refusal(admin.api.createInvite(admin.member))).fields).toEqual({
+      email: problems.alreadyMember,
+    });
   });
 });
 
@@ -184,10 +212,17 @@ describe('members', () => {
   test('nobody can raise their own role', async () => {
     const { api, id } = await company.addMember('Ana Ruiz');
     const changes = { id: admin.id, role: 'admin', pushEnabled: false };
-    expect(await api.updateMe(changes)).toMatchObject({ id, role: 'technician', pushEnabled: false });
+    expect(await api.updateMe(changes)).toMatchObject({
+      id,
+      role: 'technician',
+      pushEnabled: false,
+    });
   });
 
-  test.each([['active', false], ['role', 'scheduler']])('the last admin cannot set %s to %s', async (field, value) => {
+  test.each([
+    ['active', false],
+    ['role', 'scheduler'],
+  ])('the last admin cannot set %s to %s', async (field, value) => {
     const { fields } = await refusal(admin.api.updateMember({ id: admin.id, [field]: value }));
     expect(fields).toEqual({ [field]: problems.lastAdmin });
   });
@@ -195,7 +230,9 @@ describe('members', () => {
   test('when all admins step down at once, one stays', async () => {
     const all = [admin];
     while (all.length < 6) all.push(await company.addMember('Admin', 'admin'));
-    expect(await successes(all.map(({ id, api }) => api.updateMember({ id, role: 'scheduler' })))).toHaveLength(5);
+    expect(
+      await successes(all.map(({ id, api }) => api.updateMember({ id, role: 'scheduler' }))),
+    ).toHaveLength(5);
     const { items } = await admin.api.listMembers({});
     expect(items.filter(({ role }) => role === 'admin')).toHaveLength(1);
   });

@@ -16,20 +16,40 @@ async function allPages(list, input) {
   const { items, nextCursor: cursor } = await list(input);
   return cursor ? [...items, ...(await allPages(list, { ...input, cursor }))] : items;
 }
-const names = async (filter = {}, api = team.api) => (await allPages(api.listCustomers, filter)).map(({ name }) => name);
+const names = async (filter = {}, api = team.api) =>
+  (await allPages(api.listCustomers, filter)).map(({ name }) => name);
 
 describe('search', () => {
   beforeAll(async () => {
     await newTeam();
     await team.addCustomer('Café Peña, Inc.', { phone: '06 12 34 56 78', city: 'Łódź' });
-    await team.addCustomer('Mary O’Brien-Smith', { addressLine: '4 Hauptstraße', postalCode: 'SW1A 1AA' });
+    await team.addCustomer('Mary O’Brien-Smith', {
+      addressLine: '4 Hauptstraße',
+      postalCode: 'SW1A 1AA',
+    });
     await team.addCustomer('100% Clean_Co\\!');
   });
 
   test.each([
-    ['Café Peña, Inc.', ['cafe pena', ' PEÑA   café ', 'pen\u0303a', 'lodz', '+33 6 12 34 56 78', '06 12 34 56']],
-    ['Harbor Bakery', ['5550102030', '555.010.2030', '+1 (555) 010-2030', '010-20', 'quay st. bakery', 'harbor-bakery']],
-    ['Mary O’Brien-Smith', ["o'brien", 'obrien', 'Smith, Mary', 'hauptstrasse', 'sw1a1aa', 'SW1A 1AA']],
+    [
+      'Café Peña, Inc.',
+      ['cafe pena', ' PEÑA   café ', 'pen\u0303a', 'lodz', '+33 6 12 34 56 78', '06 12 34 56'],
+    ],
+    [
+      'Harbor Bakery',
+      [
+        '5550102030',
+        '555.010.2030',
+        '+1 (555) 010-2030',
+        '010-20',
+        'quay st. bakery',
+        'harbor-bakery',
+      ],
+    ],
+    [
+      'Mary O’Brien-Smith',
+      ["o'brien", 'obrien', 'Smith, Mary', 'hauptstrasse', 'sw1a1aa', 'SW1A 1AA'],
+    ],
     ['100% Clean_Co\\!', ['%', '％', '_', '\\', '!']],
   ])('finds %s', async (name, queries) => {
     for (const q of queries) expect(await names({ q }), q).toEqual([name]);
@@ -41,7 +61,9 @@ describe('search', () => {
 
   test("follows a customer's sites as they come, change and go", async () => {
     const labels = ['Windmill', 'Granary', 'Depot', 'Kiosk'];
-    const [{ id }] = await Promise.all(labels.map((label) => team.api.createSite({ customerId: team.customer.id, label })));
+    const [{ id }] = await Promise.all(
+      labels.map((label) => team.api.createSite({ customerId: team.customer.id, label })),
+    );
     expect(await names({ q: `harbor ${labels.join(' ')}` })).toEqual(['Harbor Bakery']);
     await team.api.updateSite({ id, addressLine: '9 Élm Row' });
     expect(await names({ q: 'elm row' })).toEqual(['Harbor Bakery']);
@@ -52,7 +74,10 @@ describe('search', () => {
   test('pages hold every match once and in order, for common and rare terms', async () => {
     await newTeam();
     await team.api.deleteCustomer({ id: team.customer.id });
-    const all = Array.from({ length: 1300 }, (_, n) => `${1000 + Math.floor(n / 3)} ${n < 1200 ? 'Ash' : 'Yew'}`);
+    const all = Array.from(
+      { length: 1300 },
+      (_, n) => `${1000 + Math.floor(n / 3)} ${n < 1200 ? 'Ash' : 'Yew'}`,
+    );
     await server.pool.query(
       `insert into customers (company_id, name, type, created_at, updated_at)
        select $1, unnest($2::text[]), 'residential', $3, $3`,
@@ -92,23 +117,38 @@ describe('a customer', () => {
   });
 
   test('shows the last and next visits, and who usually comes', async () => {
-    const on = (date, { id: technicianId }) => team.book('09:00', { startAt: at('09:00', date), technicianId });
+    const on = (date, { id: technicianId }) =>
+      team.book('09:00', { startAt: at('09:00', date), technicianId });
     await on('2027-03-01', team.ben);
     await on('2027-04-01', team.ben);
     const last = await carryOut(team.api, await on('2027-05-03', team.ana));
     await team.api.cancelVisit(await on('2027-06-01', team.ana));
     const nextVisit = await on('2027-07-01', team.admin);
     expect(await team.api.getCustomer({ id })).toMatchObject({
-      visitCount: 5, futureVisitCount: 1, lastVisit: { id: last.id }, nextVisit, usualTechnicianId: team.ben.id,
+      visitCount: 5,
+      futureVisitCount: 1,
+      lastVisit: { id: last.id },
+      nextVisit,
+      usualTechnicianId: team.ben.id,
     });
-    expect((await team.api.listCustomerHistory({ id })).items).toMatchObject([{ status: 'cancelled' }, last, {}, {}]);
+    expect((await team.api.listCustomerHistory({ id })).items).toMatchObject([
+      { status: 'cancelled' },
+      last,
+      {},
+      {},
+    ]);
   });
 
   test('has a history that pages back, and coming visits that page ahead', async () => {
-    const plan = { ...weeklyPlan(team, '09:00'), startDate: '2027-04-16', rule: 'FREQ=DAILY;COUNT=120' };
+    const plan = {
+      ...weeklyPlan(team, '09:00'),
+      startDate: '2027-04-16',
+      rule: 'FREQ=DAILY;COUNT=120',
+    };
     const starts = (list) => list.map(({ startAt }) => startAt);
     const all = starts((await team.api.createSeries(plan)).occurrences);
-    const listed = async (upcoming) => starts(await allPages(team.api.listCustomerHistory, { id, upcoming }));
+    const listed = async (upcoming) =>
+      starts(await allPages(team.api.listCustomerHistory, { id, upcoming }));
     expect(await listed(false)).toEqual(all.slice(0, 60).reverse());
     expect(await listed(true)).toEqual(all.slice(60));
   });
@@ -133,12 +173,19 @@ describe('a customer', () => {
     await team.api.createSeries({ ...weeklyPlan(team, '09:00'), rule: 'FREQ=MONTHLY' });
     await team.api.deleteCustomer({ id, cancelFuture: true });
     const { items } = await team.api.listVisits({ customerId: id });
-    expect(items.filter(({ status }) => status !== 'cancelled')).toMatchObject([{ startAt: at('05:00') }]);
+    expect(items.filter(({ status }) => status !== 'cancelled')).toMatchObject([
+      { startAt: at('05:00') },
+    ]);
     expect((await team.api.listSeries({ customerId: id })).items).toEqual([]);
   });
 
   test('is left with no visit when archiving races with bookings', async () => {
-    const bookings = ['09:00', '10:00', '11:00'].map((clock) => team.book(clock).then(() => 201, ({ status }) => status));
+    const bookings = ['09:00', '10:00', '11:00'].map((clock) =>
+      team.book(clock).then(
+        () => 201,
+        ({ status }) => status,
+      ),
+    );
     await team.api.deleteCustomer({ id, cancelFuture: true });
     expect(await Promise.all(bookings)).not.toContain(500);
     const { items } = await team.api.listVisits({});
@@ -148,10 +195,15 @@ describe('a customer', () => {
   test('keeps a site while a visit there is still to come', async () => {
     const site = await team.api.createSite({ customerId: id, label: 'Mill', city: 'Alder' });
     const visit = await team.book('09:00', { siteId: site.id });
-    expect((await refusal(team.api.deleteSite({ id: site.id }))).fields).toEqual({ id: problems.siteInUse });
+    expect((await refusal(team.api.deleteSite({ id: site.id }))).fields).toEqual({
+      id: problems.siteInUse,
+    });
     await team.api.cancelVisit(visit);
     await team.api.deleteSite({ id: site.id });
     expect((await team.api.getCustomer({ id })).sites).toEqual([]);
-    expect(await team.api.getVisit({ id: visit.id })).toMatchObject({ siteLabel: 'Mill', city: 'Alder' });
+    expect(await team.api.getVisit({ id: visit.id })).toMatchObject({
+      siteLabel: 'Mill',
+      city: 'Alder',
+    });
   });
 });

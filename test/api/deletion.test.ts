@@ -14,7 +14,10 @@ beforeEach(() => server.setClock(at('06:00')));
 const IN_30_DAYS = '2027-07-15';
 
 async function fillEveryTable(company) {
-  await company.book('20:00', { rebookedFromId: company.visits.toRebook.id, siteId: company.site.id });
+  await company.book('20:00', {
+    rebookedFromId: company.visits.toRebook.id,
+    siteId: company.site.id,
+  });
   await server.api().forgotPassword(company.ben.member);
 }
 

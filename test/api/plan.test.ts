@@ -35,7 +35,10 @@ test('check 10: an expired company can add no customer and change no name, until
     () => team.api.updateMe({ name: 'Olivia' }),
   ];
   for (const write of writes) expect((await refusal(write())).code).toBe('company_expired');
-  expect(await team.api.updateCompany({ thirdPartyConsent: true })).toMatchObject({ thirdPartyConsent: true, subStatus: 'expired' });
+  expect(await team.api.updateCompany({ thirdPartyConsent: true })).toMatchObject({
+    thirdPartyConsent: true,
+    subStatus: 'expired',
+  });
   await operator(team.id, 'active', 'annual');
   for (const write of writes) await write();
   expect((await team.api.getMe({})).company).toMatchObject({ name: 'Beta', currency: 'EUR' });
@@ -45,7 +48,9 @@ test('an unpaid plan lasts 7 days from the first failed payment', async () => {
   await operator(team.admin.member.email.toUpperCase(), 'past_due', 'monthly');
   expect(await planAt('06:00', '2027-06-20')).toEqual(['past_due', 2]);
   await team.addCustomer('Maria Test');
-  expect(await operator(team.id, 'past_due')).toBe(`"Alpha Pests" (${team.id}): past_due, term monthly`);
+  expect(await operator(team.id, 'past_due')).toBe(
+    `"Alpha Pests" (${team.id}): past_due, term monthly`,
+  );
   expect(await planAt('06:00', '2027-06-22')).toEqual(['expired', null]);
 });
 
@@ -63,11 +68,18 @@ test("the operator's mistakes are explained, and change nothing", async () => {
 });
 
 test('prices and checkout come from the settings, and checkout is for admins', async () => {
-  expect(await team.api.getPlan({})).toMatchObject({ contactEmail: 'hello@example.com', offers: Array(3).fill({ checkoutUrl: null }) });
+  expect(await team.api.getPlan({})).toMatchObject({
+    contactEmail: 'hello@example.com',
+    offers: Array(3).fill({ checkoutUrl: null }),
+  });
   const settings = { CHECKOUT_URL: 'https://pay.example.com/?shop=1', PRICE_ANNUAL_CENTS: '30000' };
   const selling = await startServer({ databaseUrl: server.databaseUrl, settings });
   onTestFinished(selling.stop);
   const annual = async ({ token }) => (await selling.api(token).getPlan({})).offers[2];
-  expect(await annual(team.admin)).toEqual({ term: 'annual', priceCents: 30_000, checkoutUrl: `https://pay.example.com/?shop=1&company=${team.id}&term=annual` });
+  expect(await annual(team.admin)).toEqual({
+    term: 'annual',
+    priceCents: 30_000,
+    checkoutUrl: `https://pay.example.com/?shop=1&company=${team.id}&term=annual`,
+  });
   expect((await annual(team.ana)).checkoutUrl).toBeNull();
 });

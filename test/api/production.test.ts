@@ -23,11 +23,16 @@ async function write(path, content) {
   await mkdir(dirname(join(build.folder, path)), { recursive: true });
   await writeFile(join(build.folder, path), content);
 }
-const start = (settings = {}) => build.start({ databaseUrl: database.url, settings: { SMTP_URL: mail.url, ...settings } });
+const start = (settings = {}) =>
+  build.start({ databaseUrl: database.url, settings: { SMTP_URL: mail.url, ...settings } });
 const eventually = (read) => expect.poll(read, { timeout: 30_000 });
 
 beforeAll(async () => {
-  [build, database, mail] = await Promise.all([buildProductionServer(), createDatabase(), startMailServer()]);
+  [build, database, mail] = await Promise.all([
+    buildProductionServer(),
+    createDatabase(),
+    startMailServer(),
+  ]);
   ({ db, pool } = connect(database.url));
   await write('.env', 'TRUST_PROXY=loopback');
   await write('client/dist/web/index.html', PAGE);
@@ -59,7 +64,10 @@ test('the plan command activates a company', async () => {
 
 test('given a certificate, it speaks TLS and nothing else', async () => {
   const altNames = [{ type: 7, ip: '127.0.0.1' }];
-  const pair = await generate(undefined, { algorithm: 'sha256', extensions: [{ name: 'subjectAltName', altNames }] });
+  const pair = await generate(undefined, {
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames }],
+  });
   await write('cert.pem', pair.cert);
   await write('key.pem', pair.private);
   const secure = await start({ TLS_CERT_FILE: 'cert.pem', TLS_KEY_FILE: 'key.pem' });
@@ -73,16 +81,19 @@ test('given a certificate, it speaks TLS and nothing else', async () => {
 describe('the web app', () => {
   const open = (path) => fetch(one.origin + path, { headers: { accept: 'text/html' } });
 
-  test.each(['/', '/schedule?date=2027-06-15'])('%s is the page, checked anew each time', async (path) => {
-    const response = await open(path);
-    expect(await response.text()).toBe(PAGE);
-    expect(Object.fromEntries(response.headers)).toMatchObject({
-      'cache-control': 'no-cache',
-      'content-security-policy': expect.stringContaining("script-src 'self';"),
-      'referrer-policy': 'no-referrer',
-      'x-content-type-options': 'nosniff',
-    });
-  });
+  test.each(['/', '/schedule?date=2027-06-15'])(
+    '%s is the page, checked anew each time',
+    async (path) => {
+      const response = await open(path);
+      expect(await response.text()).toBe(PAGE);
+      expect(Object.fromEntries(response.headers)).toMatchObject({
+        'cache-control': 'no-cache',
+        'content-security-policy': expect.stringContaining("script-src 'self';"),
+        'referrer-policy': 'no-referrer',
+        'x-content-type-options': 'nosniff',
+      });
+    },
+  );
 
   test('a hashed file is compressed, and cached for good', async () => {
     const response = await fetch(one.origin + SCRIPT);
@@ -92,7 +103,10 @@ describe('the web app', () => {
   });
 
   test('a missing file or call is 404, not the page', async () => {
-    const answers = [open('/api/v1/nothing'), ...['/old.js', '/.env', '/..%2f..%2f..%2f.env'].map((path) => fetch(one.origin + path))];
+    const answers = [
+      open('/api/v1/nothing'),
+      ...['/old.js', '/.env', '/..%2f..%2f..%2f.env'].map((path) => fetch(one.origin + path)),
+    ];
     expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([404, 404, 404, 404]);
   });
 });
@@ -102,7 +116,11 @@ describe('attempts', () => {
   const post = (server, from, call, body) =>
     fetch(`${server.origin}/api/v1/auth/${call}`, {
       method: 'POST',
-      headers: { 'content-type': 'application/json', 'x-forwarded-for': from, 'x-forwarded-proto': 'https' },
+      headers: {
+        'content-type': 'application/json',
+        'x-forwarded-for': from,
+        'x-forwarded-proto': 'https',
+      },
       body: JSON.stringify(body),
     });
 
@@ -112,9 +130,16 @@ describe('attempts', () => {
     ['reset-password', 'wrongCode'],
     ['forgot-password', 'resetMail'],
   ])('at %s are limited across servers, also when sent at once', async (call, kind) => {
-    const guess = { email: `${call}@example.com`, password: 'only a guess', code: 'ABCD2345', name: 'X' };
+    const guess = {
+      email: `${call}@example.com`,
+      password: 'only a guess',
+      code: 'ABCD2345',
+      name: 'X',
+    };
     const length = limits.attempts[kind].perPerson + 4;
-    const answers = await Promise.all(Array.from({ length }, (_, n) => post(n % 2 ? one : two, HOME, call, guess)));
+    const answers = await Promise.all(
+      Array.from({ length }, (_, n) => post(n % 2 ? one : two, HOME, call, guess)),
+    );
     const limited = answers.filter(({ status }) => status === 429);
     expect(limited).toHaveLength(4);
     expect(limited[0].headers.get('retry-after')).toMatch(/^[1-9]\d*$/);
@@ -124,7 +149,8 @@ describe('attempts', () => {
   test('by one person hold up neither their office nor themselves at home', async () => {
     const company = await createCompany(one);
     const [owner, colleague] = [company.admin, await company.addMember('Ana Ruiz')];
-    const signIn = async ({ member }, from, password = PASSWORD) => (await post(one, from, 'sign-in', { email: member.email, password })).status;
+    const signIn = async ({ member }, from, password = PASSWORD) =>
+      (await post(one, from, 'sign-in', { email: member.email, password })).status;
     const { perPerson, perSource } = limits.attempts.wrongPassword;
     for (let n = 0; n <= perSource; n++) await signIn(owner, OFFICE, 'forgotten');
     expect([await signIn(owner, OFFICE), await signIn(owner, HOME)]).toEqual([429, 200]);
@@ -137,13 +163,17 @@ test('the log holds ids, and no token, search or stored value', async () => {
   await admin.api.listCustomers({ q: 'Secret' });
   await fetch(`${one.origin}/Secret?code=Secret`);
   // PostgreSQL quotes the row when the first check fails, and the value when the second does.
-  await pool.query('alter table customers add constraint broken check (city is null and notes::int > 0)');
+  await pool.query(
+    'alter table customers add constraint broken check (city is null and notes::int > 0)',
+  );
   onTestFinished(() => pool.query('alter table customers drop constraint broken'));
   for (const fields of [{ city: 'Secret' }, { notes: 'Secret\n    at Secret' }]) {
     expect((await refusal(addCustomer('Secret', fields))).status).toBe(500);
   }
   await eventually(() => one.log.join()).toMatch(/23514.*broken.*22P02/);
-  expect(one.log.map((line) => JSON.parse(line))).toContainEqual(expect.objectContaining({ companyId: id, route: '/api/v1/customers', statusCode: 200 }));
+  expect(one.log.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({ companyId: id, route: '/api/v1/customers', statusCode: 200 }),
+  );
   for (const secret of ['Secret', admin.token, admin.member.email, PASSWORD]) {
     expect(one.log.join()).not.toContain(secret);
   }

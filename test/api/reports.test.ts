@@ -9,20 +9,31 @@ beforeAll(async () => void (server = await startServer({ now: at('20:00') })));
 afterAll(() => server.stop());
 beforeEach(async () => void (team = await createTeam(server)));
 
-const complete = async (clock, record, booking) => carryOut(team.api, await team.book(clock, booking), record);
+const complete = async (clock, record, booking) =>
+  carryOut(team.api, await team.book(clock, booking), record);
 const lastWeek = () => team.api.getReport({ from: '2027-06-09', to: TODAY });
 
 test('check 9: a waived visit is counted, but is not in revenue or the average', async () => {
   await complete('09:00', { priceCents: 10_000, paymentStatus: 'paid' });
   await complete('10:00', { priceCents: 20_000, paymentStatus: 'unpaid' });
   await complete('11:00', { priceCents: 5000, paymentStatus: 'waived' });
-  expect(await lastWeek()).toMatchObject({ revenueCents: 30_000, averageTicketCents: 15_000, completedCount: 3 });
+  expect(await lastWeek()).toMatchObject({
+    revenueCents: 30_000,
+    averageTicketCents: 15_000,
+    completedCount: 3,
+  });
 });
 
 test('without completed or missed visits there is no average and no rate', async () => {
   await team.book('09:00', { priceCents: 100 });
   await team.api.cancelVisit(await team.book('10:00', { priceCents: 100 }));
-  expect(await lastWeek()).toMatchObject({ revenueCents: 0, averageTicketCents: null, completionRate: null, days: { length: 7 }, technicians: [] });
+  expect(await lastWeek()).toMatchObject({
+    revenueCents: 0,
+    averageTicketCents: null,
+    completionRate: null,
+    days: { length: 7 },
+    technicians: [],
+  });
 });
 
 test('completion counts for the lead, and not for a helper', async () => {
@@ -40,7 +51,11 @@ test('completion counts for the lead, and not for a helper', async () => {
 test("a visit counts on the company's day of its start, also when the clocks change", async () => {
   const starts = ['13T04:45', '13T05:00', '14T04:45', '14T05:00', '15T03:45', '15T04:00'];
   for (const [index, start] of starts.entries()) {
-    await complete('09:00', { priceCents: 10 ** index }, { startAt: `2027-03-${start}:00Z`, durationMin: 15 });
+    await complete(
+      '09:00',
+      { priceCents: 10 ** index },
+      { startAt: `2027-03-${start}:00Z`, durationMin: 15 },
+    );
   }
   expect((await team.api.getReport({ from: '2027-03-13', to: '2027-03-14' })).days).toMatchObject([
     { date: '2027-03-13', revenueCents: 110 },
@@ -58,7 +73,10 @@ test('products add up within a kind of measure, and pests under their present na
   await complete('11:00', { pests: [{ freeText: 'black ant' }] });
   await complete('12:00', { pests: [{ pestId }, { pestId }, { freeText: 'BLACK ANT' }] });
   expect(await lastWeek()).toMatchObject({
-    topPests: [{ name: 'Black ant', count: 4 }, { name: 'Bat', count: 1 }],
+    topPests: [
+      { name: 'Black ant', count: 4 },
+      { name: 'Bat', count: 1 },
+    ],
     products: [use(20, 'g'), use(0.3, 'l')],
   });
 });

@@ -14,7 +14,11 @@ export const plainRecord = async (api: Api) => ({
 });
 
 /** Starts a visit and completes it. */
-export async function carryOut(api: Api, visit: Visit, record: Partial<Input<'completeVisit'>> = {}) {
+export async function carryOut(
+  api: Api,
+  visit: Visit,
+  record: Partial<Input<'completeVisit'>> = {},
+) {
   const { id, version } = await api.startVisit({ id: visit.id, version: visit.version });
   return api.completeVisit({ id, version, ...(await plainRecord(api)), ...record });
 }
