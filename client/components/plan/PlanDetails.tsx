@@ -20,7 +20,7 @@ export function PlanDetails() {
         <Text variant="smallStrong" tone="white">
           {t(`plan.status.${status}`)}
         </Text>
-        <Text variant="title" tone="white">
+        <Text role="heading" variant="title" tone="white">
           {headline}
         </Text>
         <Text tone="white">
