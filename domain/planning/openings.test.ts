@@ -102,6 +102,16 @@ test('by least travel, the opening next to the closest visit comes first and lea
   ]);
 });
 
+test('a visit that is being moved is not its own neighbour in the travel estimate', () => {
+  const moved = visit('ana', '09:00', 60, { lat: 40, lng: -74 });
+  const lunch = { memberId: 'ana', startAt: at('12:00'), endAt: at('13:00') };
+  const openings = findOpenings(
+    team({ visits: [moved], timeOff: [lunch], size: 1 }),
+    search({ visitId: moved.id, place: moved, partOfDay: 'afternoon' }),
+  );
+  expect(openings[0]).toEqual({ technicianId: 'ana', startAt: at('13:00'), travelMin: null });
+});
+
 test('a search takes dates or instants, starts no earlier than now, and is bounded', () => {
   const now = Date.parse(at('10:07'));
   const span = (from, to) => Object.values(searchSpan({ from, to }, ZONE, now)).map(toIso);

@@ -40,24 +40,29 @@ export function searchSpan(
   return { start, end: Math.max(start, end) };
 }
 
-/** The drives between the new visit and those on either side of a gap, where they are known. */
-function drivesAround(
+/** Estimates the drives from and to the visits beside `gap`, ignoring the moved visit `visitId`. */
+function estimateDrives(
   team: Located,
   technicianId: string,
   gap: Span,
   day: Span,
-  place?: Whereabouts,
+  { place, visitId }: OpeningsSearch,
 ) {
-  const visits = place ? team.diary.visitsOf(technicianId, day) : [];
+  const visits = place
+    ? team.diary.visitsOf(technicianId, day).filter(({ visit }) => visit.id !== visitId)
+    : [];
   const before = visits.filter(({ end }) => end <= gap.start).at(-1)?.visit;
   const after = visits.find(({ start }) => start >= gap.end)?.visit;
-  const drive = (a?: Whereabouts, b?: Whereabouts) => (a && b ? travelMinutes(a, b) : null);
-  const [there, onward] = [drive(before, place), drive(place, after)];
+  const getMinutes = (a?: Whereabouts, b?: Whereabouts) => (a && b ? travelMinutes(a, b) : null);
+  const [inbound, outbound] = [getMinutes(before, place), getMinutes(place, after)];
   const added =
-    there === null || onward === null
-      ? (there ?? onward)
-      : Math.max(0, there + onward - (drive(before, after) ?? Math.min(there, onward)));
-  return { there, onward, added };
+    inbound === null || outbound === null
+      ? (inbound ?? outbound)
+      : Math.max(
+          0,
+          inbound + outbound - (getMinutes(before, after) ?? Math.min(inbound, outbound)),
+        );
+  return { inbound, outbound, added };
 }
 
 /** The first start in a gap and each full hour after it. Some zones' hours are not UTC's. */
@@ -68,13 +73,13 @@ function hourlyStarts(first: number, last: number, fullHour: number): number[] {
   return starts;
 }
 
-function choicesOn(
+function listChoices(
   team: Located,
   search: OpeningsSearch,
   technicianId: string,
   date: string,
 ): Choice[] {
-  const { durationMin, helperIds, visitId, partOfDay, order, place } = search;
+  const { durationMin, helperIds, visitId, partOfDay, order } = search;
   const gaps = gapsFor(team, { id: visitId, technicianId, helperIds, durationMin }, date);
   if (gaps.length === 0) return [];
   const day = daySpan(date, team.zone);
@@ -89,11 +94,11 @@ function choicesOn(
   };
 
   return gaps.flatMap((gap) => {
-    const { there, onward, added } = drivesAround(team, technicianId, gap, day, place);
-    const leave = (drive: number | null) =>
+    const { inbound, outbound, added } = estimateDrives(team, technicianId, gap, day, search);
+    const getBuffer = (drive: number | null) =>
       order === 'travel' ? roundUp((drive ?? 0) * MINUTE, QUARTER_HOUR) : 0;
-    const first = Math.max(gap.start + leave(there), allowed.first);
-    const last = Math.min(gap.end - length - leave(onward), allowed.last);
+    const first = Math.max(gap.start + getBuffer(inbound), allowed.first);
+    const last = Math.min(gap.end - length - getBuffer(outbound), allowed.last);
     if (first > last) return [];
     return hourlyStarts(first, last, noon).map((start) => ({
       technicianId,
@@ -117,7 +122,7 @@ export function findOpenings(team: Located, search: OpeningsSearch): Opening[] {
   );
   const choices = datesBetween(dateOf(during.start, team.zone), dateOf(during.end - 1, team.zone))
     .filter((date) => !weekdays?.length || weekdays.includes(weekdayOf(date)))
-    .flatMap((date) => leads.flatMap((id) => choicesOn(team, search, id, date)));
+    .flatMap((date) => leads.flatMap((id) => listChoices(team, search, id, date)));
   return spreadOut(choices, order === 'travel' ? byTravel : bySoonest, limit).map((choice) => ({
     technicianId: choice.technicianId,
     startAt: toIso(choice.start),
