@@ -61,7 +61,7 @@ test('a taken date that is not fixed waits in Needs attention', async ({ page, o
   await button(question, /^Book only the free dates/).click();
 
   await expect(page.getByText(/1 date waits in Needs attention/)).toBeVisible();
-  expect(await team.api.countAttention({})).toEqual({ count: 1 });
+  expect(await team.api.countAttention({})).toEqual({ count: 1, byKind: { unplaced: 1 } });
 });
 
 test('a monthly date that falls on a Sunday is moved to the Monday', async ({

@@ -128,7 +128,7 @@ export function AdjustSheet({ move, otherVisits, onSelect, onClose }: AdjustShee
             <MultiPickerField
               {...field}
               label={t('booking.crew.helpers')}
-              placeholder={t('booking.crew.noHelpers')}
+              placeholder={t('booking.crew.addHelper')}
               options={options}
             />
           )}

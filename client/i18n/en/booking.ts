@@ -41,7 +41,7 @@ export const booking = {
     technician: 'Technician',
     choose: 'Choose who goes',
     helpers: 'Helpers',
-    noHelpers: 'None',
+    addHelper: 'Add a helper',
     free: 'Free then',
     gone: 'No longer takes visits',
     busy: 'At {{customer}}, {{time}}',

@@ -12,9 +12,9 @@ export function OfferRow({ label, note, onPress }: Props) {
   return (
     <Touchable
       onPress={onPress}
-      className="min-h-11 flex-row items-center gap-3 rounded-3xl border border-line bg-white px-4 py-2"
+      className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-3xl border border-line bg-white px-4 py-2"
     >
-      <Text variant="strong" className="flex-1">
+      <Text variant="strong" className="shrink">
         {label}
       </Text>
       {note ? (

@@ -48,7 +48,7 @@ export function HelpersField({ draft }: DraftProps) {
         <MultiPickerField
           {...field}
           label={t('booking.crew.helpers')}
-          placeholder={t('booking.crew.noHelpers')}
+          placeholder={t('booking.crew.addHelper')}
           options={options}
         />
       )}

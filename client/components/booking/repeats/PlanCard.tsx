@@ -1,4 +1,5 @@
 import type { SeriesSummary } from '@nightjar/domain/model/series';
+import { crewOf } from '@nightjar/domain/schedule/diary';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -46,7 +47,10 @@ export function PlanCard({ plan }: { plan: SeriesSummary }) {
   const { nextVisit, priceCents, serviceType: service } = plan;
 
   const terms = dotted(
-    t('repeats.plans.at', { time: f.clock(plan.startTime), name: words.name(plan.technicianId) }),
+    t('repeats.plans.at', {
+      time: f.clock(plan.startTime),
+      name: crewOf(plan).map(words.name).join(', '),
+    }),
     f.duration(plan.durationMin),
     priceCents !== null && f.money(priceCents),
   );
