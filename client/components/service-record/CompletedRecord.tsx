@@ -17,12 +17,12 @@ function WaitingRecord({ step: { record, startedAt, tappedAt } }: { step: Queued
   const hasUnsaved = useAppSelector(selectHasUnsaved);
   return (
     <>
-      <Card>
-        <RecordDetails record={{ ...record, startedAt, completedAt: tappedAt }} />
-      </Card>
       {!hasUnsaved && (
         <Banner tone="warning" icon="cloud-upload" text={t('record.waitingNotice')} />
       )}
+      <Card>
+        <RecordDetails record={{ ...record, startedAt, completedAt: tappedAt }} />
+      </Card>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Visit } from '@nightjar/domain/model/visit';
+import { crewOf } from '@nightjar/domain/schedule/diary';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { Crew } from './Crew';
 import { VisitBriefing } from './VisitBriefing';
 import { VisitStatus } from './VisitStatus';
 
-/** `children` stand right under the heading, ahead of the particulars. */
+/** Renders `children` between the heading and the visit's details. */
 export function VisitOverview({ visit, children }: PropsWithChildren<{ visit: Visit }>) {
   const { t } = useTranslation();
   const f = useFormat();
@@ -25,9 +26,7 @@ export function VisitOverview({ visit, children }: PropsWithChildren<{ visit: Vi
     <View className="gap-4">
       <View className="gap-0.5">
         <View className="flex-row items-start justify-between gap-2">
-          <Text variant="strong" className="shrink">
-            {dotted(f.dateShort(visit.startAt), f.visitTime(visit))}
-          </Text>
+          <Text variant="strong">{f.dateShort(visit.startAt)}</Text>
           <VisitStatus visit={visit} />
         </View>
         <Text role="heading" aria-level={2} variant="title">
@@ -35,6 +34,7 @@ export function VisitOverview({ visit, children }: PropsWithChildren<{ visit: Vi
         </Text>
         <Text tone="muted">
           {dotted(
+            f.visitTime(visit),
             visit.serviceType,
             status === 'scheduled' && priceCents !== null && f.money(priceCents),
           )}
@@ -53,7 +53,11 @@ export function VisitOverview({ visit, children }: PropsWithChildren<{ visit: Vi
         <View className="gap-3">
           <Fact label={t('visit.missedReason')}>{status === 'missed' && visit.missedReason}</Fact>
           <VisitBriefing visit={visit} />
-          <Crew visit={visit} />
+          <Fact label={t('visit.crew', { count: crewOf(visit).length })}>
+            <View className="pt-1">
+              <Crew visit={visit} />
+            </View>
+          </Fact>
         </View>
       </Card>
     </View>

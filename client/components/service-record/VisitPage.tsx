@@ -1,6 +1,7 @@
 import { isOffice } from '@nightjar/domain/rights';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { DetailScreen } from '@/components/common/DetailScreen';
 import { Section } from '@/components/common/Section';
@@ -11,6 +12,7 @@ import { selectHasUnsaved } from '@/store/unsent';
 import { OfficeActions } from './OfficeActions';
 import type { KnownVisit } from './queries';
 import { Review } from './review/Review';
+import { ReviewActions } from './review/ReviewActions';
 import { VisitOverview } from './VisitOverview';
 
 interface VisitPageProps {
@@ -18,25 +20,34 @@ interface VisitPageProps {
   footer?: ReactNode;
 }
 
-/** All that a visit shows at any stage, around its record or the form for it. */
+/** The layout shared by every visit status. Review actions use the footer if `footer` is empty. */
 export function VisitPage({ known, footer, children }: PropsWithChildren<VisitPageProps>) {
   const { t } = useTranslation();
-  const office = isOffice(useSession().member.role);
+  const isOfficeMember = isOffice(useSession().member.role);
   const hasUnsaved = useAppSelector(selectHasUnsaved);
   const { visit, steps, current } = known;
-  const [next] = steps;
+  const [nextStep] = steps;
+  const reviewActions = nextStep?.refusal && <ReviewActions known={known} />;
 
   return (
-    <DetailScreen title={t('visit.title')} footer={footer}>
+    <DetailScreen title={t('visit.title')} footer={footer || reviewActions}>
       {hasUnsaved && <Banner tone="conflict" text={t('record.unsaved')} />}
       <VisitOverview visit={visit}>
-        {next?.refusal && (
-          <Review seen={next.visit} current={current} refusal={next.refusal} steps={steps} />
+        {nextStep?.refusal && (
+          <Review
+            seen={nextStep.visit}
+            current={current}
+            refusal={nextStep.refusal}
+            steps={steps}
+          />
+        )}
+        {Boolean(footer) && reviewActions && (
+          <View className="flex-row gap-2">{reviewActions}</View>
         )}
       </VisitOverview>
-      {office && !next && <OfficeActions visit={visit} />}
+      {isOfficeMember && !nextStep && <OfficeActions visit={visit} />}
       {children}
-      {office && (
+      {isOfficeMember && (
         <Section title={t('visit.history')}>
           <VisitHistory visitId={visit.id} />
         </Section>

@@ -15,17 +15,17 @@ export function CurrentActions({ visit }: { visit: Visit }) {
   const takeStep = useTakeStep();
   const started = visit.status === 'in_progress';
 
-  async function open() {
+  async function openVisit() {
     if (!started) await takeStep(visit, { kind: 'start' });
     navigation.navigate('Visit', { id: visit.id });
   }
 
   return (
-    <View className="max-w-md">
+    <View className="w-full max-w-[400px]">
       <ContactActions phone={visit.customerPhone} place={visit}>
         <Button
           label={t(started ? 'today.continue' : 'visit.start')}
-          onPress={open}
+          onPress={openVisit}
           className="grow"
         />
       </ContactActions>

@@ -4,8 +4,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabProps } from '@/app/routes';
+import { AttentionPill } from '@/components/attention/AttentionPill';
 import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
 import { dotted } from '@/components/common/dotted';
+import { Fab } from '@/components/common/Fab';
 import { QueryView } from '@/components/common/QueryView';
 import { TabScreen } from '@/components/common/TabScreen';
 import { useDayVisits } from '@/components/schedule/queries';
@@ -20,7 +23,6 @@ import { selectSteps } from '@/store/unsent';
 import { CurrentPanel } from './CurrentVisit';
 import { currentOf, progressOf, visitsOf } from './day';
 import { EmptyDay } from './EmptyDay';
-import { OfficeShortcuts } from './OfficeShortcuts';
 import { TeamChips, TeamPanel } from './TeamFilter';
 import { TodayBanners } from './TodayBanners';
 import { VisitList } from './VisitList';
@@ -57,16 +59,20 @@ export function TodayScreen({ navigation }: TabProps<'Today'>) {
     onPress: () =>
       navigation.navigate('VisitForm', technicianId ? { date, technicianId } : { date }),
   };
+  // The empty state has its own button.
+  const hasAddButton = isOfficeMember && visibleVisits.length > 0;
+  const dateLabel = isOfficeMember && !isWide ? f.dateShort(date) : f.dateLong(date);
 
   return (
     <TabScreen
       title={t('today.title')}
-      subtitle={dotted(f.dateLong(date), progress.total > 0 && t('today.progress', progress))}
+      subtitle={dotted(dateLabel, progress.total > 0 && t('today.progress', progress))}
       leading={!isWide && <Avatar name={member.name} colorIndex={member.colorIndex} size={48} />}
       actions={
-        isOfficeMember && (
-          <OfficeShortcuts addVisit={visibleVisits.length > 0 ? addVisit : undefined} />
-        )
+        <>
+          {isOfficeMember && <AttentionPill compact={!isWide} />}
+          {hasAddButton && isWide && <Button icon="add" {...addVisit} />}
+        </>
       }
       above={
         <>
@@ -95,6 +101,7 @@ export function TodayScreen({ navigation }: TabProps<'Today'>) {
               />
             )}
           </QueryView>
+          {hasAddButton && !isWide && <Fab {...addVisit} />}
         </View>
         {isWide && filter && <TeamPanel {...filter} />}
         {isWide && !filter && currentVisit && <CurrentPanel visit={currentVisit} />}

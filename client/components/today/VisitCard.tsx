@@ -18,10 +18,17 @@ interface VisitLinesProps {
 
 function VisitLines({ visit, withDate, withCrew, asRow }: VisitLinesProps) {
   const f = useFormat();
-  const when = dotted(withDate && f.date(visit.startAt), f.visitTime(visit));
-  const what = (
+  const isCancelled = visit.status === 'cancelled';
+  const timeLabel = dotted(withDate && f.date(visit.startAt), f.visitTime(visit));
+  const description = (
     <>
-      <Text variant="heading">{visit.customerName}</Text>
+      <Text
+        variant="heading"
+        tone={isCancelled ? 'muted' : 'ink'}
+        className={isCancelled ? 'line-through' : ''}
+      >
+        {visit.customerName}
+      </Text>
       <Text tone="muted">{dotted(visit.serviceType, visit.siteLabel, visit.addressLine)}</Text>
     </>
   );
@@ -34,9 +41,9 @@ function VisitLines({ visit, withDate, withCrew, asRow }: VisitLinesProps) {
   return asRow ? (
     <View className="flex-row items-center gap-4">
       <Text variant="strong" className="w-40">
-        {when}
+        {timeLabel}
       </Text>
-      <View className="flex-1">{what}</View>
+      <View className="flex-1">{description}</View>
       {crew}
       <View className="w-28">
         <VisitStatus visit={visit} />
@@ -46,11 +53,11 @@ function VisitLines({ visit, withDate, withCrew, asRow }: VisitLinesProps) {
     <View className="gap-0.5">
       <View className="flex-row items-start justify-between gap-2">
         <Text variant="strong" className="shrink">
-          {when}
+          {timeLabel}
         </Text>
         <VisitStatus visit={visit} />
       </View>
-      {what}
+      {description}
       {crew}
     </View>
   );

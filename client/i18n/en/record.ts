@@ -6,6 +6,8 @@ export const visit = {
   customerNotes: 'About this customer',
   missedReason: 'Why it was not serviced',
   customer: 'Customer',
+  crew_one: 'Technician',
+  crew_other: 'Technicians',
   start: 'Start',
   startEarly: {
     title: 'Start this visit early?',

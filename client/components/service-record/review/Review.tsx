@@ -9,10 +9,9 @@ import { Fact } from '@/components/common/Fact';
 import { Text } from '@/components/common/Text';
 import { errorText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/useFormat';
-import { isRecord, type QueuedStep, type Refusal } from '@/services/outbox/steps';
+import type { QueuedStep, Refusal } from '@/services/outbox/steps';
 import { RecordDetails } from '../RecordDetails';
 import { obstacleOf } from './obstacle';
-import { HandOverButtons, ResendButtons } from './ReviewActions';
 import { useChanges } from './useChanges';
 
 function Side({ title, children }: PropsWithChildren<{ title: string }>) {
@@ -44,13 +43,12 @@ interface ReviewProps {
   steps: QueuedStep[];
 }
 
-/** Work that the server refused, beside what changed meanwhile, with the way on. */
+/** Shows the refused `steps` beside the differences between `seen` and `current`. */
 export function Review({ seen, current, refusal: { error }, steps }: ReviewProps) {
   const { t } = useTranslation();
   const changes = useChanges(seen, current ?? seen);
-  const queued = steps.find(isRecord);
   const obstacle = obstacleOf(current);
-  const why =
+  const explanation =
     obstacle || current?.version !== seen.version
       ? t(`review.why.${obstacle ?? 'changed'}`)
       : errorText(new ApiError(error.code, error.message, error));
@@ -59,7 +57,7 @@ export function Review({ seen, current, refusal: { error }, steps }: ReviewProps
     <View className="gap-3">
       <Banner tone="warning" icon="sync-problem" text={t('review.title')}>
         <Text variant="small" tone="warning">
-          {why}
+          {explanation}
         </Text>
       </Banner>
       <View className="flex-row flex-wrap gap-3">
@@ -80,13 +78,6 @@ export function Review({ seen, current, refusal: { error }, steps }: ReviewProps
             <StepDetails key={step.operationId} step={step} />
           ))}
         </Side>
-      </View>
-      <View className="flex-row gap-2">
-        {current && !obstacle ? (
-          <ResendButtons current={current} queued={queued} />
-        ) : (
-          <HandOverButtons visitId={seen.id} queued={queued} />
-        )}
       </View>
     </View>
   );

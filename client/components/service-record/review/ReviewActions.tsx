@@ -4,12 +4,14 @@ import { Button } from '@/components/common/Button';
 import { toast, toastError } from '@/components/common/toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { withoutNames } from '@/services/outbox/named-record';
-import { timedRecord, type QueuedRecord } from '@/services/outbox/steps';
+import { isRecord, timedRecord, type QueuedRecord } from '@/services/outbox/steps';
 import { useFieldWork } from '../offline/field-work';
+import type { KnownVisit } from '../queries';
 import { DiscardButton } from './DiscardButton';
+import { obstacleOf } from './obstacle';
 import { useCloseWork } from './useCloseWork';
 
-export function ResendButtons({ current, queued }: { current: Visit; queued?: QueuedRecord }) {
+function ResendButtons({ current, queued }: { current: Visit; queued?: QueuedRecord }) {
   const { t } = useTranslation();
   const { drafts, outbox } = useFieldWork();
 
@@ -41,7 +43,7 @@ export function ResendButtons({ current, queued }: { current: Visit; queued?: Qu
   );
 }
 
-export function HandOverButtons({ visitId, queued }: { visitId: string; queued?: QueuedRecord }) {
+function HandOverButtons({ visitId, queued }: { visitId: string; queued?: QueuedRecord }) {
   const { t } = useTranslation();
   const closeWork = useCloseWork(visitId);
   const handOver = useApiMutation('handOverRecord', {
@@ -65,5 +67,15 @@ export function HandOverButtons({ visitId, queued }: { visitId: string; queued?:
         />
       )}
     </>
+  );
+}
+
+/** The buttons that resolve a refused step. */
+export function ReviewActions({ known: { visit, current, steps } }: { known: KnownVisit }) {
+  const queued = steps.find(isRecord);
+  return current && !obstacleOf(current) ? (
+    <ResendButtons current={current} queued={queued} />
+  ) : (
+    <HandOverButtons visitId={visit.id} queued={queued} />
   );
 }
