@@ -119,3 +119,21 @@ test('an office member who becomes a technician keeps no cached office data', as
     .poll(async () => JSON.stringify(await storedValues(page)))
     .not.toContain('Harbor Bakery');
 });
+
+test('an offline sign-out in one tab signs out the other tabs', async ({
+  page,
+  context,
+  open,
+  team,
+}) => {
+  await open(team.admin);
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+  await expect(shown(otherTab, 'No visits today')).toBeVisible();
+  // The server never hears of the sign-out, so the token stays valid.
+  await page.route('**/api/v1/**', (route) => route.abort());
+
+  await signOut(page);
+
+  await expect(otherTab.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});

@@ -10,6 +10,7 @@ import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectHasUnsaved } from '@/store/unsent';
 import { createFieldWork, FieldWorkContext, UNSENT_PREFIX, useFieldWork } from './field-work';
 import { useCacheResetOnRoleChange } from './useCacheResetOnRoleChange';
+import { useCrossTabSignOut } from './useCrossTabSignOut';
 import { useFetchAhead } from './useFetchAhead';
 import { useOutboxSender } from './useOutboxSender';
 
@@ -37,6 +38,7 @@ function OfflineSync() {
   }, [hasUnsaved, t]);
 
   useCacheResetOnRoleChange();
+  useCrossTabSignOut();
   useOutboxSender();
   useFetchAhead();
   return null;
