@@ -1,24 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
-import * as z from 'zod';
+import { getVisitId } from './get-visit-id';
 import type { PushService } from './push-service';
 
 /** The same as `defaultChannel` in the app's config. */
 const CHANNEL = 'visits';
-
-const aboutVisit = z.object({ visitId: z.guid() });
-
-/** A push that comes straight from Apple or Google carries our data in its raw message. */
-const visitIdIn = z.union([
-  z.object({ payload: aboutVisit }).transform(({ payload }) => payload.visitId),
-  z
-    .object({ remoteMessage: z.object({ data: aboutVisit }) })
-    .transform(({ remoteMessage }) => remoteMessage.data.visitId),
-]);
-
-const visitIdOf = ({ request }: Notifications.Notification) =>
-  visitIdIn.safeParse(request.trigger).data;
 
 export function createDevicePush(): PushService {
   let asked = false;
@@ -57,12 +44,12 @@ export function createDevicePush(): PushService {
     onReceive(handler) {
       function onTap({ notification }: Notifications.NotificationResponse) {
         Notifications.clearLastNotificationResponse();
-        handler({ visitId: visitIdOf(notification), tapped: true });
+        handler({ visitId: getVisitId(notification), tapped: true });
       }
       const subscriptions = [
         Notifications.addNotificationResponseReceivedListener(onTap),
         Notifications.addNotificationReceivedListener((notification) =>
-          handler({ visitId: visitIdOf(notification), tapped: false }),
+          handler({ visitId: getVisitId(notification), tapped: false }),
         ),
       ];
       const opener = Notifications.getLastNotificationResponse();
