@@ -58,6 +58,7 @@ export function ReportsScreen() {
       <ScrollView
         // Resets the scroll offset, so that the date fields are in view.
         key={range.choice}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
       >
