@@ -63,7 +63,7 @@ test('the list is searched, and loads more as it scrolls', async ({ page, team, 
   await expect(shown(page, 'Nothing matches “zebra”')).toBeVisible();
 });
 
-test('history shows what was recorded, newest first, apart from what is ahead', async ({
+test('upcoming visits precede the service records, which are sorted newest first', async ({
   page,
   team,
   open,
@@ -71,9 +71,8 @@ test('history shows what was recorded, newest first, apart from what is ahead', 
   const gel = await team.api.createProduct({ name: 'Roach gel', unit: 'g' });
   const technique = await team.api.createTechnique({ name: 'Spot baiting' });
   for (const date of ['2027-06-01', '2027-06-08']) {
-    const { id, version } = await team.ana.api.startVisit(
-      await team.book('09:00', { startAt: at('09:00', date) }),
-    );
+    const visit = await team.book('09:00', { startAt: at('09:00', date) });
+    const { id, version } = await team.ana.api.startVisit({ id: visit.id, version: visit.version });
     await team.ana.api.completeVisit({
       id,
       version,
