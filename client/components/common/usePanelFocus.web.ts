@@ -35,8 +35,11 @@ export function usePanelFocus(onEscape: () => void) {
         options,
       );
     on('keydown', 'Tab', (event) => wrapTab(panel, event));
-    // On release, as a Modal does; or the same key press would close the question that it raises.
-    on('keyup', 'Escape', () => escape());
+    on('keyup', 'Escape', (event) => {
+      // `onEscape` may open a confirmation dialog, which would close on this same event.
+      event.stopPropagation();
+      escape();
+    });
 
     return () => {
       listening.abort();
