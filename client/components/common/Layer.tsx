@@ -27,7 +27,7 @@ const styles = StyleSheet.create({ content: { width: '100%', flexShrink: 1 } });
 
 /** The modal frame of sheets and dialogs: backdrop, entry animation and keyboard avoidance. */
 export function Layer({ label, centred, maxWidth, onClose, children }: LayerProps) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { translateY, swipeHandlers } = useLayerAnimation(centred ? 12 : 120, onClose);
 
   // A covered text input would keep the keyboard open. A browser's modal moves the focus itself.
@@ -37,7 +37,11 @@ export function Layer({ label, centred, maxWidth, onClose, children }: LayerProp
 
   return (
     <ModalWindow label={label} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={centred ? 0 : -bottom}
+        className="flex-1"
+      >
         <View
           className={`flex-1 items-center ${centred ? 'justify-center px-6 pb-6' : 'justify-end'}`}
           style={{ paddingTop: top + 24 }}
