@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { at } from '../support/company';
-import { fillIn, find, press, setUpPhone } from './support/app';
-import { openLink, pickDateTime } from './support/system';
+import { fillIn, press, setUpPhone } from './support/app';
+import { openLink, pickDateTime, pressBack } from './support/system';
 
 const phone = setUpPhone();
 
@@ -54,7 +54,7 @@ test('Return in a text field does not submit the form', async () => {
 test('declining to discard an edited form keeps its values', async () => {
   await openVisitForm('09:00');
   await fillIn({ Notes: 'Side door' });
-  await press('Back');
+  await pressBack();
   await press('Keep editing');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Side door');
 });

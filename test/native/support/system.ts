@@ -2,7 +2,7 @@
 import { jest } from '@jest/globals';
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { find, press } from './app';
 
 /** Opens the date or time field named `fieldName` and picks `utcTime` in the system picker. */
@@ -20,4 +20,10 @@ export async function openLink(path: string) {
   await find('heading', 'Today');
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
   await act(async () => listener({ url: `nightjar://${path}` }));
+}
+
+/** Presses Android's hardware Back button, or the header's Back button on iOS. */
+export async function pressBack() {
+  if (Platform.OS === 'ios') return press('Back');
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
