@@ -1,6 +1,15 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
-import { block, board, column, columnHeader, handOn, pointAt, rowsOf } from './support/board';
+import {
+  block,
+  board,
+  column,
+  columnHeader,
+  handOn,
+  pointAt,
+  rowsOf,
+  scrollOf,
+} from './support/board';
 
 const hours = (from: number, to: number) => [from * 60, to * 60];
 const paramsOf = (url: string) => Object.fromEntries(new URL(url).searchParams);

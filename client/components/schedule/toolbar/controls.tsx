@@ -14,7 +14,7 @@ export function DateTitle({ text, onPress }: { text: string; onPress: () => void
     <Touchable
       aria-label={`${text}, ${t('schedule.goToDate')}`}
       onPress={onPress}
-      className="min-h-11 shrink flex-row items-center"
+      className="min-h-11 max-w-full flex-row items-center self-start rounded-lg"
     >
       <Text variant="title" numberOfLines={1} className="shrink">
         {text}
