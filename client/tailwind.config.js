@@ -11,6 +11,8 @@ module.exports = {
     colors,
     screens: { wide: '900px' },
     extend: {
+      // Tailwind's base styles colour placeholders with gray.400.
+      colors: { gray: { 400: colors.muted } },
       // Each weight is a family of its own, which is the only form that Android honours.
       fontFamily: { regular: ['Inter_400Regular'], strong: ['Inter_600SemiBold'] },
       fontSize: {

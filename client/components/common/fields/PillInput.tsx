@@ -39,7 +39,7 @@ export function PillInput({
         textAlignVertical={input.multiline ? 'top' : 'center'}
         maxFontSizeMultiplier={2}
         {...input}
-        className={`min-w-0 flex-1 self-stretch pl-4 font-regular text-[16px] text-ink web:outline-none web:placeholder:text-muted wide:text-[15px] ${trailing ? '' : 'pr-4'} ${input.multiline ? 'min-h-24 py-3.5' : 'py-2'}`}
+        className={`min-w-0 flex-1 self-stretch pl-4 font-regular text-[16px] text-ink web:outline-none wide:text-[15px] ${trailing ? '' : 'pr-4'} ${input.multiline ? 'min-h-24 py-3.5' : 'py-2'}`}
         onFocus={(event) => {
           setFocused(true);
           input.onFocus?.(event);
