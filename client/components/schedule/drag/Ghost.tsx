@@ -28,6 +28,7 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
   const f = useFormat();
   const { conflict, note, tone } = useVerdict(placement, visit);
   const hit = conflict?.code === 'visit_conflict' ? conflict.visit : undefined;
+  const isTopCovered = hit && Date.parse(placement.startAt) <= Date.parse(hit.startAt);
   const places = placesFor(board, placement).map((place) => ({
     ...place,
     top: drag?.top ?? place.top,
@@ -58,8 +59,7 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
         placesOf(board, hit.id).map((place, order) => (
           <GhostBlock
             key={hit.id + order}
-            {...{ place, laneWidth, tone }}
-            isTopCovered={Date.parse(placement.startAt) <= Date.parse(hit.startAt)}
+            {...{ place, laneWidth, tone, isTopCovered }}
             title={hit.customerName}
             time={f.visitTime(hit)}
             note={t('schedule.drag.clashes', { customer: title })}
@@ -69,7 +69,7 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
         <GhostBlock
           key={order}
           lifted
-          {...{ place, laneWidth, title, note, tone }}
+          {...{ place, laneWidth, title, note, tone, isTopCovered }}
           time={f.visitTime(placement)}
           colorIndex={board.lanes[place.index]?.member.colorIndex}
         />

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Platform, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { colors, memberColor } from '@/components/common/theme';
@@ -17,12 +17,20 @@ interface Props {
   colorIndex?: number;
   /** It is being carried, a little to the side so that what lies under it shows. */
   lifted?: boolean;
-  /** Aligns the text to the bottom edge, which the dragged block leaves visible. */
+  /** The lifted block covers the top of the one it hits, whose text then moves to the bottom. */
   isTopCovered?: boolean;
 }
 
-const GLIDE = { duration: 70 };
-const frame = { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' } as const;
+const frame = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  pointerEvents: 'none',
+  // A transition runs off the JavaScript thread on every platform.
+  transitionProperty: 'transform',
+  transitionDuration: 70,
+  ...Platform.select({ web: { willChange: 'transform' } }),
+} as const;
 
 export function GhostBlock({
   place,
@@ -36,16 +44,14 @@ export function GhostBlock({
   isTopCovered,
 }: Props) {
   const { index, top, height } = place;
-  const left = index * laneWidth;
-  const gliding = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(left, GLIDE) }, { translateY: withTiming(top, GLIDE) }],
-  }));
+  const transform = [{ translateX: index * laneWidth }, { translateY: top }];
   const { strong, tint } = tone
     ? { strong: colors[tone], tint: colors[`${tone}-tint`] }
     : memberColor(colorIndex);
   const paint = { borderColor: strong, backgroundColor: tint };
   const lines = linesIn(height);
-  const alignment = isTopCovered ? 'justify-end' : 'justify-start';
+  const alignment = isTopCovered && !lifted ? 'justify-end' : 'justify-start';
+  const notePosition = isTopCovered ? 'absolute inset-x-0 bottom-full mb-0.5' : 'mt-0.5';
   const aside = lifted && tone === 'conflict' ? 'ml-4' : 'ml-1';
 
   const why = note && (
@@ -66,7 +72,7 @@ export function GhostBlock({
     <Animated.View
       aria-hidden
       testID={lifted ? 'ghost' : 'in-the-way'}
-      style={[frame, { width: laneWidth }, gliding]}
+      style={[frame, { width: laneWidth, transform }]}
     >
       <View
         className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${aside} ${lines > 2 ? `py-[3px] ${alignment}` : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
@@ -84,7 +90,7 @@ export function GhostBlock({
       </View>
       {lifted && lines <= 2 && why && (
         <View
-          className={`mr-0.5 mt-0.5 rounded-lg border px-2 py-1 shadow-lg ${aside}`}
+          className={`mr-0.5 rounded-lg border px-2 py-1 shadow-lg ${aside} ${notePosition}`}
           style={paint}
         >
           {why}

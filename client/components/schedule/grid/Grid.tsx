@@ -11,7 +11,7 @@ import { Ghost } from '../drag/Ghost';
 import type { Board } from '../layout/board';
 import { locateNow } from '../layout/hour-board';
 import type { Place } from '../layout/places';
-import { offsetShowing, type Viewport } from '../layout/viewport';
+import { offsetShowing, type RenderRange, type Viewport } from '../layout/viewport';
 import { BoardBackground } from './BoardBackground';
 import type { GridActions } from './grid-actions';
 import { LaneBody } from './LaneBody';
@@ -21,7 +21,7 @@ import { Scroller } from './Scroller';
 import type { ScrollerHandle } from './scroller-props';
 import { Spotlight, type SpotlightRequest } from './Spotlight';
 import { useBoardInput } from './useBoardInput';
-import { useDrawnPart } from './useDrawnPart';
+import { useRenderRange } from './useRenderRange';
 import { useScrollPosition } from './useScrollPosition';
 
 interface Props {
@@ -52,7 +52,7 @@ export const Grid = memo(function Grid({
   const f = useFormat();
   const now = useNow();
   const scroller = useRef<ScrollerHandle>(null);
-  const { laneWidth, drawn, isMeasured, onViewport: redraw } = useDrawnPart(board.lanes.length);
+  const { laneWidth, headerRange, bodyRange, isMeasured, updateViewport } = useRenderRange(board);
   const recordScroll = useScrollPosition({
     scroller,
     board,
@@ -65,7 +65,7 @@ export const Grid = memo(function Grid({
 
   const onViewport = useStableCallback((viewport: Viewport) => {
     recordScroll(viewport);
-    redraw(viewport);
+    updateViewport(viewport);
   });
   const reveal = (place: Place) =>
     scroller.current?.scrollTo(offsetShowing(scroller.current.viewport(), place, laneWidth));
@@ -74,19 +74,19 @@ export const Grid = memo(function Grid({
   const byDate = !listed && board.lanesAre === 'dates';
   const nowPosition = listed ? undefined : locateNow(board, now);
   const width = board.lanes.length * laneWidth;
-  const shown = board.lanes
-    .map((lane, index) => ({
-      lane,
-      index,
-      frame: { left: index * laneWidth, width: laneWidth, f },
-    }))
-    .filter(
-      ({ lane, index }) =>
-        (isMeasured && index >= drawn.firstLane && index <= drawn.lastLane) ||
-        lane.key === grip?.lane.key,
-    );
+  const selectLanes = ({ firstLane, lastLane }: RenderRange) =>
+    board.lanes
+      .map((lane, index) => ({
+        lane,
+        index,
+        frame: { left: index * laneWidth, width: laneWidth, f },
+      }))
+      .filter(
+        ({ lane, index }) =>
+          (isMeasured && index >= firstLane && index <= lastLane) || lane.key === grip?.lane.key,
+      );
 
-  const header = shown.map(({ lane, frame }) => (
+  const header = selectLanes(headerRange).map(({ lane, frame }) => (
     <LaneHeader
       key={lane.key}
       {...frame}
@@ -106,15 +106,15 @@ export const Grid = memo(function Grid({
       {nowPosition && <NowMarker top={nowPosition.top} />}
     </>
   );
-  const bodies = shown.map(({ lane, frame }) => (
+  const bodies = selectLanes(bodyRange).map(({ lane, frame }) => (
     <LaneBody
       key={lane.key}
       {...frame}
       {...{ lane, listed, editable }}
       label={byDate ? f.dateLong(lane.date) : lane.member.name}
       // A day's few blocks are all drawn, so that Tab and a screen reader reach each of them.
-      from={listed ? drawn.top : 0}
-      to={listed ? drawn.bottom : board.height}
+      from={listed ? bodyRange.top : 0}
+      to={listed ? bodyRange.bottom : board.height}
       heldId={lane.key === grip?.lane.key ? grip.block?.id : undefined}
       nowTop={lane.date === nowPosition?.date ? nowPosition.top : undefined}
       onOpen={input.tapVisit}

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import type { Format } from '@/i18n/format';
 import { bottomOf, type Box, type Gap, type Lane, type Shade } from '../layout/board';
 import { getAbsenceKind } from '../layout/member-day';
-import { blockFrame, blockStyles as styles, linesIn, oneLine } from './block-styles';
+import { blockFrame, blockStyles as styles, linesIn, plainText } from './block-styles';
 import type { GridActions } from './grid-actions';
 import { Hatch } from './Hatch';
 import { NowLine } from './Rulers';
@@ -49,7 +49,7 @@ const ShadedArea = memo(function ShadedArea(props: ShadedAreaProps) {
       <Hatch />
       {label && (
         <Text
-          {...oneLine}
+          {...plainText}
           numberOfLines={linesIn(height - labelOffset)}
           style={[styles.detail, styles.shadeLabel, { marginTop: labelOffset }]}
         >
@@ -78,7 +78,7 @@ const FreeGap = memo(function FreeGap({
       onPress={() => onBook({ technicianId, startAt: toIso(start) })}
       style={[styles.block, styles.short, styles.gap, blockFrame(top, height)]}
     >
-      <Text {...oneLine} style={styles.detail}>
+      <Text {...plainText} numberOfLines={linesIn(height)} style={styles.detail}>
         {t('schedule.gap', { time })}
       </Text>
     </Touchable>
@@ -100,7 +100,13 @@ export const LaneBody = memo(function LaneBody(props: Props) {
   const { lane, label, left, width, from, to, heldId, nowTop, f, onBook, ...blockProps } = props;
   const isDrawn = (box: Box) => box.top < to && bottomOf(box) > from;
   return (
-    <View role="group" aria-label={label} style={[laneStyles.frame, { left, width }]}>
+    // Containment lets a browser skip other lanes in layout and hit testing. NowLine overhangs 1 px.
+    <View
+      role="group"
+      aria-label={label}
+      className="web:contain-strict web:[overflow-clip-margin:1px]"
+      style={[laneStyles.frame, { left, width }]}
+    >
       {lane.shades.map(
         (shade, index) =>
           isDrawn(shade) && (

@@ -84,8 +84,9 @@ export function Scroller({
       style={{ scrollPaddingTop: HEADER_HEIGHT, scrollPaddingLeft: GUTTER_WIDTH }}
       onScroll={reportViewport}
     >
+      {/* Truncated Text has `overflow: hidden`, which makes every line a scroll container. */}
       <div
-        className="grid w-max"
+        className="grid w-max [&_[role=group]_[dir]]:!overflow-clip"
         style={{ gridTemplate: `${HEADER_HEIGHT}px ${height}px / ${GUTTER_WIDTH}px ${width}px` }}
       >
         <div className="sticky left-0 top-0 z-30 border-b border-grid bg-white" />

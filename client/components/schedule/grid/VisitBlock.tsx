@@ -4,12 +4,18 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { dotted } from '@/components/common/dotted';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { colors, memberColor } from '@/components/common/theme';
+import { colors } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
 import type { Format } from '@/i18n/format';
-import { edgeHeight, isMovable } from '../drag/aim';
+import { isMovable } from '../drag/aim';
 import type { Block } from '../layout/board';
-import { blockFrame, blockStyles as styles, linesIn, oneLine } from './block-styles';
+import {
+  blockFrame,
+  blockStyles as styles,
+  getMemberStyle,
+  linesIn,
+  plainText,
+} from './block-styles';
 
 interface Props extends Block {
   f: Format;
@@ -26,6 +32,10 @@ const MARK_SIZE = 14;
 const NARROW_WIDTH = 200;
 /** From this width, details without a line of their own are appended to the last line. */
 const WIDE_WIDTH = 320;
+
+/** A pseudo-element that exists only on hover. It must stay within `edgeHeight` for a mouse. */
+const RESIZE_HANDLE_CLASSES =
+  'web:hover:after:absolute web:hover:after:inset-x-0 web:hover:after:bottom-0 web:hover:after:h-[min(8px,30%)] web:hover:after:cursor-ns-resize web:hover:after:rounded-b-[inherit] web:hover:after:bg-ink/10';
 
 const statusMarks: Record<VisitStatus, IconName | undefined> = {
   scheduled: undefined,
@@ -89,7 +99,6 @@ function getDetailLines({ visit, caughtBy, height, width, f }: Props) {
 
 export const VisitBlock = memo(function VisitBlock(props: Props) {
   const { id, visit, top, height, track, tracks, caughtBy, f, listed, editable, onOpen } = props;
-  const { strong, tint } = memberColor(props.colorIndex);
   const lines = linesIn(height);
   const marks = marksOf(props);
   const time = f.visitTime(visit);
@@ -110,17 +119,19 @@ export const VisitBlock = memo(function VisitBlock(props: Props) {
       id={id}
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(visit)}
+      className={editable && !listed && isMovable(visit) ? RESIZE_HANDLE_CLASSES : undefined}
       style={[
         styles.block,
         styles.accent,
-        { ...blockFrame(top, height), backgroundColor: tint, borderLeftColor: strong },
-        tracks > 1 && share(track, tracks),
+        getMemberStyle(props.colorIndex),
         lines < 3 && styles.short,
         groundOf(props),
+        blockFrame(top, height),
+        tracks > 1 && share(track, tracks),
       ]}
     >
       <Text
-        {...oneLine}
+        {...plainText}
         style={[
           styles.name,
           marks.length > 0 && { marginRight: marks.length * (MARK_SIZE + 2) },
@@ -130,31 +141,29 @@ export const VisitBlock = memo(function VisitBlock(props: Props) {
       >
         {lines === 1 && (
           <Text
+            cssInterop={false}
             style={[styles.detail, caughtBy && looks.caughtText]}
           >{`${trouble ? `${trouble} ·` : f.time(props.start)} `}</Text>
         )}
         {visit.customerName}
         {lines === 1 && props.width >= WIDE_WIDTH && (
-          <Text style={styles.detail}>{` · ${dotted(visit.serviceType, visit.addressLine)}`}</Text>
+          <Text
+            cssInterop={false}
+            style={styles.detail}
+          >{` · ${dotted(visit.serviceType, visit.addressLine)}`}</Text>
         )}
       </Text>
       {details.map((detail, index) => (
-        <Text key={index} {...oneLine} style={[styles.detail, caughtBy && looks.caughtText]}>
+        <Text key={index} {...plainText} style={[styles.detail, caughtBy && looks.caughtText]}>
           {detail}
         </Text>
       ))}
       {marks.length > 0 && (
-        <View style={[styles.marks, lines > 1 && { top: 5 }]}>
+        <View cssInterop={false} style={[styles.marks, lines > 1 && { top: 5 }]}>
           {marks.map((mark) => (
             <Icon key={mark} name={mark} size={MARK_SIZE} color={caughtBy ? 'conflict' : 'ink'} />
           ))}
         </View>
-      )}
-      {editable && !listed && isMovable(visit) && (
-        <View
-          className="absolute inset-x-0 bottom-0 web:cursor-ns-resize web:hover:bg-ink/10"
-          style={{ height: edgeHeight(height, 'mouse') - 1 }}
-        />
       )}
     </Touchable>
   );

@@ -112,7 +112,7 @@ function getWorkExtent({ lanes, hourHeight, height }: HourBoard) {
   const edges = lanes
     .flatMap(({ blocks, shades }) => [
       ...blocks.filter(({ top }) => top > 0).flatMap((block) => [block.top, bottomOf(block)]),
-      ...shades.flatMap((shade) => [shade.top, bottomOf(shade)]),
+      ...shades.flatMap((shade) => [shade.top + (shade.labelOffset ?? 0), bottomOf(shade)]),
     ])
     .filter((y) => y > 0 && y < height);
   if (edges.length === 0) edges.push(USUAL_START_HOUR * hourHeight);

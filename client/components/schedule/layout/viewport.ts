@@ -1,5 +1,5 @@
 /** The part of the board that is on screen, without the header and the gutter. */
-import { bottomOf, clamp, type Point } from './board';
+import { bottomOf, clamp, type Board, type Point } from './board';
 import type { Place } from './places';
 
 export interface Size {
@@ -14,6 +14,8 @@ export const HEADER_HEIGHT = 64;
 
 const TIGHTEST_LANE = 136;
 const BAND = 160;
+/** In lanes. Every batch costs a repaint, so the sparse lanes of a day mount several at a time. */
+const LANE_OVERSCAN = { hours: { batchSize: 3, margin: 2 }, week: { batchSize: 1, margin: 1 } };
 const EDGE = 40;
 const REVEAL_MARGIN = 48;
 
@@ -24,14 +26,36 @@ export function laneWidthFor(width: number, lanes: number) {
   return width < 600 ? 150 : 176;
 }
 
-/** What is worth drawing. It moves in steps, so that most scroll frames change nothing. */
-export const drawnPart = ({ x, y, width, height }: Viewport, laneWidth: number) => ({
-  firstLane: Math.max(0, Math.floor(x / laneWidth) - 1),
-  lastLane: Math.floor(x / laneWidth) + Math.ceil(width / laneWidth) + 1,
-  top: (Math.floor(y / BAND) - 1) * BAND,
-  bottom: (Math.floor(y / BAND) + 2) * BAND + height,
-});
-export type DrawnPart = ReturnType<typeof drawnPart>;
+/** Inclusive lane indexes, and vertical bounds in pixels. */
+export interface RenderRange {
+  firstLane: number;
+  lastLane: number;
+  top: number;
+  bottom: number;
+}
+
+/** Rounded outwards to whole lanes and bands, so that most scroll frames leave it unchanged. */
+export function getVisibleRange({ x, y, width, height }: Viewport, laneWidth: number): RenderRange {
+  const firstLane = Math.floor(x / laneWidth);
+  const top = Math.floor(y / BAND) * BAND;
+  return {
+    firstLane,
+    lastLane: firstLane + Math.ceil(width / laneWidth),
+    top,
+    bottom: top + BAND + height,
+  };
+}
+
+export function addOverscan(visible: RenderRange, boardKind: Board['kind']): RenderRange {
+  const { batchSize, margin } = LANE_OVERSCAN[boardKind];
+  const offsetInBatch = visible.firstLane % batchSize;
+  return {
+    firstLane: Math.max(0, visible.firstLane - offsetInBatch - margin),
+    lastLane: visible.lastLane - offsetInBatch + batchSize - 1 + margin,
+    top: visible.top - BAND,
+    bottom: visible.bottom + BAND,
+  };
+}
 
 /** The least scrolling that shows a place. */
 export function offsetShowing(view: Viewport, place: Place, laneWidth: number): Point {
