@@ -212,7 +212,7 @@ test('two tabs share one outbox, which outlives a sign-out and is not the next m
   await service(page, 'Ants');
   await expect(shown(second, '2 records')).toBeVisible();
   await second.close();
-  await signOut(page);
+  await signOut(page, '2 records have not reached the office');
   await regainSignal();
 
   await signIn(page, team.admin);
