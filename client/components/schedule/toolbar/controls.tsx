@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
@@ -11,16 +12,18 @@ import type { Period } from '../usePeriod';
 export function DateTitle({ text, onPress }: { text: string; onPress: () => void }) {
   const { t } = useTranslation();
   return (
-    <Touchable
-      aria-label={`${text}, ${t('schedule.goToDate')}`}
-      onPress={onPress}
-      className="min-h-11 max-w-full flex-row items-center self-start rounded-lg"
-    >
-      <Text variant="title" numberOfLines={1} className="shrink">
-        {text}
-      </Text>
-      <Icon name="expand-more" size={24} />
-    </Touchable>
+    <View role="heading">
+      <Touchable
+        aria-label={`${text}, ${t('schedule.goToDate')}`}
+        onPress={onPress}
+        className="min-h-11 max-w-full flex-row items-center self-start rounded-lg"
+      >
+        <Text variant="title" numberOfLines={1} className="shrink">
+          {text}
+        </Text>
+        <Icon name="expand-more" size={24} />
+      </Touchable>
+    </View>
   );
 }
 
