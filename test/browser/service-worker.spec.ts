@@ -41,6 +41,7 @@ test('a new release is offered, and runs once it is accepted', async ({
   open,
   now,
 }, testInfo) => {
+  test.slow(true, 'Starts a second server and runs the Workbox build');
   const copy = testInfo.outputPath('web');
   await cp(webRoot, copy, { recursive: true });
 

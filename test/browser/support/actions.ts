@@ -47,4 +47,7 @@ export async function download(page: Page, button: string) {
 
 /** Waits until the service worker holds the whole app. Needs `serviceWorkers: 'allow'`. */
 export const waitUntilInstalled = (page: Page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', undefined, {
+    // Workbox precaches the files sequentially, which can exceed `actionTimeout` under load.
+    timeout: 90_000,
+  });
