@@ -45,7 +45,7 @@ test('a deletion request is confirmed in a sheet and shown in Settings', async (
 
 test('a switch passes its label to the native view', async () => {
   await openAsAdmin('settings');
-  expect(await find('switch', 'Visit reminders')).toHaveProp(
+  expect(await screen.findByLabelText('Visit reminders')).toHaveProp(
     'accessibilityLabel',
     'Visit reminders',
   );
