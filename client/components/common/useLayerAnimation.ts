@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Animated, PanResponder, Platform } from 'react-native';
+import { AccessibilityInfo, Animated, PanResponder, Platform } from 'react-native';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
 const DURATION_MS = 140;
@@ -19,6 +19,10 @@ export function useLayerAnimation(initialOffset: number, onClose: () => void) {
 
   useEffect(() => {
     animateToRest(translateY);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
+      // `setValue` also stops the running animation.
+      if (isEnabled) translateY.setValue(0);
+    });
     return () => translateY.stopAnimation();
   }, [translateY]);
 
