@@ -59,7 +59,7 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
         placesOf(board, hit.id).map((place, order) => (
           <GhostBlock
             key={hit.id + order}
-            {...{ place, laneWidth, tone, isTopCovered }}
+            {...{ ...place, laneWidth, tone, isTopCovered }}
             title={hit.customerName}
             time={f.visitTime(hit)}
             note={t('schedule.drag.clashes', { customer: title })}
@@ -69,7 +69,7 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
         <GhostBlock
           key={order}
           lifted
-          {...{ place, laneWidth, title, note, tone, isTopCovered }}
+          {...{ ...place, laneWidth, title, note, tone, isTopCovered }}
           time={f.visitTime(placement)}
           colorIndex={board.lanes[place.index]?.member.colorIndex}
         />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Icon } from '@/components/common/Icon';
@@ -6,8 +7,7 @@ import { colors, memberColor } from '@/components/common/theme';
 import { linesIn, oneLine } from '../grid/block-styles';
 import type { Place } from '../layout/places';
 
-interface Props {
-  place: Place;
+interface Props extends Place {
   laneWidth: number;
   title: string;
   time: string;
@@ -26,14 +26,16 @@ const frame = {
   top: 0,
   left: 0,
   pointerEvents: 'none',
-  // A transition runs off the JavaScript thread on every platform.
-  transitionProperty: 'transform',
-  transitionDuration: 70,
   ...Platform.select({ web: { willChange: 'transform' } }),
 } as const;
 
-export function GhostBlock({
-  place,
+/** Runs off the JavaScript thread on every platform. */
+const transition = { transitionProperty: 'transform', transitionDuration: '70ms' } as const;
+
+export const GhostBlock = memo(function GhostBlock({
+  index,
+  top,
+  height,
   laneWidth,
   title,
   time,
@@ -43,7 +45,8 @@ export function GhostBlock({
   lifted,
   isTopCovered,
 }: Props) {
-  const { index, top, height } = place;
+  // Only the lifted block moves, and a plain View is cheaper to mount.
+  const Container = lifted ? Animated.View : View;
   const transform = [{ translateX: index * laneWidth }, { translateY: top }];
   const { strong, tint } = tone
     ? { strong: colors[tone], tint: colors[`${tone}-tint`] }
@@ -69,10 +72,10 @@ export function GhostBlock({
     </View>
   );
   return (
-    <Animated.View
+    <Container
       aria-hidden
       testID={lifted ? 'ghost' : 'in-the-way'}
-      style={[frame, { width: laneWidth, transform }]}
+      style={[frame, lifted && transition, { width: laneWidth, transform }]}
     >
       <View
         className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${aside} ${lines > 2 ? `py-[3px] ${alignment}` : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
@@ -96,6 +99,6 @@ export function GhostBlock({
           {why}
         </View>
       )}
-    </Animated.View>
+    </Container>
   );
-}
+});
