@@ -1,6 +1,6 @@
 import { assertCrewCanGo, claimsTime, type VisitChange } from '@nightjar/domain/schedule/changes';
 import { conflictError, findEndStateConflict } from '@nightjar/domain/schedule/conflicts';
-import { crewOf, spanOf, type Booked, type Placement } from '@nightjar/domain/schedule/diary';
+import { crewOf, holdsTime, spanOf, type Booked, type Placement } from '@nightjar/domain/schedule/diary';
 import { toIso } from '@nightjar/domain/time/dates';
 import { cover } from '@nightjar/domain/time/spans';
 import { sql } from 'kysely';
@@ -56,7 +56,8 @@ export async function checkTimes(
 
   const others = await visitsInTheWay(context, placed);
   const timeOff = puttingBack ? [] : await timeOffDuring(context, cover(placed.map(spanOf)));
-  const conflict = findEndStateConflict<Booked>(others, timeOff, placed);
+  const cancelled = changes.map(({ after }) => after).filter((visit) => !holdsTime(visit));
+  const conflict = findEndStateConflict<Booked>(others, timeOff, [...placed, ...cancelled]);
   if (!conflict) return;
   if (conflict.code === 'time_off') throw conflictError(conflict);
   const visit = await selectVisits(context)
