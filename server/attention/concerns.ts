@@ -9,6 +9,7 @@ export interface Concern {
   /** A visit's, a due date's or a handed record's, by kind. */
   id: string;
   at: string;
+  /** A dismissal stores this value and stops applying when it changes. */
   cause: string;
 }
 
@@ -52,7 +53,8 @@ export function selectConcerns({ db, company, now }: CompanyContext) {
     where company_id = ${company.id} and resolved_at is null
 
     union all
-    select 'missed', id, start_at, '' from visits v
+    select 'missed', id, start_at, concat_ws(' ', extract(epoch from started_at), missed_reason)
+    from visits v
     where company_id = ${company.id} and status = 'missed' and not exists (
       select from visits
       where company_id = v.company_id and rebooked_from_id = v.id and status <> 'cancelled')
