@@ -34,11 +34,7 @@ test('an invite shows a code that can be copied and used, or withdrawn', async (
   expect(member).toMatchObject({ role: 'scheduler', companyId: company.id });
 });
 
-test('an admin changes a member, but not the role of the last admin', async ({
-  page,
-  team,
-  open,
-}) => {
+test('an admin edits a member', async ({ page, team, open }) => {
   await open(team.admin, '/team');
   await button(page, /^Ben Okafor/).click();
   await button(page, 'Edit member').click();
@@ -50,10 +46,13 @@ test('an admin changes a member, but not the role of the last admin', async ({
   expect((await team.api.listMembers({})).items).toContainEqual(
     expect.objectContaining({ id: team.ben.id, role: 'scheduler', takesVisits: false }),
   );
+});
 
-  await page.goto(`/team/${team.admin.id}`);
+test('the last admin cannot be demoted', async ({ page, company, open }) => {
+  await open(company.admin, `/team/${company.admin.id}`);
   await button(page, 'Edit member').click();
-  await radio(page, 'Technician').click();
+  await radio(page, 'Technician').press('Space');
+  await expect(radio(page, 'Technician')).toBeChecked();
   await button(page, 'Save').click();
   await expect(dialog(page, 'Edit member').getByRole('alert')).toContainText(/admin/);
 });
