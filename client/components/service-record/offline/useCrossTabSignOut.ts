@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { onWriteInOtherTab } from '@/services/offline/other-tabs';
-import { tokenStore } from '@/services/token-store';
 import { useAppDispatch } from '@/store/hooks';
 import { sessionEnded } from '@/store/session';
 
-const STORAGE_PREFIX = 'nightjar.';
+const TOKEN_KEY = 'nightjar.token';
 
 /**
  * Ends the session when another browser tab deletes the token. After an offline sign-out no 401
@@ -12,10 +11,11 @@ const STORAGE_PREFIX = 'nightjar.';
  */
 export function useCrossTabSignOut() {
   const dispatch = useAppDispatch();
-  useEffect(() => {
-    async function endSessionIfTokenDeleted() {
-      if (!(await tokenStore.read())) dispatch(sessionEnded('signedOut'));
-    }
-    return onWriteInOtherTab(STORAGE_PREFIX, () => void endSessionIfTokenDeleted());
-  }, [dispatch]);
+  useEffect(
+    () =>
+      onWriteInOtherTab(TOKEN_KEY, (newValue) => {
+        if (newValue === null) dispatch(sessionEnded('signedOut'));
+      }),
+    [dispatch],
+  );
 }
