@@ -4,8 +4,8 @@ import { overlaps } from '@nightjar/domain/time/spans';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { at, createTeam, TODAY } from '../support/company';
-import { commands } from '../support/schedule-commands';
 import { startServer } from '../support/server';
+import { commands } from './schedule-commands';
 
 let server;
 beforeAll(async () => void (server = await startServer()));

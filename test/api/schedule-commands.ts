@@ -3,7 +3,7 @@ import { dateOfVisit, idsOf, slotOf } from '@nightjar/domain/planning/free-time'
 import { crewOf } from '@nightjar/domain/schedule/diary';
 import { addDays } from '@nightjar/domain/time/dates';
 import { expect } from 'vitest';
-import { at, ZONE } from './company';
+import { at, ZONE } from '../support/company';
 
 const OCCURRENCE_COUNT = 4;
 
