@@ -20,8 +20,8 @@ const PAGE = '<!doctype html><title>Nightjar</title>';
 let build, database, db, pool, mail, one, two;
 
 async function write(path, content) {
-  await mkdir(dirname(join(build.folder, path)), { recursive: true });
-  await writeFile(join(build.folder, path), content);
+  await mkdir(dirname(join(build.outputDirectory, path)), { recursive: true });
+  await writeFile(join(build.outputDirectory, path), content);
 }
 const start = (settings = {}) =>
   build.start({ databaseUrl: database.url, settings: { SMTP_URL: mail.url, ...settings } });
@@ -57,7 +57,7 @@ test('a wrong setting stops the start, by name', async () => {
 
 test('the plan command activates a company', async () => {
   const { admin, id } = await createCompany(one);
-  const options = { cwd: build.folder, env: { DATABASE_URL: database.url } };
+  const options = { cwd: build.outputDirectory, env: { DATABASE_URL: database.url } };
   await promisify(execFile)(process.execPath, ['set-plan.js', id, 'active', 'annual'], options);
   expect(await admin.api.getPlan({})).toMatchObject({ subStatus: 'active', planTerm: 'annual' });
 });

@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: ZONE,
     actionTimeout: 30_000,
+    // Disables the sheets' slide animation, during which a click can miss its target.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     // Only tests of opening offline need each new browser to download the whole app.
     serviceWorkers: 'block',

@@ -7,37 +7,38 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { connectApi } from './client';
 
-const ROOT = resolve(import.meta.dirname, '../..');
-const LINES_KEPT = 10_000;
+const REPOSITORY_ROOT = resolve(import.meta.dirname, '../..');
+const MAX_LOG_LINES = 10_000;
 
 interface ProductionOptions {
   databaseUrl: string;
-  /** As in the environment. `SMTP_URL` names a mail server of the caller's. */
+  /** Environment variables. `SMTP_URL` must name a mail server that the caller started. */
   settings: { SMTP_URL: string } & NodeJS.Dict<string>;
-  /** Where it looks for `.env` and `client/dist/web`; by default a folder with neither. */
+  /** The directory in which the server looks for `.env` and `client/dist/web`. */
   cwd?: string;
 }
 
-async function launch(folder: string, { databaseUrl, settings, cwd = folder }: ProductionOptions) {
+async function spawnServer(command: string, args: string[], options: ProductionOptions) {
   const env = {
-    DATABASE_URL: databaseUrl,
+    PATH: process.env.PATH,
+    DATABASE_URL: options.databaseUrl,
     PORT: '0',
     PUBLIC_URL: 'https://nightjar.example.com',
     MAIL_FROM: 'hello@example.com',
-    ...settings,
+    ...options.settings,
   };
-  const child = spawn(process.execPath, [join(folder, 'main.js')], { cwd, env });
+  const child = spawn(command, args, { cwd: options.cwd, env });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
   const log: string[] = [];
-  const origin = await new Promise<string>((listening, failed) => {
+  const origin = await new Promise<string>((resolveOrigin, reject) => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
-        if (log.length < LINES_KEPT) log.push(line);
+        if (log.length < MAX_LOG_LINES) log.push(line);
         const address = /Server listening at ([^"]+)/.exec(line)?.[1];
-        if (address) listening(address);
+        if (address) resolveOrigin(address);
       });
     }
-    void exitCode.then(() => failed(new Error(log.join('\n'))));
+    void exitCode.then(() => reject(new Error(log.join('\n'))));
   });
   return {
     origin,
@@ -52,15 +53,22 @@ async function launch(folder: string, { databaseUrl, settings, cwd = folder }: P
   };
 }
 
-export type ProductionServer = Awaited<ReturnType<typeof launch>>;
+export type ProductionServer = Awaited<ReturnType<typeof spawnServer>>;
 
-/** Builds the server into a folder of its own. Each `start` runs it as `npm start` does. */
+/** Runs `npm start` on the output of an earlier `npm run build`. */
+export const runNpmStart = (options: ProductionOptions) =>
+  spawnServer('npm', ['start'], { cwd: REPOSITORY_ROOT, ...options });
+
+/** Builds only the server, into a temporary directory, which is also the default `cwd`. */
 export async function buildProductionServer() {
-  const folder = join(ROOT, 'server/node_modules/.cache', randomUUID());
-  await promisify(execFile)(process.execPath, [join(ROOT, 'server/build.js'), folder]);
+  const outputDirectory = join(REPOSITORY_ROOT, 'server/node_modules/.cache', randomUUID());
+  const buildScript = join(REPOSITORY_ROOT, 'server/build.js');
+  await promisify(execFile)(process.execPath, [buildScript, outputDirectory]);
+  const entryPoint = join(outputDirectory, 'main.js');
   return {
-    folder,
-    start: (options: ProductionOptions) => launch(folder, options),
-    remove: () => rm(folder, { recursive: true }),
+    outputDirectory,
+    start: (options: ProductionOptions) =>
+      spawnServer(process.execPath, [entryPoint], { cwd: outputDirectory, ...options }),
+    remove: () => rm(outputDirectory, { recursive: true }),
   };
 }

@@ -1,13 +1,21 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell, where installed, uses less CPU than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromium() {
-  const folders = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const found =
     process.env.CHROMIUM_PATH ||
-    NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
+    EXECUTABLE_NAMES.flatMap((name) =>
+      directories.map((directory) => path.join(directory, name)),
+    ).find(existsSync);
   if (!found) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   return found;
 }

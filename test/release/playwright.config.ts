@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import browserConfig from '../browser/playwright.config';
+
+export default defineConfig({ ...browserConfig, globalSetup: undefined });
