@@ -32,8 +32,10 @@ export const limits = {
   operationDays: 90,
   inviteDays: 7,
   resetCodeMinutes: 30,
+  /** Per company. `paid` covers moving the maximum of `moves` and undoing that. */
+  confirmationsPerDay: { trial: 500, paid: 5000 },
   attemptWindowMinutes: 15,
-  /** Within that window. A person is one email address from one source, such as an office. */
+  /** Per `attemptWindowMinutes`. `perPerson` counts one email address from one source. */
   attempts: {
     wrongPassword: { perPerson: 10, perSource: 200, perEmail: 50 },
     wrongCode: { perPerson: 10, perSource: 200, perEmail: 50 },

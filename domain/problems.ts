@@ -64,6 +64,8 @@ export const problems = {
   beforeEarlierRepeat: 'Choose a date after the previous visit of this repeat',
   nothingToUndo: 'The last thing that happened to this visit was not a move',
   notARepeat: 'This visit is not part of a repeat',
+  confirmationLimit:
+    'This would go over your daily limit of customer emails. Save without the email',
   pestNeeded: 'Record at least one pest',
   pestUnnamed: 'Choose a pest or type its name',
   techniqueNeeded: 'Record at least one technique',

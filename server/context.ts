@@ -8,7 +8,7 @@ import type { ApiSettings } from './settings';
 export interface Services extends Database {
   clock: () => number;
   settings: ApiSettings;
-  /** Limits attempts on passwords and codes. */
+  /** Rate-limits attempts on passwords and codes, and outgoing mail. */
   throttle?: Throttle;
 }
 
@@ -22,6 +22,7 @@ export interface PublicContext {
 export interface CompanyContext extends PublicContext {
   company: Company;
   member?: Member;
+  throttle?: Throttle;
 }
 
 /** A signed-in request. For a write, `db` is its transaction. */

@@ -17,9 +17,9 @@ export async function startServer(settings: Settings, webRoot: string) {
   const { db, pool } = connect(settings.DATABASE_URL);
   await migrate(db);
 
-  // Apart, since a write that holds a connection may ask for a count.
-  const counts = connect(settings.DATABASE_URL, { max: 2 }).pool;
-  const services = { db, pool, settings, clock: Date.now, throttle: createThrottle(counts) };
+  // A separate pool: writes call the throttle while holding a connection from `pool`.
+  const throttlePool = connect(settings.DATABASE_URL, { max: 2 }).pool;
+  const services = { db, pool, settings, clock: Date.now, throttle: createThrottle(throttlePool) };
   const app = await buildApp(services, options);
   logRequests(app);
   refusePlainHttp(app, settings);
@@ -39,7 +39,7 @@ export async function startServer(settings: Settings, webRoot: string) {
     const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
     await Promise.all([app.close(), stopJobs()]);
     clearInterval(sweep);
-    await Promise.all([db.destroy(), counts.end()]);
+    await Promise.all([db.destroy(), throttlePool.end()]);
   }
 
   return { log: app.log, stop };

@@ -8,25 +8,29 @@ import { signUp } from './sign-up';
 import type { AttemptKind } from './throttle';
 
 export function authRoutes({ throttle }: Services) {
-  const limited =
-    <Input extends { email: string }, Answer>(
+  const limitAttempts =
+    <Input extends { email: string }, Output>(
       kind: AttemptKind,
-      action: (context: VisitorContext, input: Input) => Promise<Answer>,
+      action: (context: VisitorContext, input: Input) => Promise<Output>,
     ) =>
     async (context: VisitorContext, input: Input) => {
-      const forgive = await throttle?.({ kind, source: context.ip, email: input.email });
-      const answer = await action(context, input);
-      // A guess is counted before it is judged, or many sent at once would all get through.
-      if (kind === 'wrongPassword' || kind === 'wrongCode') await forgive?.();
-      return answer;
+      const revertCount = await throttle?.countAttempt({
+        kind,
+        source: context.ip,
+        email: input.email,
+      });
+      const output = await action(context, input);
+      // Counted before `action` and reverted on success, so concurrent guesses cannot all pass.
+      if (kind === 'wrongPassword' || kind === 'wrongCode') await revertCount?.();
+      return output;
     };
 
   return {
-    signUp: limited('signUp', signUp),
-    signIn: limited('wrongPassword', signIn),
-    acceptInvite: limited('wrongCode', acceptInvite),
-    forgotPassword: limited('resetMail', forgotPassword),
-    resetPassword: limited('wrongCode', resetPassword),
+    signUp: limitAttempts('signUp', signUp),
+    signIn: limitAttempts('wrongPassword', signIn),
+    acceptInvite: limitAttempts('wrongCode', acceptInvite),
+    forgotPassword: limitAttempts('resetMail', forgotPassword),
+    resetPassword: limitAttempts('wrongCode', resetPassword),
     signOut,
     registerDevice,
   } satisfies Routes;

@@ -1,4 +1,7 @@
 import { limits } from '@nightjar/domain/limits';
+import type { Company } from '@nightjar/domain/model/company';
+import { problems } from '@nightjar/domain/problems';
+import { DAY, MINUTE } from '@nightjar/domain/time/dates';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateLimited } from '../http/errors';
@@ -8,44 +11,64 @@ export type AttemptKind = keyof typeof limits.attempts;
 
 interface Attempt {
   kind: AttemptKind;
-  /** The network address, or for an invite the company. */
+  /** The client's IP address, or the company id for `inviteMail`. */
   source: string;
   email: string;
 }
 
-/** Counts an attempt or throws `rate_limited`. Returns a way to take it off the count again. */
-export type Throttle = (attempt: Attempt) => Promise<() => Promise<unknown>>;
+export interface Throttle {
+  /** Counts `attempt` or throws `rate_limited`. Returns a function that reverts the count. */
+  countAttempt(attempt: Attempt): Promise<() => Promise<unknown>>;
+  /** Counts `mailCount` customer confirmations, or counts none and throws `rate_limited`. */
+  countConfirmations(company: Pick<Company, 'id' | 'subStatus'>, mailCount: number): Promise<void>;
+}
 
 /** Keeps the counts in PostgreSQL, so that they hold across servers and restarts. */
 export function createThrottle(pool: pg.Pool): Throttle {
-  const counter = (points: number) =>
+  const createLimiter = (points: number, windowMs: number) =>
     new RateLimiterPostgres({
       storeClient: pool,
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
       clearExpiredByTimeout: false,
-      duration: limits.attemptWindowMinutes * 60,
+      duration: windowMs / 1000,
       points,
     });
 
-  return async ({ kind, source, email }) => {
-    const { perPerson, perSource, perEmail } = limits.attempts[kind];
-    // Narrowest first, stopping at a refusal: one person who keeps on trying uses up neither the
-    // allowance of their office's address nor that of the account's owner elsewhere.
-    const counts = [
-      { points: perPerson, of: { source, email } },
-      { points: perSource, of: { source } },
-      { points: perEmail, of: { email } },
-    ].map(({ points, of }) => ({
-      limiter: counter(points),
-      key: sha256(JSON.stringify([kind, of])).toString('base64url'),
-    }));
-    for (const { limiter, key } of counts) {
-      await limiter.consume(key).catch((refusal: unknown) => {
-        throw refusal instanceof RateLimiterRes ? new RateLimited(refusal.msBeforeNext) : refusal;
-      });
-    }
-    return () => Promise.all(counts.map(({ limiter, key }) => limiter.reward(key)));
+  return {
+    async countAttempt({ kind, source, email }) {
+      const { perPerson, perSource, perEmail } = limits.attempts[kind];
+      // Narrowest scope first: an attempt rejected by `perPerson` consumes neither wider limit.
+      const counters = [
+        { points: perPerson, scope: { source, email } },
+        { points: perSource, scope: { source } },
+        { points: perEmail, scope: { email } },
+      ].map(({ points, scope }) => ({
+        limiter: createLimiter(points, limits.attemptWindowMinutes * MINUTE),
+        key: sha256(JSON.stringify([kind, scope])).toString('base64url'),
+      }));
+      for (const { limiter, key } of counters) {
+        await limiter.consume(key).catch((error: unknown) => {
+          throw error instanceof RateLimiterRes ? new RateLimited(error.msBeforeNext) : error;
+        });
+      }
+      return () => Promise.all(counters.map(({ limiter, key }) => limiter.reward(key)));
+    },
+
+    async countConfirmations({ id, subStatus }, mailCount) {
+      const { trial, paid } = limits.confirmationsPerDay;
+      const limiter = createLimiter(subStatus === 'trialing' ? trial : paid, DAY);
+      const key = `confirmations:${id}`;
+      try {
+        await limiter.consume(key, mailCount);
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        // `consume` adds the points even when it rejects, which would block a smaller batch.
+        await limiter.reward(key, mailCount);
+        const message = problems.confirmationLimit;
+        throw new RateLimited(error.msBeforeNext, message, { notifyCustomer: message });
+      }
+    },
   };
 }

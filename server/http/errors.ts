@@ -6,8 +6,12 @@ import { ZodError } from 'zod';
 export class RateLimited extends ApiError {
   readonly retryAfterSeconds: number;
 
-  constructor(waitMs: number) {
-    super('rate_limited', 'Too many attempts. Wait a few minutes and try again');
+  constructor(
+    waitMs: number,
+    message = 'Too many attempts. Wait a few minutes and try again',
+    fields?: Record<string, string>,
+  ) {
+    super('rate_limited', message, { fields });
     this.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
   }
 }

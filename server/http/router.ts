@@ -59,7 +59,8 @@ function runWrite(context: Context, name: CallName, action: AnyAction, input: ob
 }
 
 /** Serves each call: session, role and plan first, then the input's check, then its action. */
-export function serveRoutes(api: FastifyInstance, { db, clock }: Services, routes: Routes) {
+export function serveRoutes(api: FastifyInstance, services: Services, routes: Routes) {
+  const { db, clock, throttle } = services;
   const signedIn = new WeakMap<FastifyRequest, Context>();
 
   for (const [name, action] of Object.entries(routes) as [CallName, AnyAction][]) {
@@ -76,7 +77,7 @@ export function serveRoutes(api: FastifyInstance, { db, clock }: Services, route
           memberId: context.member.id,
         });
         assertMayCall(context, call);
-        signedIn.set(request, context);
+        signedIn.set(request, { ...context, throttle });
       },
       async handler(request, reply) {
         const input = inputOf(call, request);

@@ -78,12 +78,17 @@ export async function notifyOfChanges(
     due.some((reminder) => reminder.memberId === memberId && reminder.visitId === visit.id);
   const news = findNews(savedChanges, now, company.timeZone).filter((item) => !knowsAlready(item));
 
+  const confirmationMails = notifyCustomer ? await confirmations(context, savedChanges) : [];
+  if (confirmationMails.length > 0) {
+    await context.throttle?.countConfirmations(company, confirmationMails.length);
+  }
+
   await store(context, reminders.dropped, added, [
     ...due.map((reminder): NewMessage => ({
       ...reminderMessage(company, visitOf(reminder.visitId), reminder),
       kind: 'announcement',
     })),
     ...notices(context, news),
-    ...(notifyCustomer ? await confirmations(context, savedChanges) : []),
+    ...confirmationMails,
   ]);
 }

@@ -14,7 +14,11 @@ export const teamRoutes = ({ settings, throttle }: Services) =>
     listInvites,
     revokeInvite,
     async createInvite(context, input) {
-      await throttle?.({ kind: 'inviteMail', source: context.company.id, email: input.email });
+      await throttle?.countAttempt({
+        kind: 'inviteMail',
+        source: context.company.id,
+        email: input.email,
+      });
       const invite = await createInvite(context, input);
       await mailInvite(context, invite, settings.PUBLIC_URL);
       return invite;
