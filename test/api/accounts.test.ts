@@ -4,7 +4,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { refusal } from '../support/client';
 import { at, createCompany, PASSWORD } from '../support/company';
 import { startServer } from '../support/server';
-import { tableChecksums } from '../support/tables';
+import { getTableChecksums } from '../support/tables';
 
 let server, company, admin, visitor;
 beforeAll(async () => void (server = await startServer()));
@@ -93,7 +93,7 @@ describe('signing up and in', () => {
     await phone.registerDevice({ token: 'a phone', platform: 'ios' });
     await phone.signOut({});
     expect((await refusal(phone.getMe({}))).status).toBe(401);
-    expect((await tableChecksums(server, company.id)).devices).toBeNull();
+    expect((await getTableChecksums(server, company.id)).devices).toBeNull();
     expect((await admin.api.getMe({})).member.id).toBe(admin.id);
   });
 
@@ -111,7 +111,7 @@ describe('signing up and in', () => {
     await company.addCustomer('Maria Test', { operationId: 'once' });
     await visitor.forgotPassword({ email: admin.member.email });
     const kept = async () => {
-      const sums = await tableChecksums(server, company.id);
+      const sums = await getTableChecksums(server, company.id);
       return ['reset_codes', 'invites', 'sessions', 'operations'].filter((table) => sums[table]);
     };
     expect(await kept()).toHaveLength(4);

@@ -3,17 +3,17 @@ import { API_PREFIX, pathIds, takesBody, toRequest } from '@nightjar/domain/api/
 import { limits } from '@nightjar/domain/limits';
 import { toCursor } from '@nightjar/server/db/pages';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createBusyCompany } from '../support/busy-company';
+import { createPopulatedCompany } from '../support/populated-company';
 import { send } from '../support/client';
 import { getValue, listInputFields, replaceValue } from '../support/input-fields';
 import { getSampleInput } from '../support/sample-inputs';
 import { startServer } from '../support/server';
-import { failCommits, tableChecksums } from '../support/tables';
+import { failCommits, getTableChecksums } from '../support/tables';
 
 let server, company;
 beforeAll(async () => {
   server = await startServer();
-  company = await createBusyCompany(server);
+  company = await createPopulatedCompany(server);
 });
 afterAll(() => server.stop());
 
@@ -67,7 +67,7 @@ describe('an invalid value gets a 400 that names its field, and nothing is store
 
   test.each(callsWithInput)('%s', async (name, call) => {
     const sample = getSampleInput(company, name);
-    const checksumsBefore = await tableChecksums(server);
+    const checksumsBefore = await getTableChecksums(server);
     const failures = [];
     for (const field of listInputFields(call)) {
       for (const value of listInvalidValues(call, field, sample)) {
@@ -78,7 +78,7 @@ describe('an invalid value gets a 400 that names its field, and nothing is store
       }
     }
     expect(failures).toEqual([]);
-    expect(await tableChecksums(server)).toEqual(checksumsBefore);
+    expect(await getTableChecksums(server)).toEqual(checksumsBefore);
   });
 });
 

@@ -1,9 +1,9 @@
 import { problems } from '@nightjar/domain/problems';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { weeklyPlan } from '../support/busy-company';
+import { buildWeeklySeries } from '../support/populated-company';
 import { refusal } from '../support/client';
 import { at, createTeam } from '../support/company';
-import { carryOut } from '../support/carry-out';
+import { startAndCompleteVisit } from '../support/service-record';
 import { startServer } from '../support/server';
 
 let server, team;
@@ -121,7 +121,7 @@ describe('a customer', () => {
       team.book('09:00', { startAt: at('09:00', date), technicianId });
     await on('2027-03-01', team.ben);
     await on('2027-04-01', team.ben);
-    const last = await carryOut(team.api, await on('2027-05-03', team.ana));
+    const last = await startAndCompleteVisit(team.api, await on('2027-05-03', team.ana));
     await team.api.cancelVisit(await on('2027-06-01', team.ana));
     const nextVisit = await on('2027-07-01', team.admin);
     expect(await team.api.getCustomer({ id })).toMatchObject({
@@ -141,7 +141,7 @@ describe('a customer', () => {
 
   test('has a history that pages back, and coming visits that page ahead', async () => {
     const plan = {
-      ...weeklyPlan(team, '09:00'),
+      ...buildWeeklySeries(team, '09:00'),
       startDate: '2027-04-16',
       rule: 'FREQ=DAILY;COUNT=120',
     };
@@ -170,7 +170,7 @@ describe('a customer', () => {
   test('can have future visits cancelled and repeats ended on being archived', async () => {
     await team.book('05:00');
     await team.book('09:00');
-    await team.api.createSeries({ ...weeklyPlan(team, '09:00'), rule: 'FREQ=MONTHLY' });
+    await team.api.createSeries({ ...buildWeeklySeries(team, '09:00'), rule: 'FREQ=MONTHLY' });
     await team.api.deleteCustomer({ id, cancelFuture: true });
     const { items } = await team.api.listVisits({ customerId: id });
     expect(items.filter(({ status }) => status !== 'cancelled')).toMatchObject([

@@ -1,10 +1,10 @@
 import { purgeCompanies } from '@nightjar/server/company/purge';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { createBusyCompany } from '../support/busy-company';
+import { createPopulatedCompany } from '../support/populated-company';
 import { refusal } from '../support/client';
 import { at, createCompany, PASSWORD } from '../support/company';
 import { startServer } from '../support/server';
-import { tableChecksums } from '../support/tables';
+import { getTableChecksums } from '../support/tables';
 
 let server;
 beforeAll(async () => void (server = await startServer()));
@@ -22,21 +22,26 @@ async function fillEveryTable(company) {
 }
 
 const tablesWithout = async ({ id }) =>
-  Object.entries(await tableChecksums(server, id)).flatMap(([table, sum]) => (sum ? [] : [table]));
+  Object.entries(await getTableChecksums(server, id)).flatMap(([table, sum]) =>
+    sum ? [] : [table],
+  );
 
 test('the purge empties every table of the company, and touches no other', async () => {
-  const [leaving, staying] = [await createBusyCompany(server), await createBusyCompany(server)];
+  const [leaving, staying] = [
+    await createPopulatedCompany(server),
+    await createPopulatedCompany(server),
+  ];
   await leaving.api.requestDeletion({});
   await server.setClock(at('07:00'));
   await staying.api.requestDeletion({});
   for (const company of [leaving, staying]) await fillEveryTable(company);
   expect(await tablesWithout(leaving), 'tables that this test does not fill').toEqual([]);
-  const before = await tableChecksums(server, staying.id);
+  const before = await getTableChecksums(server, staying.id);
 
   const purge = () => purgeCompanies({ db: server.db, now: Date.parse(at('06:00', IN_30_DAYS)) });
   await Promise.all([purge(), purge()]);
   expect((await tablesWithout(leaving)).sort()).toEqual(Object.keys(before).sort());
-  expect(await tableChecksums(server, staying.id)).toEqual(before);
+  expect(await getTableChecksums(server, staying.id)).toEqual(before);
 });
 
 test('a company goes 30 days after it first asked, and its addresses are free again', async () => {

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { DEMO_PASSWORD, demoLogins } from '@nightjar/dev/server/demo/logins';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { weeklyPlan } from '../support/busy-company';
+import { buildWeeklySeries } from '../support/populated-company';
 import { connectApi, refusal } from '../support/client';
 import { createTeam } from '../support/company';
 import { createDatabase } from '../support/database';
@@ -51,7 +51,7 @@ describe('npm run dev:server, on a database that does not exist yet,', () => {
   test('returns a stored date unchanged under TZ=Europe/Berlin', async () => {
     const startDate = `${new Date().getFullYear() + 1}-06-29`;
     const team = await createTeam(server);
-    const { id } = await team.api.createSeries({ ...weeklyPlan(team, '09:00'), startDate });
+    const { id } = await team.api.createSeries({ ...buildWeeklySeries(team, '09:00'), startDate });
     expect((await team.api.getSeries({ id })).startDate).toBe(startDate);
   });
 

@@ -5,14 +5,14 @@ import { exportCalls } from '@nightjar/domain/api/owner';
 import { limits } from '@nightjar/domain/limits';
 import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createBusyCompany } from '../support/busy-company';
+import { createPopulatedCompany } from '../support/populated-company';
 import { createCompany } from '../support/company';
 import { startServer } from '../support/server';
 
 let server, company;
 beforeAll(async () => {
   server = await startServer();
-  company = await createBusyCompany(server);
+  company = await createPopulatedCompany(server);
 });
 afterAll(() => server.stop());
 

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { at, createTeam, TODAY } from '../support/company';
-import { carryOut, named } from '../support/carry-out';
+import { startAndCompleteVisit, findByName } from '../support/service-record';
 import { startServer } from '../support/server';
 
 let server, team;
@@ -10,7 +10,7 @@ afterAll(() => server.stop());
 beforeEach(async () => void (team = await createTeam(server)));
 
 const complete = async (clock, record, booking) =>
-  carryOut(team.api, await team.book(clock, booking), record);
+  startAndCompleteVisit(team.api, await team.book(clock, booking), record);
 const lastWeek = () => team.api.getReport({ from: '2027-06-09', to: TODAY });
 
 test('check 9: a waived visit is counted, but is not in revenue or the average', async () => {
@@ -65,7 +65,7 @@ test("a visit counts on the company's day of its start, also when the clocks cha
 
 test('products add up within a kind of measure, and pests under their present name', async () => {
   const { id: productId } = await team.api.createProduct({ name: 'Spray', unit: 'l' });
-  const { id: pestId } = named(await team.api.listPests({}), 'Ant');
+  const { id: pestId } = findByName(await team.api.listPests({}), 'Ant');
   const use = (quantity, unit) => ({ productId, quantity, unit });
   await complete('09:00', { pests: [{ pestId }], products: [use(0.1, 'l'), use(20, 'g')] });
   await team.api.updatePest({ id: pestId, name: 'Black ant' });

@@ -1,12 +1,12 @@
 import { calls } from '@nightjar/domain/api/calls';
 import { isRead, successStatus, toRequest } from '@nightjar/domain/api/define';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createBusyCompany } from '../support/busy-company';
+import { createPopulatedCompany } from '../support/populated-company';
 import { send } from '../support/client';
 import { getValue, listInputFields, replaceValue } from '../support/input-fields';
 import { getSampleInput } from '../support/sample-inputs';
 import { startServer } from '../support/server';
-import { tableChecksums } from '../support/tables';
+import { getTableChecksums } from '../support/tables';
 
 const splitNames = (text) => text.trim().split(/\s+/);
 
@@ -76,7 +76,7 @@ test.each([
   ['a scheduler', 'scheduler', adminCalls],
   ['a technician', 'ana', [...adminCalls, ...officeCalls]],
 ])('%s can make the calls of their role and no other', async (_role, memberKey, forbiddenCalls) => {
-  const company = await createBusyCompany(server);
+  const company = await createPopulatedCompany(server);
   await expectResponses(
     company,
     company[memberKey].token,
@@ -85,7 +85,7 @@ test.each([
 });
 
 test('an expired company can make every read and only the exempt writes', async () => {
-  const company = await createBusyCompany(server);
+  const company = await createPopulatedCompany(server);
   await server.pool.query('update companies set trial_ends_at = created_at where id = $1', [
     company.id,
   ]);
@@ -100,8 +100,8 @@ test('an expired company can make every read and only the exempt writes', async 
 describe('without access', () => {
   let company, otherCompany, unassignedTechnician;
   beforeAll(async () => {
-    company = await createBusyCompany(server);
-    otherCompany = await createBusyCompany(server);
+    company = await createPopulatedCompany(server);
+    otherCompany = await createPopulatedCompany(server);
     unassignedTechnician = await company.addMember('Cy New');
     await company.api.updateMember({ id: company.scheduler.id, active: false });
   });
@@ -111,13 +111,13 @@ describe('without access', () => {
     ['an unknown token', () => 'unknown'],
     ["a deactivated member's token", () => company.scheduler.token],
   ])('%s gets 401 from every call and changes nothing', async (_title, getToken) => {
-    const checksumsBefore = await tableChecksums(server);
+    const checksumsBefore = await getTableChecksums(server);
     await expectResponses(company, getToken(), () => '401 unauthenticated');
-    expect(await tableChecksums(server)).toEqual(checksumsBefore);
+    expect(await getTableChecksums(server)).toEqual(checksumsBefore);
   });
 
   test("another company's id is not found, in any field of any call", async () => {
-    const checksumsBefore = await tableChecksums(server);
+    const checksumsBefore = await getTableChecksums(server);
     const failures = [];
     for (const name of sessionCalls) {
       for (const { path } of listIdFields(name)) {
@@ -131,7 +131,7 @@ describe('without access', () => {
       }
     }
     expect(failures).toEqual([]);
-    expect(await tableChecksums(server)).toEqual(checksumsBefore);
+    expect(await getTableChecksums(server)).toEqual(checksumsBefore);
   });
 
   test("a technician cannot reach a colleague's records by id", async () => {
@@ -151,9 +151,9 @@ describe('without access', () => {
   );
 
   test("no call returns or changes another company's rows", async () => {
-    const caller = await createBusyCompany(server);
+    const caller = await createPopulatedCompany(server);
     const foreignIds = new Set(extractIds(otherCompany));
-    const checksumsBefore = await tableChecksums(server, otherCompany.id);
+    const checksumsBefore = await getTableChecksums(server, otherCompany.id);
     for (const name of sessionCalls) {
       const output = await caller.api[name](getSampleInput(caller, name));
       expect(
@@ -161,6 +161,6 @@ describe('without access', () => {
         name,
       ).toEqual([]);
     }
-    expect(await tableChecksums(server, otherCompany.id)).toEqual(checksumsBefore);
+    expect(await getTableChecksums(server, otherCompany.id)).toEqual(checksumsBefore);
   });
 });

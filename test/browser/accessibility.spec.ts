@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { carryOut } from '../support/carry-out';
+import { startAndCompleteVisit } from '../support/service-record';
 import { at, type Team } from '../support/company';
 import { expect, test } from './fixtures';
 import { button, dialog } from './support/locators';
@@ -40,7 +40,7 @@ const getMemberPaths = ({ customerId = '', memberId = '', visitId = '' } = {}) =
 
 /** Creates a completed, a started, a scheduled and a conflicting visit, so no screen is empty. */
 async function seedVisits({ api, ana, ben, customer, book }: Team) {
-  await carryOut(api, await book('06:00'));
+  await startAndCompleteVisit(api, await book('06:00'));
   const { id, version } = await book('08:00');
   await api.startVisit({ id, version });
   await book('11:00');

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { carryOut } from '../support/carry-out';
+import { startAndCompleteVisit } from '../support/service-record';
 import { fillIn, find, press, setUpPhone } from './support/app';
 import { openLink } from './support/system';
 
@@ -30,8 +30,8 @@ test('saving a new customer opens their details', async () => {
 
 test('the report shows the revenue of completed visits', async () => {
   const { api, book } = phone.team;
-  await carryOut(api, await book('06:00'), { priceCents: 10_000 });
-  await carryOut(api, await book('07:00'), { priceCents: 20_000 });
+  await startAndCompleteVisit(api, await book('06:00'), { priceCents: 10_000 });
+  await startAndCompleteVisit(api, await book('07:00'), { priceCents: 20_000 });
   await openAsAdmin('reports');
   expect(await screen.findByText('$300.00')).toBeOnTheScreen();
 });

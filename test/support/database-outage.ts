@@ -1,17 +1,16 @@
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import pg from 'pg';
-import { onLoopback } from './loopback';
+import { listenOnLoopback } from './loopback';
 
 /**
- * Another address for a test's database, which can be taken away without disturbing other tests.
- * Going down does to its users what a restart does: their sessions are ended by PostgreSQL, and
- * new connections are refused.
+ * Starts a TCP proxy to `databaseUrl`. `down` simulates a PostgreSQL restart for that database
+ * only: it terminates the open sessions and refuses new connections.
  */
 export async function startDatabaseProxy(databaseUrl: string) {
   const { host, port, user = '', password, database } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
-  const proxy = await onLoopback(
+  const proxy = await listenOnLoopback(
     createServer({ noDelay: true }, (socket) =>
       pipeline(socket, connect(target).setNoDelay(), socket, () => undefined),
     ),

@@ -1,5 +1,5 @@
 import type { Visit } from '@nightjar/domain/model/visit';
-import { plainRecord } from './carry-out';
+import { buildMinimalRecord } from './service-record';
 import type { Team } from './company';
 
 export const ref = ({ id, version }: Pick<Visit, 'id' | 'version'>) => ({ id, version });
@@ -13,7 +13,7 @@ export async function createRecord({ api }: Pick<Team, 'api'>) {
     unit: 'g',
   });
   return {
-    ...(await plainRecord(api)),
+    ...(await buildMinimalRecord(api)),
     products: [{ productId: gel.id, quantity: 20, unit: gel.unit, area: 'Kitchen' }],
   };
 }

@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { onLoopback } from './loopback';
+import { listenOnLoopback } from './loopback';
 
 /** A real SMTP server that keeps what it receives, and knows no mailbox named "unknown". */
 export async function startMailServer() {
@@ -19,7 +19,7 @@ export async function startMailServer() {
       done();
     },
   });
-  const { host, ...controls } = await onLoopback(smtp.server);
+  const { host, ...controls } = await listenOnLoopback(smtp.server);
   return { url: `smtp://${host}`, received, ...controls };
 }
 
@@ -42,6 +42,6 @@ export async function startRelay() {
     response.writeHead(answer.status, { connection: 'close' });
     response.end(JSON.stringify({ success: 'ok', counts: tokens.length, logs }));
   });
-  const { host, ...controls } = await onLoopback(server);
+  const { host, ...controls } = await listenOnLoopback(server);
   return { url: `http://${host}`, received, answer, ...controls };
 }

@@ -1,5 +1,5 @@
 import type { CallName, Input } from '@nightjar/domain/api/calls';
-import { weeklyPlan, type BusyCompany } from './busy-company';
+import { buildWeeklySeries, type PopulatedCompany } from './populated-company';
 import { at, PASSWORD, TODAY, ZONE } from './company';
 import { ref } from './gel-record';
 
@@ -7,12 +7,12 @@ type Samples = { [Name in CallName]?: Input<Name> };
 
 const pickId = ({ id }: { id: string }) => ({ id });
 
-const buildAccountSamples = ({ admin, ana, ben, invite, timeOff }: BusyCompany): Samples => {
-  const newcomer = { name: 'Nia New', password: PASSWORD };
+const buildAccountSamples = ({ admin, ana, ben, invite, timeOff }: PopulatedCompany): Samples => {
+  const newUser = { name: 'Nia New', password: PASSWORD };
   return {
-    signUp: { ...newcomer, email: `own.${invite.email}`, companyName: 'Beta', timeZone: ZONE },
+    signUp: { ...newUser, email: `own.${invite.email}`, companyName: 'Beta', timeZone: ZONE },
     signIn: { email: admin.member.email, password: PASSWORD },
-    acceptInvite: { ...newcomer, code: invite.code, email: invite.email },
+    acceptInvite: { ...newUser, code: invite.code, email: invite.email },
     forgotPassword: { email: ben.member.email },
     resetPassword: { email: ben.member.email, code: 'ABCD2345', password: PASSWORD },
     updateMe: { digestEnabled: false },
@@ -32,20 +32,25 @@ const buildAccountSamples = ({ admin, ana, ben, invite, timeOff }: BusyCompany):
 const buildCustomerSamples = ({
   customer,
   site,
-  spareCustomer,
-  spareSite,
-}: BusyCompany): Samples => ({
+  unusedCustomer,
+  unusedSite,
+}: PopulatedCompany): Samples => ({
   createCustomer: { name: 'Corner Deli', lat: 40.7, lng: -74 },
   getCustomer: pickId(customer),
   updateCustomer: { id: customer.id, lat: 40.7, lng: -74 },
-  deleteCustomer: pickId(spareCustomer),
+  deleteCustomer: pickId(unusedCustomer),
   listCustomerHistory: pickId(customer),
   createSite: { customerId: customer.id, label: 'Annex' },
   updateSite: { id: site.id, city: 'Alder' },
-  deleteSite: pickId(spareSite),
+  deleteSite: pickId(unusedSite),
 });
 
-const buildCatalogSamples = ({ pest, technique, product, serviceType }: BusyCompany): Samples => ({
+const buildCatalogSamples = ({
+  pest,
+  technique,
+  product,
+  serviceType,
+}: PopulatedCompany): Samples => ({
   createPest: { name: 'Earwig' },
   updatePest: { id: pest.id, name: 'Black ant' },
   deletePest: pickId(pest),
@@ -60,9 +65,16 @@ const buildCatalogSamples = ({ pest, technique, product, serviceType }: BusyComp
   deleteServiceType: pickId(serviceType),
 });
 
-function buildVisitSamples({ ana, ben, customer, site, visits, record }: BusyCompany): Samples {
+function buildVisitSamples({
+  ana,
+  ben,
+  customer,
+  site,
+  visits,
+  record,
+}: PopulatedCompany): Samples {
   const crew = { technicianId: ana.id, helperIds: [ben.id] };
-  const place = { customerId: customer.id, siteId: site.id };
+  const location = { customerId: customer.id, siteId: site.id };
   const time = { startAt: at('19:00'), durationMin: 30 };
   return {
     listVisits: { technicianId: ana.id, customerId: customer.id },
@@ -70,12 +82,12 @@ function buildVisitSamples({ ana, ben, customer, site, visits, record }: BusyCom
     listVisitEvents: pickId(visits.completed),
     createVisit: {
       ...crew,
-      ...place,
+      ...location,
       ...time,
       serviceType: 'Ants',
       rebookedFromId: visits.toRebook.id,
     },
-    updateVisit: { ...ref(visits.toEdit), ...crew, ...place },
+    updateVisit: { ...ref(visits.toEdit), ...crew, ...location },
     cancelVisit: ref(visits.toCancel),
     restoreVisit: ref(visits.cancelled),
     moveVisits: { moves: [{ ...ref(visits.toMove), ...crew }] },
@@ -87,10 +99,10 @@ function buildVisitSamples({ ana, ben, customer, site, visits, record }: BusyCom
   };
 }
 
-function buildPlanningSamples(company: BusyCompany): Samples {
-  const { ana, ben, customer, site, visits, repeats, unplaced, handed } = company;
+function buildPlanningSamples(company: PopulatedCompany): Samples {
+  const { ana, ben, customer, site, visits, repeats, unplaced, handedRecord } = company;
   const crew = { technicianId: ben.id, helperIds: [ana.id] };
-  const plan = { ...weeklyPlan(company, '13:00'), ...crew, siteId: site.id };
+  const plan = { ...buildWeeklySeries(company, '13:00'), ...crew, siteId: site.id };
   const buildFixes = (clock: string) => [
     { date: '2027-06-30', startAt: at(clock, '2027-07-01'), ...crew },
   ];
@@ -126,12 +138,12 @@ function buildPlanningSamples(company: BusyCompany): Samples {
     dismissAttention: { id: visits.toDismiss.id, kind: 'missed' },
     restoreAttention: { id: visits.dismissed.id, kind: 'missed' },
     placeRepeat: { id: unplaced.id, ...crew, startAt: at('16:00', '2027-06-16') },
-    applyHandedRecord: { id: handed.id, version: visits.shared.version },
+    applyHandedRecord: { id: handedRecord.id, version: visits.shared.version },
   };
 }
 
 /** A valid input for the call `name`. Each sample stays valid after the others have been sent. */
-export function getSampleInput(company: BusyCompany, name: CallName) {
+export function getSampleInput(company: PopulatedCompany, name: CallName) {
   const samples: Samples = {
     ...buildAccountSamples(company),
     ...buildCustomerSamples(company),

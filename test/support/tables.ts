@@ -1,6 +1,6 @@
 import type { Database } from '@nightjar/server/db/connect';
 
-/** Every table of ours, from the database's own catalog, so that a new one cannot be missed. */
+/** Reads the application's tables from `pg_tables`, so that new tables are included. */
 async function listTableNames({ pool }: Database) {
   const { rows } = await pool.query<{ tablename: string }>(`
     select tablename from pg_tables
@@ -8,8 +8,8 @@ async function listTableNames({ pool }: Database) {
   return rows.map(({ tablename }) => tablename);
 }
 
-/** A checksum of the rows in each table, of one company or of all; null where there are none. */
-export async function tableChecksums(database: Database, companyId?: string) {
+/** Maps each table to the MD5 of its rows, or null if it has none. `companyId` filters the rows. */
+export async function getTableChecksums(database: Database, companyId?: string) {
   const parts = (await listTableNames(database)).map(
     (table) => `
       select '${table}' as name, md5(string_agg(t::text, '' order by t::text)) from ${table} t
