@@ -37,7 +37,8 @@ export const planningCalls = defineCalls({
     output: listOf(proposedMove),
   },
   undoMoves: {
-    summary: 'Take back the last change to each visit, all or none, also if time off had caught it',
+    summary:
+      'Atomically revert the last change to each visit, even to a time that overlaps time off',
     ...write,
     path: '/visits/moves/undo',
     input: undoRequest,

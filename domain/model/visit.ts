@@ -76,7 +76,7 @@ export const notifyCustomer = z.boolean().optional().describe('Confirm to the cu
 
 export const newVisit = visitFields.extend({
   helperIds: allowOmitted(helperIds),
-  rebookedFromId: allowOmitted(id).describe('The missed visit that this one makes up for'),
+  rebookedFromId: allowOmitted(id).describe('The missed visit that this one replaces'),
   notifyCustomer,
   operationId,
 });

@@ -2,8 +2,8 @@
 import { findEndStateConflict } from '../schedule/conflicts';
 import { crewOf, spanOf, type Booked, type Diary, type Placement } from '../schedule/diary';
 import { addDays, datesBetween, toIso } from '../time/dates';
-import { dateOfVisit, idsOf, isOpen, nearestStarts, type Team } from './free-time';
-import { freeColleagues } from './substitutes';
+import { dateOfVisit, idsOf, isOpen, findNearestStarts, type Team } from './free-time';
+import { listFreeColleagues } from './substitutes';
 
 export interface Alternative {
   kind: 'after' | 'before' | 'same_time' | 'same_day' | 'other_day';
@@ -19,7 +19,7 @@ function findSameDayAlternatives(team: Team, placement: Placement): Alternative[
   return idsOf(team.members)
     .filter((id) => !crewOf(placement).includes(id))
     .flatMap((technicianId) => {
-      const [nearest] = nearestStarts(team, { ...placement, technicianId }, date);
+      const [nearest] = findNearestStarts(team, { ...placement, technicianId }, date);
       return nearest && nearest.offset !== 0 ? { ...nearest, technicianId } : [];
     })
     .sort((a, b) => Math.abs(a.offset) - Math.abs(b.offset))
@@ -40,7 +40,7 @@ export function findAlternatives(
   const toAlternatives = (kind: Alternative['kind'], starts: { start: number }[]) =>
     starts.map(({ start }) => ({ kind, technicianId, startAt: toIso(start) }));
 
-  const starts = nearestStarts(team, placement, date);
+  const starts = findNearestStarts(team, placement, date);
   const groups: Alternative[][] = [
     toAlternatives(
       'after',
@@ -50,14 +50,14 @@ export function findAlternatives(
       'before',
       starts.filter(({ offset }) => offset < 0),
     ),
-    freeColleagues(team, placement, idsOf(team.members))
+    listFreeColleagues(team, placement, idsOf(team.members))
       .map((id) => ({ kind: 'same_time' as const, technicianId: id, startAt: placement.startAt }))
       .filter((colleague) => isOpen(team, { ...placement, ...colleague })),
     findSameDayAlternatives(team, placement),
     toAlternatives(
       'other_day',
       datesBetween(addDays(date, 1), lastDate).flatMap((day) =>
-        nearestStarts(team, placement, day).slice(0, 1),
+        findNearestStarts(team, placement, day).slice(0, 1),
       ),
     ),
   ];

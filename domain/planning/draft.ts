@@ -3,38 +3,38 @@ import { toIso } from '../time/dates';
 import { minutesOf, overlaps, type Span } from '../time/spans';
 import type { Team } from './free-time';
 
-/** A team whose diary also holds what is only planned so far, so that plans never clash. */
+/** A `Team` whose `diary` includes unsaved placements, so that later ones cannot overlap them. */
 export interface Draft extends Team {
   pencilIn(placement: Placement): void;
   blockOut(memberId: string, span: Span): void;
 }
 
 export function createDraft(team: Team): Draft {
-  const pencilled = new Map<string, HeldTime<Booked>[]>();
-  const knownDays: Team['knownDays'] = new Map(team.members.map(({ id }) => [id, new Map()]));
+  const tentativeTimes = new Map<string, HeldTime<Booked>[]>();
+  const dayCache: Team['dayCache'] = new Map(team.members.map(({ id }) => [id, new Map()]));
   const blockOut = (memberId: string, span: Span) => {
     const visit: Booked = {
-      id: 'pencilled',
+      id: 'tentative',
       status: 'scheduled',
       technicianId: memberId,
       startAt: toIso(span.start),
       durationMin: minutesOf(span),
     };
-    pencilled.set(memberId, [
-      ...(pencilled.get(memberId) ?? []),
+    tentativeTimes.set(memberId, [
+      ...(tentativeTimes.get(memberId) ?? []),
       { start: span.start, end: span.end, visit },
     ]);
-    knownDays.get(memberId)?.clear();
+    dayCache.get(memberId)?.clear();
   };
   return {
     ...team,
-    knownDays,
+    dayCache,
     diary: {
       ...team.diary,
       visitsOf: (memberId, during) =>
         team.diary
           .visitsOf(memberId, during)
-          .concat(pencilled.get(memberId)?.filter((time) => overlaps(time, during)) ?? [])
+          .concat(tentativeTimes.get(memberId)?.filter((time) => overlaps(time, during)) ?? [])
           .sort((a, b) => a.start - b.start),
     },
     blockOut,

@@ -15,13 +15,13 @@ export interface Team<V extends Booked = Booked> {
   members: readonly Teammate[];
   zone: string;
   now: number;
-  /** Kept by a planner that asks about the same days many times: by member, then by date. */
-  knownDays?: Map<string, Map<string, KnownDay>>;
+  /** Memoizes free time by member id, then by date. */
+  dayCache?: Map<string, Map<string, CachedDay>>;
 }
 
-interface KnownDay {
+interface CachedDay {
   visitIds: string[];
-  free: Span[];
+  spans: Span[];
 }
 
 type Crewed = Omit<Placement, 'startAt'>;
@@ -46,13 +46,13 @@ const intersect = (some: readonly Span[], others: readonly Span[]): Span[] =>
       .map((b) => ({ start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) })),
   );
 
-const without = (diary: Diary, visitId?: string): Diary => ({
+const excludeVisit = (diary: Diary, visitId?: string): Diary => ({
   ...diary,
   visitsOf: (memberId, during) =>
     diary.visitsOf(memberId, during).filter(({ visit }) => visit.id !== visitId),
 });
 
-function findFreeTime(
+function computeFreeTime(
   { diary, members, zone, now }: Team,
   memberId: string,
   date: string,
@@ -60,54 +60,58 @@ function findFreeTime(
 ) {
   const member = members.find(({ id }) => id === memberId);
   if (!member || !isBookable(member)) return [];
-  return freeSpans(without(diary, visitId), member, date, zone).map(({ start, end }) => ({
+  return freeSpans(excludeVisit(diary, visitId), member, date, zone).map(({ start, end }) => ({
     start: Math.max(roundUp(start, MINUTE), roundUp(now, QUARTER_HOUR)),
     end: roundDown(end, MINUTE),
   }));
 }
 
-/** A member's free time on a date, counting as free the time of the visit that is being moved. */
-function freeTimeOf(team: Team, memberId: string, date: string, visitId = ''): Span[] {
-  const known = team.knownDays?.get(memberId);
-  if (known && !known.has(date)) {
-    const held = team.diary.visitsOf(memberId, daySpan(date, team.zone));
-    const visitIds = held.map(({ visit }) => visit.id);
-    known.set(date, { visitIds, free: findFreeTime(team, memberId, date) });
+/** `computeFreeTime`, memoized in `team.dayCache`. The time of the visit `visitId` counts as free. */
+function getFreeTime(team: Team, memberId: string, date: string, visitId = ''): Span[] {
+  const memberCache = team.dayCache?.get(memberId);
+  if (memberCache && !memberCache.has(date)) {
+    const bookedTimes = team.diary.visitsOf(memberId, daySpan(date, team.zone));
+    const visitIds = bookedTimes.map(({ visit }) => visit.id);
+    memberCache.set(date, { visitIds, spans: computeFreeTime(team, memberId, date) });
   }
-  const day = known?.get(date);
+  const day = memberCache?.get(date);
   return day && !day.visitIds.includes(visitId)
-    ? day.free
-    : findFreeTime(team, memberId, date, visitId);
+    ? day.spans
+    : computeFreeTime(team, memberId, date, visitId);
 }
 
-/** The stretches of one date, long enough for the visit, in which its whole crew is free. */
-export const gapsFor = (team: Team, visit: Crewed, date: string): Span[] =>
+/** The spans on `date`, at least `visit.durationMin` long, in which the whole crew is free. */
+export const findGaps = (team: Team, visit: Crewed, date: string): Span[] =>
   crewOf(visit)
-    .map((memberId) => freeTimeOf(team, memberId, date, visit.id))
+    .map((memberId) => getFreeTime(team, memberId, date, visit.id))
     .reduce(intersect)
     .filter(({ start, end }) => end - start >= visit.durationMin * MINUTE);
 
 export function isOpen(team: Team, placement: Placement): boolean {
   const span = spanOf(placement);
-  return gapsFor(team, placement, dateOf(span.start, team.zone)).some((gap) => contains(gap, span));
+  return findGaps(team, placement, dateOf(span.start, team.zone)).some((gap) =>
+    contains(gap, span),
+  );
 }
 
 /**
- * For each of the gaps on `date`, the start closest to the placement's time of day; closest first.
- * `offset` is how much later than that time it is.
+ * For each of `gaps`, the start closest to the time of day of `placement`, sorted closest first.
+ * `offset` is the signed difference from that time, in milliseconds.
  */
-export function nearestStarts(
+export function findNearestStarts(
   team: Team,
   placement: Placement,
   date: string,
-  gaps = gapsFor(team, placement, date),
+  gaps = findGaps(team, placement, date),
 ) {
   if (gaps.length === 0) return [];
   const { minute } = toWall(Date.parse(placement.startAt), team.zone);
-  const wanted = toInstant(date, minute, team.zone);
+  const preferredStart = toInstant(date, minute, team.zone);
   return gaps
-    .map((gap) => Math.min(Math.max(wanted, gap.start), gap.end - placement.durationMin * MINUTE))
-    .map((start) => ({ start, offset: start - wanted }))
+    .map((gap) =>
+      Math.min(Math.max(preferredStart, gap.start), gap.end - placement.durationMin * MINUTE),
+    )
+    .map((start) => ({ start, offset: start - preferredStart }))
     .sort((a, b) => Math.abs(a.offset) - Math.abs(b.offset) || b.offset - a.offset);
 }
 
@@ -127,7 +131,7 @@ export function findNearestFree<P extends Placement>(
   dates: readonly string[] = [dateOfVisit(placement, team.zone)],
 ): P | null {
   for (const date of dates) {
-    const [nearest] = nearestStarts(team, placement, date);
+    const [nearest] = findNearestStarts(team, placement, date);
     if (nearest) return { ...placement, startAt: toIso(nearest.start) };
   }
   return null;

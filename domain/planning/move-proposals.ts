@@ -11,11 +11,11 @@ import {
   datesAround,
   findNearestFree,
   idsOf,
-  nearestStarts,
+  findNearestStarts,
   type Team,
 } from './free-time';
 import { fillSeats } from './seating';
-import { findNearbyPlace, freeColleagues, substitute } from './substitutes';
+import { findNearbyPlace, listFreeColleagues, substitute } from './substitutes';
 
 interface ProposalOptions extends Omit<ProposalRequest, 'visitIds'> {
   nearbyDays?: number;
@@ -101,7 +101,7 @@ function reassignVisits(
       .map(({ visit, span, leaving }) => {
         // Prefers the substitute already assigned to this customer's previous visit.
         const isKnown = (id: string) => Number(id === lastSubstitute.get(visit.customerId));
-        const free = freeColleagues(draft, visit, candidates).sort(
+        const free = listFreeColleagues(draft, visit, candidates).sort(
           (a, b) => isKnown(b) - isKnown(a),
         );
         return { visit, leaving, seats: leaving.map(() => ({ ...span, candidates: free })) };
@@ -146,7 +146,7 @@ function placeOnDates(
 ) {
   const draft = createDraftWithout(team, options.away);
   const listSameTimeDates = (visit: Booked) =>
-    dates.filter((date) => nearestStarts(draft, visit, date)[0]?.offset === 0);
+    dates.filter((date) => findNearestStarts(draft, visit, date)[0]?.offset === 0);
   const placements = applyStrategies(draft, visits, [
     (visit) => findNearestFree(draft, visit, listSameTimeDates(visit)),
     (visit) => findNearestFree(draft, visit, dates),

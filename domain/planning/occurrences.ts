@@ -77,26 +77,31 @@ export function findHoursWarnings(
   return warnings;
 }
 
-/** The days on which to look for another place; from today on for a date that has gone by. */
-export function leewayOf(due: Due, today: string, days: number): string[] {
+/** The dates within `days` of `due.date`, or of `today` if that is later. Excludes past dates. */
+export function listCandidateDates(due: Due, today: string, days: number): string[] {
   return datesAround(due.date > today ? due.date : today, days).filter((date) => date >= today);
 }
 
 /** What suggestions must keep clear of, besides the diary. */
-export interface Spoken {
+export interface Reservations {
   places: readonly Placement[];
   /** Days on which the customer is already due another visit. */
   dates: readonly string[];
 }
 
-/** A free place near each of `homeless` that has one. All of them can be taken together. */
-export function suggestPlaces(team: Team, homeless: readonly Due[], spoken: Spoken, days: number) {
+/** Maps each of `unplaced` to a free placement within `days`, if any. No two of them overlap. */
+export function suggestPlacements(
+  team: Team,
+  unplaced: readonly Due[],
+  reservations: Reservations,
+  days: number,
+) {
   const draft = createDraft(team);
-  spoken.places.forEach((place) => draft.pencilIn(place));
+  reservations.places.forEach((place) => draft.pencilIn(place));
   const suggestions = new Map<Due, Placement>();
-  for (const due of homeless) {
-    const dates = leewayOf(due, dateOf(team.now, team.zone), days).filter(
-      (date) => date === due.date || !spoken.dates.includes(date),
+  for (const due of unplaced) {
+    const dates = listCandidateDates(due, dateOf(team.now, team.zone), days).filter(
+      (date) => date === due.date || !reservations.dates.includes(date),
     );
     const place = findNearbyPlace(draft, due, dates);
     if (!place) continue;

@@ -8,7 +8,7 @@ import { travelMinutes, type Whereabouts } from '../schedule/travel';
 import { addDays, datesBetween, DAY, HOUR, MINUTE, toIso, weekdayOf } from '../time/dates';
 import type { Span } from '../time/spans';
 import { dateOf, daySpan, toInstant } from '../time/zone';
-import { gapsFor, idsOf, QUARTER_HOUR, roundUp, type Team } from './free-time';
+import { findGaps, idsOf, QUARTER_HOUR, roundUp, type Team } from './free-time';
 import { spreadOut, type Choice } from './spread';
 
 export interface OpeningsSearch extends Omit<
@@ -80,7 +80,7 @@ function listChoices(
   date: string,
 ): Choice[] {
   const { durationMin, helperIds, visitId, partOfDay, order } = search;
-  const gaps = gapsFor(team, { id: visitId, technicianId, helperIds, durationMin }, date);
+  const gaps = findGaps(team, { id: visitId, technicianId, helperIds, durationMin }, date);
   if (gaps.length === 0) return [];
   const day = daySpan(date, team.zone);
   const noon = toInstant(date, NOON, team.zone);

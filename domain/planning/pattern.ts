@@ -55,7 +55,7 @@ export const plainPattern = (
   end: { kind: 'never' },
 });
 
-/** The one-tap repeats from `startDate`. The monthly ones fall on `monthDay`. */
+/** The preset patterns starting on `startDate`. The monthly ones fall on `monthDay`. */
 export const getRepeatPresets = (startDate: string, monthDay = monthDayChoices(startDate)[0]) => ({
   weekly: plainPattern('week', 1, startDate),
   monthly: { ...plainPattern('month', 1, startDate), monthDay },

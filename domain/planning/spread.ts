@@ -7,14 +7,15 @@ export interface Choice {
   travelMin: number | null;
 }
 
-export const MOST_IN_A_DAY = 4;
+export const MAX_OPENINGS_PER_DAY = 4;
 
 const apart = (a: Choice, b: Choice) => Math.abs(a.start - b.start);
 
 /** Whether a choice adds something to those of its day. The laxer tests fill what is left. */
 const tests: ((choice: Choice, sameDay: Choice[]) => boolean)[] = [
   (choice, sameDay) =>
-    sameDay.length < MOST_IN_A_DAY && sameDay.every((other) => apart(choice, other) >= 2 * HOUR),
+    sameDay.length < MAX_OPENINGS_PER_DAY &&
+    sameDay.every((other) => apart(choice, other) >= 2 * HOUR),
   (choice, sameDay) => sameDay.every((other) => apart(choice, other) >= HOUR),
   (choice, sameDay) =>
     sameDay.every(

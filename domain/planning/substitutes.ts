@@ -5,30 +5,38 @@ import { daySpan } from '../time/zone';
 import {
   dateOfVisit,
   findNearestFree,
-  gapsFor,
+  findGaps,
   idsOf,
-  nearestStarts,
+  findNearestStarts,
   type Team,
 } from './free-time';
 
-const gapsOf = (team: Team, technicianId: string, { id, durationMin }: Placement, date: string) =>
-  gapsFor(team, { id, durationMin, technicianId }, date);
+const findMemberGaps = (
+  team: Team,
+  technicianId: string,
+  { id, durationMin }: Placement,
+  date: string,
+) => findGaps(team, { id, durationMin, technicianId }, date);
 
-function freeAmong(team: Team, placement: Placement, memberIds: readonly string[]) {
+function filterFreeMembers(team: Team, placement: Placement, memberIds: readonly string[]) {
   const [span, date] = [spanOf(placement), dateOfVisit(placement, team.zone)];
   return memberIds.filter((id) =>
-    gapsOf(team, id, placement, date).some((gap) => contains(gap, span)),
+    findMemberGaps(team, id, placement, date).some((gap) => contains(gap, span)),
   );
 }
 
-/** Those of `candidates` who could join a visit where it stands, the least busy that day first. */
-export function freeColleagues(team: Team, placement: Placement, candidates: readonly string[]) {
+/** The `candidates` who are free during `placement`, sorted by booked minutes on its date. */
+export function listFreeColleagues(
+  team: Team,
+  placement: Placement,
+  candidates: readonly string[],
+) {
   const day = daySpan(dateOfVisit(placement, team.zone), team.zone);
-  const loadOf = (id: string) =>
+  const getBookedMinutes = (id: string) =>
     team.diary.visitsOf(id, day).reduce((sum, time) => sum + minutesOf(time), 0);
-  return freeAmong(team, placement, candidates)
+  return filterFreeMembers(team, placement, candidates)
     .filter((id) => !crewOf(placement).includes(id))
-    .map((id) => ({ id, load: loadOf(id) }))
+    .map((id) => ({ id, load: getBookedMinutes(id) }))
     .sort((a, b) => a.load - b.load)
     .map(({ id }) => id);
 }
@@ -47,22 +55,22 @@ export function substitute(
   };
 }
 
-/** The closest time on `date` at which a full crew can be had, keeping those who are free then. */
-function nearestWithSubstitutes(
+/** The closest start on `date` with a full crew, replacing only the members who are busy then. */
+function findNearestWithSubstitutes(
   team: Team,
   placement: Placement,
   date: string,
   candidates: readonly string[],
 ): Placement | null {
   const crew = crewOf(placement);
-  const gaps = [...crew, ...candidates].flatMap((id) => gapsOf(team, id, placement, date));
-  const starts = new Set(nearestStarts(team, placement, date, gaps).map(({ start }) => start));
+  const gaps = [...crew, ...candidates].flatMap((id) => findMemberGaps(team, id, placement, date));
+  const starts = new Set(findNearestStarts(team, placement, date, gaps).map(({ start }) => start));
   for (const start of starts) {
     const moved = { ...placement, startAt: toIso(start) };
-    const staying = freeAmong(team, moved, crew);
-    const leaving = crew.filter((id) => !staying.includes(id));
-    const substitutes = freeColleagues(team, moved, candidates);
-    if (substitutes.length >= leaving.length) return substitute(moved, leaving, substitutes);
+    const freeIds = filterFreeMembers(team, moved, crew);
+    const busyIds = crew.filter((id) => !freeIds.includes(id));
+    const substitutes = listFreeColleagues(team, moved, candidates);
+    if (substitutes.length >= busyIds.length) return substitute(moved, busyIds, substitutes);
   }
   return null;
 }
@@ -77,7 +85,7 @@ export function findNearbyPlace(
   for (const date of dates) {
     const place =
       findNearestFree(team, placement, [date]) ??
-      nearestWithSubstitutes(team, placement, date, candidates);
+      findNearestWithSubstitutes(team, placement, date, candidates);
     if (place) return place;
   }
   return null;

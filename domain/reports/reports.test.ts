@@ -4,43 +4,45 @@ import { buildReport } from './build-report';
 import { figuresOf, sum } from './figures';
 import { productTotals } from './product-totals';
 
-test('visits give the same figures one by one as added up', () => {
-  const alike = fc.record({
+test('figuresOf is the same for grouped and ungrouped visits', () => {
+  const groupArbitrary = fc.record({
     status: fc.constantFrom('completed', 'missed'),
     paymentStatus: fc.constantFrom('paid', 'unpaid', 'waived'),
     priceCents: fc.nat(1_000_000),
     count: fc.integer({ min: 1, max: 5 }),
   });
   fc.assert(
-    fc.property(fc.array(alike), (groups) => {
-      const added = groups.map((group) => ({
+    fc.property(fc.array(groupArbitrary), (groups) => {
+      const groupedTallies = groups.map((group) => ({
         ...group,
         priceCents: group.priceCents * group.count,
       }));
-      const single = groups.flatMap((group) => Array(group.count).fill({ ...group, count: 1 }));
-      expect(figuresOf(added)).toEqual(figuresOf(single));
+      const singleTallies = groups.flatMap((group) =>
+        Array(group.count).fill({ ...group, count: 1 }),
+      );
+      expect(figuresOf(groupedTallies)).toEqual(figuresOf(singleTallies));
     }),
   );
 });
 
-test('product totals keep every millilitre, gram and piece, each in one line', () => {
+test('productTotals sums each dimension (volume, mass, count) into one line', () => {
   const unit = fc.constantFrom('ml', 'l', 'g', 'kg', 'unit');
-  const use = fc.record({
+  const productUseArbitrary = fc.record({
     unit,
-    quantity: fc.integer({ min: 1, max: 99_999 }).map((n) => n / 100),
+    quantity: fc.integer({ min: 1, max: 99_999 }).map((hundredths) => hundredths / 100),
   });
   fc.assert(
-    fc.property(fc.array(use), unit, (uses, catalogUnit) => {
+    fc.property(fc.array(productUseArbitrary), unit, (uses, catalogUnit) => {
       const totals = productTotals(
-        uses.map((one) => ({ ...one, productId: 'gel', name: 'Gel', catalogUnit })),
+        uses.map((use) => ({ ...use, productId: 'gel', name: 'Gel', catalogUnit })),
       );
-      for (const sizes of [{ ml: 1, l: 1000 }, { g: 1, kg: 1000 }, { unit: 1 }]) {
-        const amounts = (lines) =>
+      for (const unitFactors of [{ ml: 1, l: 1000 }, { g: 1, kg: 1000 }, { unit: 1 }]) {
+        const listBaseQuantities = (lines) =>
           lines
-            .filter((line) => line.unit in sizes)
-            .map((line) => line.quantity * sizes[line.unit]);
-        expect(amounts(totals).length).toBeLessThan(2);
-        expect(sum(amounts(totals))).toBeCloseTo(sum(amounts(uses)), 4);
+            .filter((line) => line.unit in unitFactors)
+            .map((line) => line.quantity * unitFactors[line.unit]);
+        expect(listBaseQuantities(totals).length).toBeLessThan(2);
+        expect(sum(listBaseQuantities(totals))).toBeCloseTo(sum(listBaseQuantities(uses)), 4);
       }
     }),
   );

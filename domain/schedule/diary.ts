@@ -42,7 +42,8 @@ export interface Diary<V extends Booked = Booked> {
 
 const byStart = (a: Span, b: Span) => a.start - b.start;
 
-function firstStartingFrom(sorted: readonly Span[], instant: number): number {
+/** The index of the first span in `sorted` that starts at or after `instant`. */
+function findLowerBound(sorted: readonly Span[], instant: number): number {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -52,12 +53,12 @@ function firstStartingFrom(sorted: readonly Span[], instant: number): number {
   return low;
 }
 
-/** Since a visit's length is bounded, only a short run of a long diary can overlap. */
-const heldDuring = <Time extends Span>(sorted: readonly Time[], during: Span) =>
+/** Binary search: an overlapping entry starts at most `limits.durationMin.max` before `during`. */
+const findOverlappingTimes = <Time extends Span>(sorted: readonly Time[], during: Span) =>
   sorted
     .slice(
-      firstStartingFrom(sorted, during.start - limits.durationMin.max * MINUTE),
-      firstStartingFrom(sorted, during.end),
+      findLowerBound(sorted, during.start - limits.durationMin.max * MINUTE),
+      findLowerBound(sorted, during.end),
     )
     .filter((time) => overlaps(time, during));
 
@@ -66,12 +67,12 @@ export function createDiary<V extends Booked>(
   timeOff: readonly TimeOff[],
 ): Diary<V> {
   const absences = timeOff.map((off) => ({ timeOff: off, ...timeOffSpan(off) })).sort(byStart);
-  const held = visits.filter(holdsTime).map((visit) => {
+  const bookedTimes = visits.filter(holdsTime).map((visit) => {
     const { start, end } = spanOf(visit);
     return { start, end, visit };
   });
   const byMember = new Map<string, HeldTime<V>[]>();
-  for (const time of held.sort(byStart)) {
+  for (const time of bookedTimes.sort(byStart)) {
     for (const memberId of crewOf(time.visit)) {
       const times = byMember.get(memberId);
       if (times) times.push(time);
@@ -79,7 +80,7 @@ export function createDiary<V extends Booked>(
     }
   }
   return {
-    visitsOf: (memberId, during) => heldDuring(byMember.get(memberId) ?? [], during),
+    visitsOf: (memberId, during) => findOverlappingTimes(byMember.get(memberId) ?? [], during),
     timeOffOf: (memberId, during) =>
       absences.filter(
         (time) => (time.timeOff.memberId ?? memberId) === memberId && overlaps(time, during),

@@ -18,9 +18,10 @@ function resolveZone(name: string) {
 // Names only: some engines also take "+05:00", which others and PostgreSQL read differently.
 export const isTimeZone = (name: string) =>
   /^[a-z]/i.test(name) &&
-  [name, findZoneAlias(name) ?? name].some((each) => IANAZone.isValidZone(each));
+  [name, findZoneAlias(name) ?? name].some((candidate) => IANAZone.isValidZone(candidate));
 
-const exactOffset = (instant: number, zone: string) => resolveZone(zone).offset(instant) * MINUTE;
+const getExactOffset = (instant: number, zone: string) =>
+  resolveZone(zone).offset(instant) * MINUTE;
 
 // A look-up takes tens of microseconds and a schedule needs thousands, nearly all on days
 // when the offset does not change.
@@ -30,14 +31,14 @@ function offsetAtUtcMidnight(day: number, zone: string): number {
   let known = midnightOffsets.get(zone);
   if (!known) midnightOffsets.set(zone, (known = new Map<number, number>()));
   let offset = known.get(day);
-  if (offset === undefined) known.set(day, (offset = exactOffset(day * DAY, zone)));
+  if (offset === undefined) known.set(day, (offset = getExactOffset(day * DAY, zone)));
   return offset;
 }
 
 function offsetAt(instant: number, zone: string): number {
   const day = Math.floor(instant / DAY);
   const offset = offsetAtUtcMidnight(day, zone);
-  return offset === offsetAtUtcMidnight(day + 1, zone) ? offset : exactOffset(instant, zone);
+  return offset === offsetAtUtcMidnight(day + 1, zone) ? offset : getExactOffset(instant, zone);
 }
 
 export function toWall(instant: number, zone: string): WallTime {

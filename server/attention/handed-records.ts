@@ -18,7 +18,7 @@ export async function describeHandedRecords(context: CompanyContext, ids: string
     .where('id', '=', anyOf(ids))
     .orderBy('handedAt')
     .execute();
-  const visitOf = byId(
+  const getVisit = byId(
     await findVisits(
       context,
       rows.map(({ visitId }) => visitId),
@@ -26,12 +26,12 @@ export async function describeHandedRecords(context: CompanyContext, ids: string
   );
 
   const items: AttentionItem[] = [];
-  for (const { visitId, record, startedAt, completedAt, ...handed } of rows) {
-    const visit = visitOf(visitId);
+  for (const { visitId, record, startedAt, completedAt, ...row } of rows) {
+    const visit = getVisit(visitId);
     const { priceCents, paymentStatus = visit.paymentStatus, technicianNotes = null } = record;
-    const facts = { priceCents, paymentStatus, technicianNotes, startedAt, completedAt };
+    const details = { priceCents, paymentStatus, technicianNotes, startedAt, completedAt };
     const lines = await nameLines(context, record);
-    items.push({ kind: 'handed_record', ...handed, visit, record: { ...lines, ...facts } });
+    items.push({ kind: 'handed_record', ...row, visit, record: { ...lines, ...details } });
   }
   return items;
 }

@@ -8,9 +8,9 @@ import type { Action } from '../http/router';
 import { writeSchedule } from '../schedule/write-schedule';
 import { byId, lockVisits } from '../visits/find-visits';
 
-/** The old places come from each visit's history, so this is no way to book over time off. */
+/** Reads the previous values from `visitEvents`, so a caller cannot use it to bypass time off. */
 export const undoMoves: Action<'undoMoves'> = async (context, { visits, notifyCustomer }) => {
-  const current = byId(await lockVisits(context, idsOf(visits)));
+  const getVisit = byId(await lockVisits(context, idsOf(visits)));
   const events = await context.db
     .selectFrom('visitEvents')
     .distinctOn('visitId')
@@ -23,10 +23,15 @@ export const undoMoves: Action<'undoMoves'> = async (context, { visits, notifyCu
   const lastEvents = new Map(events.map((event) => [event.visitId, event]));
 
   const changes = visits.map(({ id, version }, index) => {
-    const [before, last] = [current(id), lastEvents.get(id)];
+    const [before, lastEvent] = [getVisit(id), lastEvents.get(id)];
     assertVersion(before, version);
-    if (last?.kind !== 'changed') throw invalid({ [`visits.${index}.id`]: problems.nothingToUndo });
-    return { before, after: editedVisit(context.member.role, before, { ...last.before, version }) };
+    if (lastEvent?.kind !== 'changed') {
+      throw invalid({ [`visits.${index}.id`]: problems.nothingToUndo });
+    }
+    return {
+      before,
+      after: editedVisit(context.member.role, before, { ...lastEvent.before, version }),
+    };
   });
-  return { items: await writeSchedule(context, changes, { notifyCustomer, puttingBack: true }) };
+  return { items: await writeSchedule(context, changes, { notifyCustomer, isUndo: true }) };
 };

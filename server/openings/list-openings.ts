@@ -2,7 +2,7 @@ import { notFound } from '@nightjar/domain/api/errors';
 import { limits } from '@nightjar/domain/limits';
 import { dateOfVisit } from '@nightjar/domain/planning/free-time';
 import { findOpenings, searchSpan, type OpeningsSearch } from '@nightjar/domain/planning/openings';
-import { MOST_IN_A_DAY } from '@nightjar/domain/planning/spread';
+import { MAX_OPENINGS_PER_DAY } from '@nightjar/domain/planning/spread';
 import type { Whereabouts } from '@nightjar/domain/schedule/travel';
 import { addDays } from '@nightjar/domain/time/dates';
 import { dateOf, daysSpan, toInstant } from '@nightjar/domain/time/zone';
@@ -32,8 +32,8 @@ function findPlace(
         .executeTakeFirstOrThrow(() => notFound('Customer', 'customerId'));
 }
 
-/** The team and its visits, with where they are, on the whole days that a search touches. */
-async function loadLocatedTeam(
+/** Loads the team and its visits, with their locations, for each date that overlaps `during`. */
+async function loadTeamWithLocations(
   context: Context,
   { during, technicianId, helperIds = [] }: OpeningsSearch,
 ) {
@@ -62,12 +62,12 @@ export const listOpenings: Action<'listOpenings'> = async (context, query) => {
   if (visitId) await findVisits(context, [visitId]);
 
   // The soonest openings are nearly always in the first few days, so the search widens as needed.
-  const daysToOffer = Math.ceil(limit / MOST_IN_A_DAY);
-  for (let days = order === 'soonest' ? daysToOffer : limits.openingsDays; ; days *= 2) {
+  const minDateCount = Math.ceil(limit / MAX_OPENINGS_PER_DAY);
+  for (let days = order === 'soonest' ? minDateCount : limits.openingsDays; ; days *= 2) {
     const until = Math.min(end, toInstant(addDays(dateOf(start, zone), days), 0, zone));
     const search = { ...query, place, during: { start, end: until } };
-    const items = findOpenings(await loadLocatedTeam(context, search), search);
-    const daysOffered = new Set(items.map((opening) => dateOfVisit(opening, zone))).size;
-    if (until === end || (items.length === limit && daysOffered >= daysToOffer)) return { items };
+    const items = findOpenings(await loadTeamWithLocations(context, search), search);
+    const dateCount = new Set(items.map((opening) => dateOfVisit(opening, zone))).size;
+    if (until === end || (items.length === limit && dateCount >= minDateCount)) return { items };
   }
 };

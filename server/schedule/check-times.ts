@@ -1,6 +1,12 @@
 import { assertCrewCanGo, claimsTime, type VisitChange } from '@nightjar/domain/schedule/changes';
 import { conflictError, findEndStateConflict } from '@nightjar/domain/schedule/conflicts';
-import { crewOf, holdsTime, spanOf, type Booked, type Placement } from '@nightjar/domain/schedule/diary';
+import {
+  crewOf,
+  holdsTime,
+  spanOf,
+  type Booked,
+  type Placement,
+} from '@nightjar/domain/schedule/diary';
 import { toIso } from '@nightjar/domain/time/dates';
 import { cover } from '@nightjar/domain/time/spans';
 import { sql } from 'kysely';
@@ -37,25 +43,25 @@ export async function visitsInTheWay(
 }
 
 export interface CheckOptions {
-  /** The visits return to where they were. If an absence had caught them there, it does again. */
-  puttingBack?: boolean;
+  /** Skips the time off and active member checks, since the previous placement may fail them. */
+  isUndo?: boolean;
 }
 
 /** Throws unless everyone is free, once all of `changes` has taken effect. */
 export async function checkTimes(
   context: CompanyContext,
   changes: readonly VisitChange[],
-  { puttingBack }: CheckOptions,
+  { isUndo }: CheckOptions,
 ) {
   const claims = changes.filter(claimsTime);
   if (claims.length === 0) return;
   const placed = claims.map(({ after }) => after);
 
   const members = await lockMembers(context, [...new Set(placed.flatMap(crewOf))]);
-  if (!puttingBack) for (const change of claims) assertCrewCanGo(change, members);
+  if (!isUndo) for (const change of claims) assertCrewCanGo(change, members);
 
   const others = await visitsInTheWay(context, placed);
-  const timeOff = puttingBack ? [] : await timeOffDuring(context, cover(placed.map(spanOf)));
+  const timeOff = isUndo ? [] : await timeOffDuring(context, cover(placed.map(spanOf)));
   const cancelled = changes.map(({ after }) => after).filter((visit) => !holdsTime(visit));
   const conflict = findEndStateConflict<Booked>(others, timeOff, [...placed, ...cancelled]);
   if (!conflict) return;

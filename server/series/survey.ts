@@ -7,11 +7,11 @@ import {
   checkDates,
   findHoursWarnings,
   LEEWAY_DAYS,
-  leewayOf,
+  listCandidateDates,
   staysPut,
-  suggestPlaces,
+  suggestPlacements,
 } from '@nightjar/domain/planning/occurrences';
-import type { Checked, Due, Spoken } from '@nightjar/domain/planning/occurrences';
+import type { Checked, Due, Reservations } from '@nightjar/domain/planning/occurrences';
 import { problems } from '@nightjar/domain/problems';
 import { crewOf, spanOf, type Placement } from '@nightjar/domain/schedule/diary';
 import { cover } from '@nightjar/domain/time/spans';
@@ -64,26 +64,26 @@ export async function survey(
   );
 }
 
-/** Places near `homeless`: with their own crews where possible, which also loads far less. */
+/** Finds placements near `unplaced`, trying their own crews first, which loads fewer rows. */
 export async function findSuggestions(
   context: CompanyContext,
-  homeless: readonly Due[],
-  spoken: Spoken,
+  unplaced: readonly Due[],
+  reservations: Reservations,
 ) {
   const today = dateOf(context.now, context.company.timeZone);
   const found = new Map<Due, Placement>();
-  const crews = [...new Set(homeless.flatMap(crewOf))];
-  const searches = [{ days: LEEWAY_DAYS, memberIds: crews }, { days: 0 }, { days: LEEWAY_DAYS }];
+  const crewIds = [...new Set(unplaced.flatMap(crewOf))];
+  const searches = [{ days: LEEWAY_DAYS, memberIds: crewIds }, { days: 0 }, { days: LEEWAY_DAYS }];
   for (const { days, memberIds } of searches) {
-    const left = homeless.filter((due) => !found.has(due));
-    if (left.length === 0) break;
+    const remaining = unplaced.filter((due) => !found.has(due));
+    if (remaining.length === 0) break;
     const team = await loadTeam(
       context,
-      left.flatMap((due) => leewayOf(due, today, days)),
+      remaining.flatMap((due) => listCandidateDates(due, today, days)),
       memberIds,
     );
-    const places = [...spoken.places, ...found.values()];
-    suggestPlaces(team, left, { ...spoken, places }, days).forEach((place, due) =>
+    const places = [...reservations.places, ...found.values()];
+    suggestPlacements(team, left, { ...reservations, places }, days).forEach((place, due) =>
       found.set(due, place),
     );
   }

@@ -1,5 +1,5 @@
 import { isBookable, type Member } from '@nightjar/domain/model/member';
-import { gapsFor } from '@nightjar/domain/planning/free-time';
+import { findGaps } from '@nightjar/domain/planning/free-time';
 import { findConflict } from '@nightjar/domain/schedule/conflicts';
 import { crewOf, spanOf } from '@nightjar/domain/schedule/diary';
 import { isWithinHours } from '@nightjar/domain/schedule/hours';
@@ -19,7 +19,7 @@ export function useCrewOptions({ team, placement, values, day, customer }: Draft
   const f = useFormat();
 
   function thatDay({ id }: Member): Standing {
-    const gaps = gapsFor(team, { technicianId: id, durationMin: values.durationMin || 1 }, day);
+    const gaps = findGaps(team, { technicianId: id, durationMin: values.durationMin || 1 }, day);
     const minutes = gaps.reduce((sum, gap) => sum + minutesOf(gap), 0);
     if (minutes === 0) return ['warning', t('booking.crew.full')];
     return ['done', t('booking.crew.freeFor', { hours: f.hours(minutes) })];

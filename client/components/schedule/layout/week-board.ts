@@ -1,5 +1,5 @@
 import type { Member } from '@nightjar/domain/model/member';
-import { gapsFor } from '@nightjar/domain/planning/free-time';
+import { findGaps } from '@nightjar/domain/planning/free-time';
 import type { Span } from '@nightjar/domain/time/spans';
 import { bottomOf, clamp, type Box, type Lane, type WeekBoard } from './board';
 import { computeLoad, memberDay, type MemberDay, type Source } from './member-day';
@@ -22,7 +22,7 @@ function cellOf(source: Source, member: Member, date: string, now?: number) {
   const day = memberDay(source, member, date);
   const wanted = { technicianId: member.id, durationMin: SHORTEST_GAP_MIN };
   const gaps =
-    now === undefined ? [] : gapsFor({ ...source, members: [member], now }, wanted, date);
+    now === undefined ? [] : findGaps({ ...source, members: [member], now }, wanted, date);
   const lines: Line[] = [...day.absences, ...day.entries, ...gaps];
   return { ...day, lines: lines.sort((a, b) => a.start - b.start) };
 }
