@@ -5,7 +5,7 @@ import { button, dialog, group, textbox } from './support/locators';
 const getPanel = (page) => dialog(page, 'Needs attention');
 const expectEmptyList = (page) => expect(page.getByText('Nothing needs attention')).toBeVisible();
 
-test('visits under time off leave the list when moved and return on Undo', async ({
+test('visits that overlap time off leave the list when moved and return on Undo', async ({
   page,
   team,
   open,
@@ -74,7 +74,11 @@ test('a missed visit is rebooked', async ({ page, team, open }) => {
   await expectEmptyList(page);
 });
 
-test('a handed record is shown in full and applied to its visit', async ({ page, team, open }) => {
+test('a handed-over record is shown in full and applied to its visit', async ({
+  page,
+  team,
+  open,
+}) => {
   const { id, version } = await team.book('07:00');
   await team.api.cancelVisit({ id, version });
   const techniqueIds = [(await team.api.listTechniques({})).items[0].id];

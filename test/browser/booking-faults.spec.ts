@@ -1,67 +1,77 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
-import { choose, loseNextReply, muteLiveUpdates, savedVisits, slotPath } from './support/booking';
+import {
+  blockLiveUpdates,
+  buildSlotPath,
+  chooseOption,
+  dropNextResponse,
+  listSavedVisits,
+} from './support/booking';
 import { button, dialog, textbox } from './support/locators';
 
-const tryAgain = /^(Retry|Book visit|Book plan|Save)$/;
+const RESUBMIT_LABEL = /^(Retry|Book visit|Book plan|Save)$/;
 
 test('a double tap books once', async ({ page, open, team }) => {
-  await open(team.admin, slotPath(team, '09:00', { customerId: team.customer.id }));
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId: team.customer.id }));
   await button(page, 'Book visit').dblclick();
 
   await expect(page.getByText(/Harbor Bakery booked for/)).toBeVisible();
-  expect(await savedVisits(team)).toHaveLength(1);
+  expect(await listSavedVisits(team)).toHaveLength(1);
 });
 
-test('a retry after a lost reply books once', async ({ page, open, team }) => {
-  await open(team.admin, slotPath(team, '09:00', { customerId: team.customer.id }));
-  await loseNextReply(page, '/visits');
+test('a retry after a dropped response books once', async ({ page, open, team }) => {
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId: team.customer.id }));
+  await dropNextResponse(page, '/visits');
   await button(page, 'Book visit').click();
   await expect(page.getByText('Your earlier try did reach the schedule')).toBeVisible();
-  await button(page, tryAgain).click();
+  await button(page, RESUBMIT_LABEL).click();
 
   await expect(page.getByText(/Harbor Bakery booked for/)).toBeVisible();
-  expect(await savedVisits(team)).toHaveLength(1);
+  expect(await listSavedVisits(team)).toHaveLength(1);
 });
 
-test('a time changed after a lost reply moves the visit that was booked', async ({
+test('a time changed after a dropped response moves the visit that was booked', async ({
   page,
   open,
   team,
 }) => {
-  await open(team.admin, slotPath(team, '09:00', { customerId: team.customer.id }));
-  await loseNextReply(page, '/visits');
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId: team.customer.id }));
+  await dropNextResponse(page, '/visits');
   await button(page, 'Book visit').click();
   await expect(page.getByText('Your earlier try did reach the schedule')).toBeVisible();
   await fillIn(page, { Start: '2:30pm' });
-  await button(page, tryAgain).click();
+  await button(page, RESUBMIT_LABEL).click();
 
   await expect(dialog(page, 'New visit')).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([{ startAt: at('14:30') }]);
+  expect(await listSavedVisits(team)).toMatchObject([{ startAt: at('14:30') }]);
 });
 
-test('an edit whose reply was lost is not taken for a colleague’s', async ({
+test('retrying an edit after a dropped response causes no version conflict', async ({
   page,
   open,
   team,
 }) => {
   const { id } = await team.book('09:00');
   await open(team.admin, `/book?visitId=${id}`);
-  await loseNextReply(page, `/visits/${id}`, 'PATCH');
+  await dropNextResponse(page, `/visits/${id}`, 'PATCH');
   await fillIn(page, { Start: '11' });
   await button(page, 'Save').click();
   await button(page, 'Retry').click();
 
   await expect(dialog(page, 'Edit visit')).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([{ startAt: at('11:00'), version: 2 }]);
+  expect(await listSavedVisits(team)).toMatchObject([{ startAt: at('11:00'), version: 2 }]);
 });
 
-test('a plan whose reply was lost is booked once', async ({ page, open, team }) => {
+test('retrying a plan after a dropped response creates one series', async ({
+  page,
+  open,
+  team,
+}) => {
   const customerId = team.customer.id;
-  await open(team.admin, slotPath(team, '09:00', { customerId }));
-  await choose(page, 'Repeat', 'Quarterly');
-  await loseNextReply(page, '/series');
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId }));
+  await chooseOption(page, 'Repeat', 'Quarterly');
+  await dropNextResponse(page, '/series');
   await button(page, 'Book plan').click();
   await button(page, 'Retry').click();
 
@@ -69,54 +79,57 @@ test('a plan whose reply was lost is booked once', async ({ page, open, team }) 
   expect((await team.api.listSeries({ customerId })).items).toMatchObject([{ unplacedCount: 0 }]);
 });
 
-for (const told of ['told', 'not told']) {
-  test(`two people’s edits are both kept, the app ${told} in between`, async ({
+for (const liveUpdates of ['enabled', 'blocked']) {
+  test(`concurrent edits are merged with live updates ${liveUpdates}`, async ({
     page,
     open,
     team,
   }) => {
     const { id, version } = await team.book('09:00', { notes: 'Side door' });
-    if (told === 'not told') await muteLiveUpdates(page);
+    if (liveUpdates === 'blocked') await blockLiveUpdates(page);
     await open(team.admin, `/book?visitId=${id}`);
     await fillIn(page, { Duration: '90', Notes: 'Side door\nBring the ladder' });
     await team.api.updateVisit({ id, version, startAt: at('14:00'), notes: 'Side door\nDog' });
     await button(page, 'Save').click();
 
-    const review = page.getByRole('status').filter({ hasText: 'Updated elsewhere — review' });
-    await expect(review).toContainText(/Start changed to: Tue, Jun 15, 2:00/);
+    const reviewBanner = page.getByRole('status').filter({ hasText: 'Updated elsewhere — review' });
+    await expect(reviewBanner).toContainText(/Start changed to: Tue, Jun 15, 2:00/);
     await expect(textbox(page, 'Start')).toHaveValue(/2:00/);
     await button(page, 'Save').click();
     await expect(dialog(page, 'Edit visit')).toBeHidden();
-    expect(await savedVisits(team)).toMatchObject([
+    expect(await listSavedVisits(team)).toMatchObject([
       { startAt: at('14:00'), durationMin: 90, notes: 'Side door\nDog\nBring the ladder' },
     ]);
   });
 }
 
-test('offline, the form says so and keeps what was typed', async ({
+test('an offline form shows a notice and keeps its values', async ({
   page,
   context,
   open,
   team,
 }) => {
-  await open(team.admin, slotPath(team, '09:00', { customerId: team.customer.id }));
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId: team.customer.id }));
   const form = dialog(page, 'New visit');
   await fillIn(page, { Notes: 'Side door' });
   await context.setOffline(true);
   await expect(form.getByText('Booking needs a connection')).toBeVisible();
-  const failed = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  const failedRequest = page.waitForEvent(
+    'requestfailed',
+    (request) => request.method() === 'POST',
+  );
   await button(form, 'Book visit').click();
-  await failed;
-  expect(await savedVisits(team)).toEqual([]);
+  await failedRequest;
+  expect(await listSavedVisits(team)).toEqual([]);
 
   await context.setOffline(false);
   await expect(form.getByText('Booking needs a connection')).toBeHidden();
-  await button(form, tryAgain).last().click();
+  await button(form, RESUBMIT_LABEL).last().click();
   await expect(form).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([{ notes: 'Side door' }]);
+  expect(await listSavedVisits(team)).toMatchObject([{ notes: 'Side door' }]);
 });
 
-test('leaving a form with something typed asks first', async ({ page, open, team }) => {
+test('closing a dirty form requires confirmation', async ({ page, open, team }) => {
   await open(team.admin, '/book');
   await fillIn(page, { Notes: 'Side door' });
   await button(page, 'Cancel').click();

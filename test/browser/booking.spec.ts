@@ -1,7 +1,7 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
-import { choose, chooseCustomer, savedVisits, slotPath } from './support/booking';
+import { buildSlotPath, chooseCustomer, chooseOption, listSavedVisits } from './support/booking';
 import { button, dialog, textbox } from './support/locators';
 
 test('check 4: a visit that starts as another ends is saved', async ({ page, open, team }) => {
@@ -10,12 +10,12 @@ test('check 4: a visit that starts as another ends is saved', async ({ page, ope
   await open(team.admin, '/book');
   const form = dialog(page, 'New visit');
   await chooseCustomer(form, 'Maria');
-  await choose(page, 'Technician', 'Ana Ruiz');
+  await chooseOption(page, 'Technician', 'Ana Ruiz');
   await fillIn(page, { Start: '10' });
   await button(form, 'Book visit').click();
 
   await expect(page.getByText(/Maria Test booked for Tue, Jun 15, 10:00.* with Ana/)).toBeVisible();
-  expect(await savedVisits(team)).toMatchObject([
+  expect(await listSavedVisits(team)).toMatchObject([
     { customerName: 'Harbor Bakery' },
     {
       customerName: 'Maria Test',
@@ -26,24 +26,24 @@ test('check 4: a visit that starts as another ends is saved', async ({ page, ope
   ]);
 });
 
-test('a blank form names what is missing and saves nothing', async ({ page, open, team }) => {
+test('an empty form shows validation errors and saves nothing', async ({ page, open, team }) => {
   await open(team.admin, '/book?date=soon&startAt=never');
   await fillIn(page, { Duration: '5' });
   await button(page, 'Book visit').click();
 
   await expect(page.getByText('This is required')).toHaveCount(3);
   await expect(page.getByText('A visit lasts 15 to 480 whole minutes')).toBeVisible();
-  expect(await savedVisits(team)).toEqual([]);
+  expect(await listSavedVisits(team)).toEqual([]);
 });
 
-test('a new caller is added, booked and emailed from one form', async ({
+test('a new customer is added, booked and emailed from one form', async ({
   page,
   open,
   team,
   server,
 }) => {
   const email = `${team.id}@example.com`;
-  await open(team.admin, slotPath(team, '11:00'));
+  await open(team.admin, buildSlotPath(team, '11:00'));
   await fillIn(page, { Notes: 'Gate code 4411', Customer: 'Jo Whitfield' });
   await button(page, 'Add a new customer').click();
   await fillIn(page, { Email: email });
@@ -55,14 +55,15 @@ test('a new caller is added, booked and emailed from one form', async ({
   await button(page, 'Book visit').click();
 
   await expect(dialog(page, 'New visit')).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([
+  expect(await listSavedVisits(team)).toMatchObject([
     { customerName: 'Jo Whitfield', serviceType: 'Moles', notes: 'Gate code 4411' },
   ]);
-  const mailsToJo = async () => (await server.outbox()).mails.filter(({ to }) => to === email);
-  await expect.poll(mailsToJo).toHaveLength(1);
+  const listCustomerEmails = async () =>
+    (await server.outbox()).mails.filter(({ to }) => to === email);
+  await expect.poll(listCustomerEmails).toHaveLength(1);
 });
 
-test('a service brings its length and price, and a site its address', async ({
+test('the service sets the duration and price, and the site sets the address', async ({
   page,
   open,
   team,
@@ -70,18 +71,18 @@ test('a service brings its length and price, and a site its address', async ({
   const customerId = team.customer.id;
   await team.api.createServiceType({ name: 'Fumigation', durationMin: 150, priceCents: 42000 });
   await team.api.createSite({ customerId, label: 'Warehouse', addressLine: '3 Dock Rd' });
-  await open(team.admin, slotPath(team, '09:00', { customerId }));
-  await choose(page, 'Site', 'Warehouse');
-  await choose(page, 'Service', 'Fumigation');
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId }));
+  await chooseOption(page, 'Site', 'Warehouse');
+  await chooseOption(page, 'Service', 'Fumigation');
   await button(page, 'Book visit').click();
 
   await expect(dialog(page, 'New visit')).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([
+  expect(await listSavedVisits(team)).toMatchObject([
     { addressLine: '3 Dock Rd', durationMin: 150, priceCents: 42000 },
   ]);
 });
 
-test('a site that was removed is refused beside its field', async ({ page, open, team }) => {
+test('a deleted site causes a field error', async ({ page, open, team }) => {
   const customerId = team.customer.id;
   const { id: siteId } = await team.api.createSite({
     customerId,
@@ -89,7 +90,7 @@ test('a site that was removed is refused beside its field', async ({ page, open,
     addressLine: '3 Dock Rd',
   });
   await team.api.deleteSite({ id: siteId });
-  await open(team.admin, slotPath(team, '09:00', { customerId, siteId }));
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId, siteId }));
   await button(page, 'Book visit').click();
 
   await expect(dialog(page, 'New visit').getByRole('alert')).toContainText('Choose one');
@@ -97,7 +98,7 @@ test('a site that was removed is refused beside its field', async ({ page, open,
 
 test('the arrow keys and Enter pick a customer', async ({ page, open, team }) => {
   await team.addCustomer('Harbor Hotel');
-  await open(team.admin, slotPath(team, '09:00'));
+  await open(team.admin, buildSlotPath(team, '09:00'));
   await fillIn(page, { Customer: 'harbor' });
   await expect(button(page, /^Harbor Hotel/)).toBeVisible();
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
@@ -106,9 +107,13 @@ test('the arrow keys and Enter pick a customer', async ({ page, open, team }) =>
   await expect(dialog(page, 'New visit')).toContainText('Harbor Hotel');
 });
 
-test('warnings show as the fields change, and do not refuse', async ({ page, open, team }) => {
+test('warnings update as the fields change, and do not block saving', async ({
+  page,
+  open,
+  team,
+}) => {
   await team.book('09:00');
-  await open(team.admin, slotPath(team, '11:00', { customerId: team.customer.id }));
+  await open(team.admin, buildSlotPath(team, '11:00', { customerId: team.customer.id }));
   await expect(page.getByText(/Already booked that day: 9:00.* with Ana/)).toBeVisible();
   await fillIn(page, { Start: '6am' });
   await expect(page.getByText('This time has already passed')).toBeVisible();
@@ -116,20 +121,20 @@ test('warnings show as the fields change, and do not refuse', async ({ page, ope
   await button(page, 'Book visit').click();
 
   await expect(dialog(page, 'New visit')).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([
+  expect(await listSavedVisits(team)).toMatchObject([
     { startAt: at('06:00') },
     { startAt: at('09:00') },
   ]);
 });
 
-test('a helper who is busy refuses the visit, and a free one joins it', async ({
+test('a conflict with a helper’s visit offers a time when the helper is free', async ({
   page,
   open,
   team,
 }) => {
   await team.book('09:00', { technicianId: team.ben.id });
   const { id: customerId } = await team.addCustomer('Oakfield School');
-  await open(team.admin, slotPath(team, '09:30', { customerId }));
+  await open(team.admin, buildSlotPath(team, '09:30', { customerId }));
   await button(page, 'Helpers').click();
   await expect(page.getByRole('checkbox', { name: /Olive Owner.*Free then/ })).toBeVisible();
   await page.getByRole('checkbox', { name: /Ben Okafor.*At Harbor Bakery/ }).click();
@@ -138,19 +143,23 @@ test('a helper who is busy refuses the visit, and a free one joins it', async ({
   await button(dialog(page, 'Ben is already booked then'), /10:00.* with Ana/).click();
 
   await expect(dialog(page, 'New visit')).toBeHidden();
-  expect(await savedVisits(team, { customerId })).toMatchObject([
+  expect(await listSavedVisits(team, { customerId })).toMatchObject([
     { technicianId: team.ana.id, helperIds: [team.ben.id], startAt: at('10:00') },
   ]);
 });
 
-test('a follow-up starts from its visit, two weeks on', async ({ page, open, team }) => {
-  const first = await team.book('09:00');
-  await open(team.admin, `/book?sourceId=${first.id}&as=followUp`);
+test('a follow-up is prefilled from its source visit, two weeks later', async ({
+  page,
+  open,
+  team,
+}) => {
+  const sourceVisit = await team.book('09:00');
+  await open(team.admin, `/book?sourceId=${sourceVisit.id}&as=followUp`);
   await button(page, 'Book visit').click();
 
   await expect(dialog(page, 'Follow-up visit')).toBeHidden();
-  expect((await savedVisits(team))[1]).toMatchObject({
-    customerId: first.customerId,
+  expect((await listSavedVisits(team))[1]).toMatchObject({
+    customerId: sourceVisit.customerId,
     technicianId: team.ana.id,
     startAt: at('09:00', '2027-06-29'),
     serviceType: 'Follow-up',
@@ -158,7 +167,7 @@ test('a follow-up starts from its visit, two weeks on', async ({ page, open, tea
   });
 });
 
-test('rebooking a missed visit makes a linked one', async ({ page, open, team }) => {
+test('rebooking a missed visit creates a linked visit', async ({ page, open, team }) => {
   const { id, version } = await team.book('08:00', { notes: 'Ring twice' });
   await team.ana.api.missVisit({ id, version, reason: 'Nobody home' });
   await open(team.admin, `/book?sourceId=${id}&as=rebook`);
@@ -166,7 +175,7 @@ test('rebooking a missed visit makes a linked one', async ({ page, open, team })
   await button(page, 'Book visit').click();
 
   await expect(dialog(page, 'Rebook visit')).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([
+  expect(await listSavedVisits(team)).toMatchObject([
     { id, status: 'missed' },
     { rebookedFromId: id, startAt: at('09:00'), notes: 'Ring twice' },
   ]);
@@ -186,7 +195,7 @@ test('a started visit keeps its start, and can still be shortened', async ({
   await button(page, 'Save').click();
 
   await expect(dialog(page, 'Edit visit')).toBeHidden();
-  expect(await savedVisits(team)).toMatchObject([{ status: 'in_progress', durationMin: 30 }]);
+  expect(await listSavedVisits(team)).toMatchObject([{ status: 'in_progress', durationMin: 30 }]);
 });
 
 test.describe('on a device in Kathmandu', () => {
@@ -198,6 +207,6 @@ test.describe('on a device in Kathmandu', () => {
     await button(page, 'Book visit').click();
 
     await expect(dialog(page, 'New visit')).toBeHidden();
-    expect(await savedVisits(team)).toMatchObject([{ startAt: '2027-06-15T13:00:00.000Z' }]);
+    expect(await listSavedVisits(team)).toMatchObject([{ startAt: '2027-06-15T13:00:00.000Z' }]);
   });
 });

@@ -1,9 +1,9 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
-import { choose, chooseCustomer, savedVisits } from './support/booking';
+import { chooseCustomer, chooseOption, listSavedVisits } from './support/booking';
 import { button, dialog, radio } from './support/locators';
 
-const openings = (page) => page.getByRole('group', { name: 'Free times' }).getByRole('button');
+const getOpenings = (page) => page.getByRole('group', { name: 'Free times' }).getByRole('button');
 
 test.beforeEach(({ team }) => team.api.updateMember({ id: team.admin.id, takesVisits: false }));
 
@@ -13,11 +13,11 @@ test('book the soonest visit for a caller', async ({ page, open, team }) => {
   const { id: customerId } = await team.addCustomer('Maria Test');
   await open(team.admin, '/find-time');
   await chooseCustomer(dialog(page, 'Find a time'), 'Maria');
-  await openings(page).first().click();
+  await getOpenings(page).first().click();
   await button(page, 'Book visit').click();
 
   await expect(page.getByText(/Maria Test booked for .*10:00.* with Ben/)).toBeVisible();
-  expect(await savedVisits(team, { customerId })).toMatchObject([
+  expect(await listSavedVisits(team, { customerId })).toMatchObject([
     { technicianId: team.ben.id, startAt: at('10:00') },
   ]);
 });
@@ -36,14 +36,14 @@ test('a visit is moved to a Thursday afternoon with one technician', async ({
   });
   await open(team.admin, `/book?visitId=${id}`);
   await button(dialog(page, 'Edit visit'), 'Find a time').click();
-  await choose(page, 'Technician', 'Ben Okafor');
+  await chooseOption(page, 'Technician', 'Ben Okafor');
   await radio(page, 'Afternoon').click();
   await button(page, /^Dates and weekdays/).click();
   await button(page, 'Thursday').click();
-  await expect(openings(page).first()).toHaveAccessibleName(
+  await expect(getOpenings(page).first()).toHaveAccessibleName(
     /^Thursday, June 17, 2:00.* Ben Okafor/,
   );
-  await openings(page).first().click();
+  await getOpenings(page).first().click();
   await button(page, 'Save').click();
 
   await expect(dialog(page, 'Edit visit')).toBeHidden();
@@ -53,7 +53,11 @@ test('a visit is moved to a Thursday afternoon with one technician', async ({
   });
 });
 
-test('least travel puts a time beside a neighbour’s visit first', async ({ page, open, team }) => {
+test('“Least travel” ranks an opening next to a nearby visit first', async ({
+  page,
+  open,
+  team,
+}) => {
   const caller = await team.addCustomer('Maria Test', { lat: 40.7, lng: -74 });
   const near = await team.addCustomer('Next Door', { lat: 40.71, lng: -74 });
   const far = await team.addCustomer('Over The Hill', { lat: 40.9, lng: -74 });
@@ -66,13 +70,13 @@ test('least travel puts a time beside a neighbour’s visit first', async ({ pag
   await open(team.admin, `/find-time?customerId=${caller.id}`);
   await page.getByRole('radio', { name: 'Least travel' }).click();
 
-  await expect(openings(page).first()).toHaveAccessibleName(
+  await expect(getOpenings(page).first()).toHaveAccessibleName(
     /^Friday, June 18.* Ben Okafor.* drive/,
   );
   await expect(page.getByText('straight-line estimates')).toBeVisible();
 });
 
-test('with nothing free, the search moves on to later dates', async ({ page, open, team }) => {
+test('an empty result offers a search of later dates', async ({ page, open, team }) => {
   await team.api.createTimeOff({
     memberId: null,
     startAt: at('00:00'),
@@ -81,5 +85,5 @@ test('with nothing free, the search moves on to later dates', async ({ page, ope
   await open(team.admin, '/find-time');
   await button(page, 'Look further ahead').click();
 
-  await expect(openings(page).first()).toHaveAccessibleName(/^Thursday, July 1,/);
+  await expect(getOpenings(page).first()).toHaveAccessibleName(/^Thursday, July 1,/);
 });

@@ -1,20 +1,20 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import {
-  block,
-  board,
-  column,
-  ghost,
-  handOn,
-  holdMoves,
-  pointAt,
-  pointIn,
-  scrollOf,
+  createPointer,
+  getBlock,
+  getBoard,
+  getColumn,
+  getDragPreview,
+  getPointAtTime,
+  getPointInElement,
+  getScrollOffset,
+  pauseMoveRequests,
 } from './support/board';
 
 const WEDNESDAY = '2027-06-16';
 
-test('a drag moves a visit to another time and technician, and Undo puts it back', async ({
+test('a drag moves a visit to another time and technician, and Undo reverts it', async ({
   page,
   team,
   open,
@@ -22,10 +22,13 @@ test('a drag moves a visit to another time and technician, and Undo puts it back
 }) => {
   const { id } = await team.book('09:00');
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
+  const pointer = await createPointer(page, isMobile);
 
-  await hand.drag(await pointAt(page, 'Ana', '09:20'), await pointAt(page, 'Ben', '11:33'));
-  await expect(block(page, 'Ben', '11:15 am–12:15 pm')).toBeVisible();
+  await pointer.drag(
+    await getPointAtTime(page, 'Ana', '09:20'),
+    await getPointAtTime(page, 'Ben', '11:33'),
+  );
+  await expect(getBlock(page, 'Ben', '11:15 am–12:15 pm')).toBeVisible();
   await expect(page.getByText('Harbor Bakery moved to 11:15 am with Ben')).toBeVisible();
   expect(await team.api.getVisit({ id })).toMatchObject({
     technicianId: team.ben.id,
@@ -39,13 +42,13 @@ test('a drag moves a visit to another time and technician, and Undo puts it back
     startAt: at('09:00'),
   });
 
-  await hand.tap(await pointIn(block(page, 'Ana', '9:00–10:00 am')));
+  await pointer.tap(await getPointInElement(getBlock(page, 'Ana', '9:00–10:00 am')));
   const sheet = page.getByRole('dialog', { name: 'Harbor Bakery' });
   await expect(sheet.getByText('Moved by Olive Owner')).toHaveCount(2);
   await expect(sheet.getByText('Technician from Ana Ruiz to Ben Okafor')).toBeVisible();
 });
 
-test('the lower edge resizes, and a drag over empty time books that length', async ({
+test('the lower edge resizes, and a drag over empty time books that duration', async ({
   page,
   team,
   open,
@@ -53,9 +56,12 @@ test('the lower edge resizes, and a drag over empty time books that length', asy
 }) => {
   const { id } = await team.book('09:00');
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
+  const pointer = await createPointer(page, isMobile);
 
-  await hand.drag(await pointAt(page, 'Ana', '09:57'), await pointAt(page, 'Ben', '10:40'));
+  await pointer.drag(
+    await getPointAtTime(page, 'Ana', '09:57'),
+    await getPointAtTime(page, 'Ben', '10:40'),
+  );
   await expect(page.getByText('Harbor Bakery is now 9:00–10:45 am')).toBeVisible();
   expect(await team.api.getVisit({ id })).toMatchObject({
     technicianId: team.ana.id,
@@ -63,7 +69,10 @@ test('the lower edge resizes, and a drag over empty time books that length', asy
     durationMin: 105,
   });
 
-  await hand.drag(await pointAt(page, 'Ben', '11:05'), await pointAt(page, 'Ben', '12:28'));
+  await pointer.drag(
+    await getPointAtTime(page, 'Ben', '11:05'),
+    await getPointAtTime(page, 'Ben', '12:28'),
+  );
   await expect(page).toHaveURL(/\/book/);
   expect(Object.fromEntries(new URL(page.url()).searchParams)).toEqual({
     technicianId: team.ben.id,
@@ -72,7 +81,7 @@ test('the lower edge resizes, and a drag over empty time books that length', asy
   });
 });
 
-test('a clash shows on both blocks with no request, saves nothing, and offers a swap', async ({
+test('a conflict shows on both blocks with no request, saves nothing, and offers a swap', async ({
   page,
   team,
   open,
@@ -82,23 +91,26 @@ test('a clash shows on both blocks with no request, saves nothing, and offers a 
   const bakery = await team.book('09:00');
   const other = await team.book('11:00', { technicianId: team.ben.id, customerId: flats.id });
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
-  const writes: string[] = [];
-  page.on('request', (request) => request.url().includes('/visits/') && writes.push(request.url()));
+  const pointer = await createPointer(page, isMobile);
+  const requestUrls: string[] = [];
+  page.on(
+    'request',
+    (request) => request.url().includes('/visits/') && requestUrls.push(request.url()),
+  );
 
-  await hand.grab(await pointAt(page, 'Ana', '09:20'));
-  await hand.moveTo(await pointAt(page, 'Ben', '11:50'));
-  await expect(ghost(page)).toContainText('Clashes with Pine Court Flats');
+  await pointer.startDrag(await getPointAtTime(page, 'Ana', '09:20'));
+  await pointer.moveTo(await getPointAtTime(page, 'Ben', '11:50'));
+  await expect(getDragPreview(page)).toContainText('Clashes with Pine Court Flats');
   await expect(page.getByTestId('in-the-way')).toContainText('Clashes with Harbor Bakery');
-  await hand.release();
+  await pointer.release();
 
   const sheet = page.getByRole('dialog', { name: 'Ben is already booked then' });
   await expect(sheet.getByRole('button', { name: '12:00 pm with Ben' })).toBeVisible();
-  expect(writes).toEqual([]);
+  expect(requestUrls).toEqual([]);
   await sheet.getByRole('button', { name: 'Swap with Pine Court Flats' }).click();
   await expect(page.getByText('swapped places')).toBeVisible();
-  await expect(block(page, 'Ben', 'Harbor Bakery, 11:00 am')).toBeVisible();
-  await expect(block(page, 'Ana', 'Pine Court Flats, 9:00')).toBeVisible();
+  await expect(getBlock(page, 'Ben', 'Harbor Bakery, 11:00 am')).toBeVisible();
+  await expect(getBlock(page, 'Ana', 'Pine Court Flats, 9:00')).toBeVisible();
 
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(page.getByText('Move undone')).toBeVisible();
@@ -106,7 +118,7 @@ test('a clash shows on both blocks with no request, saves nothing, and offers a 
   expect(await team.api.getVisit({ id: other.id })).toMatchObject({ ...other, version: 3 });
 });
 
-test('time off refuses a drop and offers the nearest free time; the past only warns', async ({
+test('a drop on time off is rejected with the nearest free time; a past time only warns', async ({
   page,
   team,
   open,
@@ -117,19 +129,19 @@ test('time off refuses a drop and offers the nearest free time; the past only wa
   await team.api.createTimeOff({ memberId: team.ben.id, startAt: at('11:00'), endAt: at('13:00') });
   await setClock(at('09:30'));
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
+  const pointer = await createPointer(page, isMobile);
 
-  await hand.grab(await pointAt(page, 'Ana', '10:20'));
-  await hand.moveTo(await pointAt(page, 'Ana', '09:20'));
-  await expect(ghost(page)).toContainText('This time has already passed');
-  await hand.moveTo(await pointAt(page, 'Ben', '12:20'));
-  await expect(ghost(page)).toContainText('Ben has time off then');
-  await hand.release();
+  await pointer.startDrag(await getPointAtTime(page, 'Ana', '10:20'));
+  await pointer.moveTo(await getPointAtTime(page, 'Ana', '09:20'));
+  await expect(getDragPreview(page)).toContainText('This time has already passed');
+  await pointer.moveTo(await getPointAtTime(page, 'Ben', '12:20'));
+  await expect(getDragPreview(page)).toContainText('Ben has time off then');
+  await pointer.release();
   await page.getByRole('button', { name: '1:00 pm with Ben' }).click();
-  await expect(block(page, 'Ben', '1:00–2:00 pm')).toBeVisible();
+  await expect(getBlock(page, 'Ben', '1:00–2:00 pm')).toBeVisible();
 });
 
-test('drops show before the server answers, and quick ones all land in order', async ({
+test('consecutive drops render optimistically and are saved in order', async ({
   page,
   team,
   open,
@@ -137,20 +149,26 @@ test('drops show before the server answers, and quick ones all land in order', a
 }) => {
   const { id } = await team.book('09:00');
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
-  const release = await holdMoves(page);
+  const pointer = await createPointer(page, isMobile);
+  const resumeRequests = await pauseMoveRequests(page);
 
-  await hand.drag(await pointAt(page, 'Ana', '09:20'), await pointAt(page, 'Ana', '11:20'));
-  await expect(block(page, 'Ana', '11:00 am')).toBeVisible();
-  await hand.drag(await pointAt(page, 'Ana', '11:20'), await pointAt(page, 'Ben', '10:20'));
-  await expect(block(page, 'Ben', '10:00–11:00 am')).toBeVisible();
+  await pointer.drag(
+    await getPointAtTime(page, 'Ana', '09:20'),
+    await getPointAtTime(page, 'Ana', '11:20'),
+  );
+  await expect(getBlock(page, 'Ana', '11:00 am')).toBeVisible();
+  await pointer.drag(
+    await getPointAtTime(page, 'Ana', '11:20'),
+    await getPointAtTime(page, 'Ben', '10:20'),
+  );
+  await expect(getBlock(page, 'Ben', '10:00–11:00 am')).toBeVisible();
   expect(await team.api.getVisit({ id })).toMatchObject({ version: 1 });
 
-  release();
+  resumeRequests();
   await expect
     .poll(() => team.api.getVisit({ id }))
     .toMatchObject({ technicianId: team.ben.id, startAt: at('10:00'), version: 3 });
-  await expect(block(page, 'Ben', '10:00–11:00 am')).toBeVisible();
+  await expect(getBlock(page, 'Ben', '10:00–11:00 am')).toBeVisible();
 });
 
 test('dragging a helper’s block changes that helper', async ({ page, team, open, isMobile }) => {
@@ -159,11 +177,14 @@ test('dragging a helper’s block changes that helper', async ({ page, team, ope
     helperIds: [team.ana.id],
   });
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
+  const pointer = await createPointer(page, isMobile);
 
-  await hand.drag(await pointAt(page, 'Ana', '09:20'), await pointAt(page, 'Ben', '09:20'));
+  await pointer.drag(
+    await getPointAtTime(page, 'Ana', '09:20'),
+    await getPointAtTime(page, 'Ben', '09:20'),
+  );
   await expect(page.getByText('Ben now helps at Harbor Bakery')).toBeVisible();
-  await expect(block(page, 'Ana', 'Harbor Bakery')).toBeHidden();
+  await expect(getBlock(page, 'Ana', 'Harbor Bakery')).toBeHidden();
   expect(await team.api.getVisit({ id })).toMatchObject({
     technicianId: team.admin.id,
     helperIds: [team.ben.id],
@@ -171,80 +192,92 @@ test('dragging a helper’s block changes that helper', async ({ page, team, ope
   });
 });
 
-test('a visit goes to another day by the strip, and in either week', async ({
+test('a visit is dragged to another day on the day strip and in both week views', async ({
   page,
   team,
   open,
   isMobile,
 }) => {
   const { id } = await team.book('09:00');
-  const saved = () => expect.poll(() => team.api.getVisit({ id }));
+  const pollSavedVisit = () => expect.poll(() => team.api.getVisit({ id }));
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
+  const pointer = await createPointer(page, isMobile);
 
-  await hand.drag(
-    await pointAt(page, 'Ana', '09:20'),
-    await pointIn(page.getByRole('button', { name: 'Wednesday, June 16' })),
+  await pointer.drag(
+    await getPointAtTime(page, 'Ana', '09:20'),
+    await getPointInElement(page.getByRole('button', { name: 'Wednesday, June 16' })),
   );
   await expect(page.getByRole('button', { name: 'Wednesday, June 16, 1 visit' })).toBeVisible();
-  await saved().toMatchObject({ startAt: at('09:00', WEDNESDAY) });
+  await pollSavedVisit().toMatchObject({ startAt: at('09:00', WEDNESDAY) });
 
   await page.getByRole('radio', { name: 'Week' }).click();
-  await hand.drag(
-    await pointIn(block(page, 'Ana', 'Harbor Bakery')),
-    await pointIn(block(page, 'Ben', /^Free .* Thu/)),
+  await pointer.drag(
+    await getPointInElement(getBlock(page, 'Ana', 'Harbor Bakery')),
+    await getPointInElement(getBlock(page, 'Ben', /^Free .* Thu/)),
   );
-  await saved().toMatchObject({ technicianId: team.ben.id, startAt: at('09:00', '2027-06-17') });
+  await pollSavedVisit().toMatchObject({
+    technicianId: team.ben.id,
+    startAt: at('09:00', '2027-06-17'),
+  });
 
   await page.goto(`/schedule?view=week&date=${WEDNESDAY}&technicianId=${team.ben.id}`);
-  await hand.drag(
-    await pointAt(page, 'Thursday', '09:20'),
-    await pointAt(page, 'Wednesday', '10:50'),
+  await pointer.drag(
+    await getPointAtTime(page, 'Thursday', '09:20'),
+    await getPointAtTime(page, 'Wednesday', '10:50'),
   );
-  await saved().toMatchObject({ technicianId: team.ben.id, startAt: at('10:30', WEDNESDAY) });
+  await pollSavedVisit().toMatchObject({
+    technicianId: team.ben.id,
+    startAt: at('10:30', WEDNESDAY),
+  });
 });
 
 test('a drag held at the edge scrolls the board', async ({ page, team, open, isMobile }) => {
   const names = Array.from({ length: 12 }, (_, index) => `Tess ${String.fromCharCode(65 + index)}`);
-  const last = (await Promise.all(names.map((name) => team.addMember(name)))).at(-1);
+  const lastMember = (await Promise.all(names.map((name) => team.addMember(name)))).at(-1);
   const { id } = await team.book('10:00');
   await open(team.admin, '/schedule');
-  const hand = await handOn(page, isMobile);
+  const pointer = await createPointer(page, isMobile);
 
-  const from = await pointAt(page, 'Ana', '10:20');
-  await expect(column(page, 'Tess L')).toHaveCount(0);
-  await hand.grab(from);
-  const right = await board(page).evaluate((element) => element.getBoundingClientRect().right);
-  await hand.moveTo({ x: right - 4, y: from.y });
+  const from = await getPointAtTime(page, 'Ana', '10:20');
+  await expect(getColumn(page, 'Tess L')).toHaveCount(0);
+  await pointer.startDrag(from);
+  const right = await getBoard(page).evaluate((element) => element.getBoundingClientRect().right);
+  await pointer.moveTo({ x: right - 4, y: from.y });
   await expect
-    .poll(() => board(page).evaluate((el) => el.scrollWidth - el.clientWidth - el.scrollLeft), {
-      timeout: 60_000,
-    })
+    .poll(
+      () =>
+        getBoard(page).evaluate(
+          (element) => element.scrollWidth - element.clientWidth - element.scrollLeft,
+        ),
+      {
+        timeout: 60_000,
+      },
+    )
     .toBeLessThan(1);
-  await hand.release();
+  await pointer.release();
   await expect
     .poll(() => team.api.getVisit({ id }))
-    .toMatchObject({ technicianId: last?.id, startAt: at('10:00') });
+    .toMatchObject({ technicianId: lastMember?.id, startAt: at('10:00') });
 });
 
 test.describe('with a mouse', () => {
   test.skip(({ isMobile }) => isMobile);
 
-  test('a visit lands under the pointer after scrolling in mid-drag', async ({
+  test('a visit is dropped under the pointer after scrolling in mid-drag', async ({
     page,
     team,
     open,
   }) => {
     await team.book('10:00');
     await open(team.admin, '/schedule');
-    const hand = await handOn(page, false);
-    const from = await pointAt(page, 'Ana', '10:20');
-    const twoHours = (await pointAt(page, 'Ana', '12:20')).y - from.y;
+    const pointer = await createPointer(page, false);
+    const from = await getPointAtTime(page, 'Ana', '10:20');
+    const twoHourHeight = (await getPointAtTime(page, 'Ana', '12:20')).y - from.y;
 
-    await hand.grab(from);
-    await page.mouse.wheel(0, twoHours);
-    await expect(ghost(page)).toContainText('12:00–1:00 pm');
-    await hand.release();
+    await pointer.startDrag(from);
+    await page.mouse.wheel(0, twoHourHeight);
+    await expect(getDragPreview(page)).toContainText('12:00–1:00 pm');
+    await pointer.release();
     await expect(page.getByText('moved to 12:00 pm with Ana')).toBeVisible();
   });
 
@@ -262,38 +295,37 @@ test.describe('with a mouse', () => {
         while (Date.now() < deadline);
       }),
     );
-    const mouse = await handOn(page, false);
+    const mouse = await createPointer(page, false);
 
-    await mouse.drag(await pointAt(page, 'Ana', '09:20'), await pointAt(page, 'Ana', '11:20'));
+    await mouse.drag(
+      await getPointAtTime(page, 'Ana', '09:20'),
+      await getPointAtTime(page, 'Ana', '11:20'),
+    );
     await expect(page.getByRole('dialog', { name: 'Ana is already booked then' })).toBeVisible();
   });
 
-  test('Escape abandons a drag, and a started visit does not drag', async ({
-    page,
-    team,
-    open,
-  }) => {
+  test('Escape cancels a drag, and a started visit does not drag', async ({ page, team, open }) => {
     const started = await team.ana.api.startVisit({
       id: (await team.book('08:00')).id,
       version: 1,
     });
     const { id } = await team.book('10:00');
     await open(team.admin, '/schedule');
-    const hand = await handOn(page, false);
+    const pointer = await createPointer(page, false);
 
-    await hand.grab(await pointAt(page, 'Ana', '10:20'));
-    await hand.moveTo(await pointAt(page, 'Ben', '12:20'));
+    await pointer.startDrag(await getPointAtTime(page, 'Ana', '10:20'));
+    await pointer.moveTo(await getPointAtTime(page, 'Ben', '12:20'));
     await page.keyboard.press('Escape');
-    await hand.moveTo(await pointAt(page, 'Ben', '13:20'));
-    await expect(ghost(page)).toBeHidden();
-    await hand.release();
+    await pointer.moveTo(await getPointAtTime(page, 'Ben', '13:20'));
+    await expect(getDragPreview(page)).toBeHidden();
+    await pointer.release();
 
-    await hand.down(await pointIn(block(page, 'Ana', 'In progress')));
-    await hand.moveTo(await pointAt(page, 'Ben', '12:20'));
-    await expect(ghost(page)).toBeHidden();
-    await hand.release();
+    await pointer.pressAt(await getPointInElement(getBlock(page, 'Ana', 'In progress')));
+    await pointer.moveTo(await getPointAtTime(page, 'Ben', '12:20'));
+    await expect(getDragPreview(page)).toBeHidden();
+    await pointer.release();
 
-    await block(page, 'Ana', '10:00–11:00 am').click();
+    await getBlock(page, 'Ana', '10:00–11:00 am').click();
     await expect(page.getByText('Booked by Olive Owner')).toBeVisible();
     expect(await team.api.getVisit({ id })).toMatchObject({ version: 1 });
     expect(await team.api.getVisit({ id: started.id })).toMatchObject({ version: started.version });
@@ -304,20 +336,22 @@ test('a swipe that starts on a block scrolls', async ({ page, team, open, isMobi
   test.skip(!isMobile);
   const { id } = await team.book('12:00');
   await open(team.admin, '/schedule');
-  const finger = await handOn(page, true);
-  const from = await pointAt(page, 'Ana', '12:20');
-  const before = await scrollOf(page);
+  const pointer = await createPointer(page, true);
+  const from = await getPointAtTime(page, 'Ana', '12:20');
+  const initialOffset = await getScrollOffset(page);
 
   // With the clock stopped, a slow machine cannot turn the swipe into a long press.
   await page.clock.pauseAt(at('08:10'));
-  await finger.down(from);
-  await finger.moveTo({ x: from.x, y: from.y - 200 });
+  await pointer.pressAt(from);
+  await pointer.moveTo({ x: from.x, y: from.y - 200 });
   await page.clock.runFor(1000);
-  await expect(ghost(page)).toBeHidden();
-  await finger.release();
+  await expect(getDragPreview(page)).toBeHidden();
+  await pointer.release();
   await page.clock.resume();
 
-  await expect.poll(async () => (await scrollOf(page)).y).toBeGreaterThan(before.y + 100);
+  await expect
+    .poll(async () => (await getScrollOffset(page)).y)
+    .toBeGreaterThan(initialOffset.y + 100);
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await team.api.getVisit({ id })).toMatchObject({ version: 1 });
 });

@@ -1,9 +1,16 @@
 import type { WebSocketRoute } from '@playwright/test';
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
-import { block, board, ghost, handOn, holdMoves, pointAt } from './support/board';
+import {
+  createPointer,
+  getBlock,
+  getBoard,
+  getDragPreview,
+  getPointAtTime,
+  pauseMoveRequests,
+} from './support/board';
 
-test('two browsers race for one slot: one wins, and the other sees the winner', async ({
+test('two browsers race for one slot: the first write is saved, and the second gets a conflict', async ({
   page,
   team,
   open,
@@ -14,35 +21,38 @@ test('two browsers race for one slot: one wins, and the other sees the winner', 
   const bakery = await team.book('09:00');
   await team.book('10:00', { customerId: flats.id });
   await open(team.admin, '/schedule');
-  const rival = await open(
+  const secondPage = await open(
     await team.addMember('Sam Desk', 'scheduler'),
     '/schedule',
     await newDevice(),
   );
 
-  const releases = [];
-  for (const [where, clock] of [
+  const resumeCallbacks = [];
+  for (const [currentPage, time] of [
     [page, '09:20'],
-    [rival, '10:20'],
+    [secondPage, '10:20'],
   ] as const) {
-    releases.push(await holdMoves(where));
-    const hand = await handOn(where, isMobile);
-    await hand.drag(await pointAt(where, 'Ana', clock), await pointAt(where, 'Ben', '12:20'));
-    await expect(block(where, 'Ben', '12:00–1:00 pm')).toBeVisible();
+    resumeCallbacks.push(await pauseMoveRequests(currentPage));
+    const pointer = await createPointer(currentPage, isMobile);
+    await pointer.drag(
+      await getPointAtTime(currentPage, 'Ana', time),
+      await getPointAtTime(currentPage, 'Ben', '12:20'),
+    );
+    await expect(getBlock(currentPage, 'Ben', '12:00–1:00 pm')).toBeVisible();
   }
-  releases.pop()?.();
-  await expect(rival.getByText('Pine Court Flats moved to 12:00 pm with Ben')).toBeVisible();
-  releases.pop()?.();
+  resumeCallbacks.pop()?.();
+  await expect(secondPage.getByText('Pine Court Flats moved to 12:00 pm with Ben')).toBeVisible();
+  resumeCallbacks.pop()?.();
 
   const sheet = page.getByRole('dialog', { name: 'Ben is already booked then' });
   await expect(sheet.getByText('Pine Court Flats', { exact: true })).toBeVisible();
   await sheet.getByRole('button', { name: 'Cancel' }).click();
-  await expect(block(page, 'Ben', 'Pine Court Flats, 12:00')).toBeVisible();
-  await expect(block(page, 'Ana', 'Harbor Bakery, 9:00')).toBeVisible();
+  await expect(getBlock(page, 'Ben', 'Pine Court Flats, 12:00')).toBeVisible();
+  await expect(getBlock(page, 'Ana', 'Harbor Bakery, 9:00')).toBeVisible();
   expect(await team.api.getVisit({ id: bakery.id })).toMatchObject(bakery);
 });
 
-test('a drop goes back with the reason when the visit was changed meanwhile', async ({
+test('a drop is rolled back with a message after a concurrent change', async ({
   page,
   team,
   open,
@@ -50,48 +60,53 @@ test('a drop goes back with the reason when the visit was changed meanwhile', as
 }) => {
   const { id, version } = await team.book('09:00');
   await open(team.admin, '/schedule');
-  const release = await holdMoves(page);
-  const hand = await handOn(page, isMobile);
+  const resumeRequests = await pauseMoveRequests(page);
+  const pointer = await createPointer(page, isMobile);
 
-  await hand.drag(await pointAt(page, 'Ana', '09:20'), await pointAt(page, 'Ben', '11:20'));
-  await expect(block(page, 'Ben', 'Harbor Bakery')).toBeVisible();
+  await pointer.drag(
+    await getPointAtTime(page, 'Ana', '09:20'),
+    await getPointAtTime(page, 'Ben', '11:20'),
+  );
+  await expect(getBlock(page, 'Ben', 'Harbor Bakery')).toBeVisible();
   await team.ana.api.startVisit({ id, version });
-  release();
+  resumeRequests();
 
   await expect(page.getByText('Not moved. Someone else changed this visit.')).toBeVisible();
-  await expect(block(page, 'Ana', /9:00–10:00 am.*In progress/)).toBeVisible();
-  await expect(block(page, 'Ben', 'Harbor Bakery')).toBeHidden();
+  await expect(getBlock(page, 'Ana', /9:00–10:00 am.*In progress/)).toBeVisible();
+  await expect(getBlock(page, 'Ben', 'Harbor Bakery')).toBeHidden();
 });
 
-test('changes appear live, and are caught up on after a lost or silent connection', async ({
+test('changes appear live, and are refetched after the connection closes or times out', async ({
   page,
   team,
   open,
 }) => {
   const sockets: WebSocketRoute[] = [];
-  const muted = new Set<WebSocketRoute>();
+  const blockedSockets = new Set<WebSocketRoute>();
   await page.routeWebSocket(/\/live/, (socket) => {
     sockets.push(socket);
-    socket.connectToServer().onMessage((message) => muted.has(socket) || socket.send(message));
+    socket
+      .connectToServer()
+      .onMessage((message) => blockedSockets.has(socket) || socket.send(message));
   });
-  const mute = () => sockets.forEach((socket) => muted.add(socket));
+  const blockOpenSockets = () => sockets.forEach((socket) => blockedSockets.add(socket));
   await open(team.admin, '/schedule');
-  await expect(board(page)).toBeVisible();
+  await expect(getBoard(page)).toBeVisible();
 
   const { id, version } = await team.book('09:00');
-  await expect(block(page, 'Ana', /9:00.*Scheduled/)).toBeVisible();
+  await expect(getBlock(page, 'Ana', /9:00.*Scheduled/)).toBeVisible();
   await team.ana.api.startVisit({ id, version });
-  await expect(block(page, 'Ana', /9:00.*In progress/)).toBeVisible();
+  await expect(getBlock(page, 'Ana', /9:00.*In progress/)).toBeVisible();
 
-  mute();
+  blockOpenSockets();
   await team.book('10:30');
   await sockets.at(-1)?.close();
-  await expect(block(page, 'Ana', '10:30')).toBeVisible();
+  await expect(getBlock(page, 'Ana', '10:30')).toBeVisible();
 
-  mute();
+  blockOpenSockets();
   await team.book('12:00');
   await page.clock.fastForward(60_000);
-  await expect(block(page, 'Ana', '12:00')).toBeVisible();
+  await expect(getBlock(page, 'Ana', '12:00')).toBeVisible();
   expect(sockets.map((socket) => new URL(socket.url()).search).join('')).toBe('');
 });
 
@@ -104,14 +119,14 @@ test('a technician has only their own column, read-only, until their session end
   await team.book('09:00');
   await team.book('11:00', { technicianId: team.ben.id });
   await open(team.ana, '/schedule');
-  const hand = await handOn(page, isMobile);
+  const pointer = await createPointer(page, isMobile);
 
-  await block(page, 'Ana', '9:00').press('ArrowDown');
-  await hand.tap(await pointAt(page, 'Ana', '12:10'));
-  await expect(ghost(page)).toBeHidden();
-  await expect(board(page).getByRole('group')).toHaveCount(1);
+  await getBlock(page, 'Ana', '9:00').press('ArrowDown');
+  await pointer.tap(await getPointAtTime(page, 'Ana', '12:10'));
+  await expect(getDragPreview(page)).toBeHidden();
+  await expect(getBoard(page).getByRole('group')).toHaveCount(1);
   await expect(page.getByRole('button', { name: 'Add visit' })).toBeHidden();
-  await block(page, 'Ana', '9:00').click();
+  await getBlock(page, 'Ana', '9:00').click();
   await expect(page.getByRole('button', { name: 'Open record' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Edit|Move|Cancel visit)$/ })).toHaveCount(0);
 
@@ -134,14 +149,14 @@ test('offline, the loaded days can be read but not changed', async ({
   const notice = page.getByText('booking needs a connection');
   await expect(notice).toBeVisible();
   await tomorrow.click();
-  await block(page, 'Ana', '9:00').press('ArrowRight');
-  await expect(ghost(page)).toBeHidden();
+  await getBlock(page, 'Ana', '9:00').press('ArrowRight');
+  await expect(getDragPreview(page)).toBeHidden();
   await expect(page.getByRole('button', { name: 'Add visit', disabled: false })).toHaveCount(0);
 
   await context.setOffline(false);
   await expect(notice).toBeHidden();
-  await block(page, 'Ana', '9:00').press('ArrowRight');
-  await expect(ghost(page)).toBeVisible();
+  await getBlock(page, 'Ana', '9:00').press('ArrowRight');
+  await expect(getDragPreview(page)).toBeVisible();
 });
 
 test('offline, a partly cached week shows its visits and names the missing day', async ({
@@ -161,6 +176,6 @@ test('offline, a partly cached week shows its visits and names the missing day',
 
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'Week' }).click();
-  await expect(block(page, 'Tuesday, June 15', 'Harbor Bakery')).toBeInViewport();
+  await expect(getBlock(page, 'Tuesday, June 15', 'Harbor Bakery')).toBeInViewport();
   await expect(page.getByText('Visits on Sun 13 are not saved on this device.')).toBeVisible();
 });

@@ -6,102 +6,106 @@ interface Point {
   y: number;
 }
 
-export const board = (page: Page) => page.getByRole('region', { name: 'Schedule board' });
+export const getBoard = (page: Page) => page.getByRole('region', { name: 'Schedule board' });
 
-export const column = (page: Page, name: string) => board(page).getByRole('group', { name });
+export const getColumn = (page: Page, name: string) => getBoard(page).getByRole('group', { name });
 
-export const columnHeader = (page: Page, name: string) =>
-  board(page).getByRole('button', { name: new RegExp(`^${name},`) });
+export const getColumnHeader = (page: Page, name: string) =>
+  getBoard(page).getByRole('button', { name: new RegExp(`^${name},`) });
 
-/** A block is named by its customer, time, service, street and status, in that order. */
-export const block = (page: Page, columnName: string, name: string | RegExp) =>
-  column(page, columnName).getByRole('button', { name });
+/** `name` matches the accessible name: customer, time, service, street and status, in that order. */
+export const getBlock = (page: Page, columnName: string, name: string | RegExp) =>
+  getColumn(page, columnName).getByRole('button', { name });
 
-export const ghost = (page: Page) => page.getByTestId('ghost').first();
+export const getDragPreview = (page: Page) => page.getByTestId('ghost').first();
 
-async function boxOf(element: Locator) {
+async function getBoundingBox(element: Locator) {
   await expect(element).toBeVisible();
   const box = await element.boundingBox();
-  if (!box) throw new Error('The element has gone');
+  if (!box) throw new Error(`${element.toString()} has no bounding box`);
   return box;
 }
 
-/** `down` is how far down the element, from 0 to 1. */
-export async function pointIn(element: Locator, down = 0.5): Promise<Point> {
-  const { x, y, width, height } = await boxOf(element);
-  return { x: x + width / 2, y: y + height * down };
+/** `heightFraction` is the vertical position in `element`: 0 is the top edge, 1 the bottom edge. */
+export async function getPointInElement(element: Locator, heightFraction = 0.5): Promise<Point> {
+  const { x, y, width, height } = await getBoundingBox(element);
+  return { x: x + width / 2, y: y + height * heightFraction };
 }
 
-export const pointAt = (page: Page, columnName: string, clock: string) =>
-  pointIn(column(page, columnName), clockToMinute(clock) / MINUTES_PER_DAY);
+export const getPointAtTime = (page: Page, columnName: string, time: string) =>
+  getPointInElement(getColumn(page, columnName), clockToMinute(time) / MINUTES_PER_DAY);
 
-/** The minutes of the day that a block covers on screen. */
-export async function rowsOf(page: Page, columnName: string, name: string | RegExp) {
-  const shown = await boxOf(block(page, columnName, name));
-  const day = await boxOf(column(page, columnName));
-  const toMinute = (y: number) =>
-    Math.round((((y - day.y) / day.height) * MINUTES_PER_DAY) / 5) * 5;
-  return [toMinute(shown.y), toMinute(shown.y + shown.height)];
+/** Returns the block's rendered `[start, end]` in minutes since midnight, rounded to 5. */
+export async function getBlockMinuteRange(page: Page, columnName: string, name: string | RegExp) {
+  const blockBox = await getBoundingBox(getBlock(page, columnName, name));
+  const columnBox = await getBoundingBox(getColumn(page, columnName));
+  const getMinuteAt = (y: number) =>
+    Math.round((((y - columnBox.y) / columnBox.height) * MINUTES_PER_DAY) / 5) * 5;
+  return [getMinuteAt(blockBox.y), getMinuteAt(blockBox.y + blockBox.height)];
 }
 
-export const scrollOf = (page: Page) =>
-  board(page).evaluate(({ scrollLeft, scrollTop }) => ({ x: scrollLeft, y: scrollTop }));
+export const getScrollOffset = (page: Page) =>
+  getBoard(page).evaluate(({ scrollLeft, scrollTop }) => ({ x: scrollLeft, y: scrollTop }));
 
-const STEPS = 4;
+const MOVE_STEP_COUNT = 4;
 
-function mouseOf({ mouse }: Page) {
+function createMouseInput({ mouse }: Page) {
   return {
-    async down({ x, y }: Point) {
+    async pressAt({ x, y }: Point) {
       await mouse.move(x, y);
       await mouse.down();
       await mouse.move(x + 8, y);
     },
-    moveTo: ({ x, y }: Point) => mouse.move(x, y, { steps: STEPS }),
+    moveTo: ({ x, y }: Point) => mouse.move(x, y, { steps: MOVE_STEP_COUNT }),
     release: () => mouse.up(),
     tap: ({ x, y }: Point) => mouse.click(x, y),
   };
 }
 
-/** Real touches, which the browser may turn into a scroll as it would a finger's. */
-async function fingerOf(page: Page) {
+/** Dispatches trusted touch events through CDP, so that the browser can start a native scroll. */
+async function createTouchInput(page: Page) {
   const session = await page.context().newCDPSession(page);
-  let last: Point;
-  async function touch(type: 'touchStart' | 'touchMove' | 'touchEnd', point?: Point) {
+  let lastPoint: Point;
+  async function dispatchTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', point?: Point) {
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
   }
   return {
-    down: (point: Point) => touch('touchStart', (last = point)),
+    pressAt: (point: Point) => dispatchTouch('touchStart', (lastPoint = point)),
     async moveTo(to: Point) {
-      for (let step = 1; step <= STEPS; step++) {
-        const along = (from: number, end: number) => from + ((end - from) * step) / STEPS;
-        await touch('touchMove', { x: along(last.x, to.x), y: along(last.y, to.y) });
+      for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+        const interpolateCoordinate = (from: number, end: number) =>
+          from + ((end - from) * step) / MOVE_STEP_COUNT;
+        await dispatchTouch('touchMove', {
+          x: interpolateCoordinate(lastPoint.x, to.x),
+          y: interpolateCoordinate(lastPoint.y, to.y),
+        });
       }
-      last = to;
+      lastPoint = to;
     },
-    release: () => touch('touchEnd'),
+    release: () => dispatchTouch('touchEnd'),
     tap: ({ x, y }: Point) => page.touchscreen.tap(x, y),
   };
 }
 
-/** A finger on a phone, else a mouse. */
-export async function handOn(page: Page, isMobile: boolean) {
-  const pointer = isMobile ? await fingerOf(page) : mouseOf(page);
-  async function grab(point: Point) {
-    await pointer.down(point);
-    await expect(ghost(page)).toBeVisible();
+/** Uses touch input if `isMobile` is true, and mouse input otherwise. */
+export async function createPointer(page: Page, isMobile: boolean) {
+  const input = isMobile ? await createTouchInput(page) : createMouseInput(page);
+  async function startDrag(point: Point) {
+    await input.pressAt(point);
+    await expect(getDragPreview(page)).toBeVisible();
   }
   async function drag(from: Point, to: Point) {
-    await grab(from);
-    await pointer.moveTo(to);
-    await pointer.release();
+    await startDrag(from);
+    await input.moveTo(to);
+    await input.release();
   }
-  return { ...pointer, grab, drag };
+  return { ...input, startDrag, drag };
 }
 
-/** Keeps the page's moves from the server until the returned function is called. */
-export async function holdMoves(page: Page) {
-  let release: () => void = () => undefined;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/visits/moves', (route) => released.then(() => route.continue()));
-  return release;
+/** Delays requests to `/visits/moves` until the returned function is called. */
+export async function pauseMoveRequests(page: Page) {
+  let resumeRequests: () => void = () => undefined;
+  const resumed = new Promise<void>((resolve) => (resumeRequests = resolve));
+  await page.route('**/visits/moves', (route) => resumed.then(() => route.continue()));
+  return resumeRequests;
 }

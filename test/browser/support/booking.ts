@@ -2,38 +2,42 @@ import type { Locator, Page } from '@playwright/test';
 import { at, type Team } from '../../support/company';
 import { button, dialog, textbox } from './locators';
 
-/** The address of the form as an empty slot in Ana's column opens it. */
-export const slotPath = (team: Team, clock: string, more: Record<string, string> = {}) =>
-  `/book?${new URLSearchParams({ technicianId: team.ana.id, startAt: at(clock), ...more })}`;
+/** Returns the visit form's URL path for an empty slot at `startTime` in Ana's column. */
+export const buildSlotPath = (
+  team: Team,
+  startTime: string,
+  extraParams: Record<string, string> = {},
+) =>
+  `/book?${new URLSearchParams({ technicianId: team.ana.id, startAt: at(startTime), ...extraParams })}`;
 
-export async function chooseCustomer(form: Locator, typed: string) {
-  await textbox(form, 'Customer').fill(typed);
-  await form.getByRole('button', { name: typed }).click();
+export async function chooseCustomer(form: Locator, query: string) {
+  await textbox(form, 'Customer').fill(query);
+  await form.getByRole('button', { name: query }).click();
 }
 
-/** Opens the picker behind a field and takes the row whose name holds `choice`. */
-export async function choose(page: Page, label: string, choice: string) {
+/** Opens the picker of the field `label`, and selects the option whose name contains `optionName`. */
+export async function chooseOption(page: Page, label: string, optionName: string) {
   await button(page, new RegExp(`^${label}(:|$)`))
     .last()
     .click();
-  await dialog(page, label).getByRole('radio', { name: choice }).click();
+  await dialog(page, label).getByRole('radio', { name: optionName }).click();
 }
 
-/** What the server holds, by start. */
-export async function savedVisits({ api }: Team, filter = {}) {
+/** Returns the non-cancelled visits that match `filter`, sorted by `startAt`. */
+export async function listSavedVisits({ api }: Team, filter = {}) {
   const { items } = await api.listVisits(filter);
   return items.filter(({ status }) => status !== 'cancelled');
 }
 
-/** Keeps colleagues' changes from reaching the page, so that only the server can know of them. */
-export const muteLiveUpdates = (page: Page) => page.routeWebSocket(/\/api\//, () => {});
+/** Stubs the live WebSocket, so that other clients' writes do not invalidate the cache of `page`. */
+export const blockLiveUpdates = (page: Page) => page.routeWebSocket(/\/api\//, () => {});
 
-/** The next such write reaches the server, but its reply never comes back. */
-export async function loseNextReply(page: Page, path: string, method = 'POST') {
-  let lost = false;
+/** Forwards the next `method` request for `path` to the server, then aborts it in the browser. */
+export async function dropNextResponse(page: Page, path: string, method = 'POST') {
+  let isDropped = false;
   await page.route(`**/api/v1${path}`, async (route) => {
-    if (lost || route.request().method() !== method) return route.fallback();
-    lost = true;
+    if (isDropped || route.request().method() !== method) return route.fallback();
+    isDropped = true;
     await route.fetch();
     await route.abort();
   });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
 import { PASSWORD } from '../../support/company';
 import { fillIn, openTab } from './actions';
-import { block, board, handOn, pointAt, rowsOf } from './board';
+import { createPointer, getBlock, getBlockMinuteRange, getBoard, getPointAtTime } from './board';
 import { chooseCustomer } from './booking';
 import { button, dialog, heading, shown } from './locators';
 
@@ -62,10 +62,10 @@ async function joinTeam(page: Page, email: string, code: string) {
   await expect(heading(page, 'Today')).toBeVisible();
 }
 
-/** Taps Ana's column at `clock` and selects the customer in the form that opens. */
-async function startBooking({ page, isMobile }: MainJobOptions, clock: string) {
-  const pointer = await handOn(page, isMobile);
-  await pointer.tap(await pointAt(page, 'Ana', clock));
+/** Taps Ana's column at `time` and selects the customer in the form that opens. */
+async function startBooking({ page, isMobile }: MainJobOptions, time: string) {
+  const pointer = await createPointer(page, isMobile);
+  await pointer.tap(await getPointAtTime(page, 'Ana', time));
   const form = dialog(page, 'New visit');
   await chooseCustomer(form, 'Maria');
   return form;
@@ -74,26 +74,26 @@ async function startBooking({ page, isMobile }: MainJobOptions, clock: string) {
 async function bookVisit(options: MainJobOptions) {
   const { page } = options;
   await openTab(page, 'Schedule');
-  await scrollToClock(page, '10:00');
+  await scrollToTime(page, '10:00');
   const form = await startBooking(options, '10:05');
   await button(form, 'Book visit').click();
   await expect(form).toBeHidden();
-  await expect(block(page, 'Ana', 'Maria Test')).toBeInViewport();
-  expect(await rowsOf(page, 'Ana', 'Maria Test')).toEqual([10 * 60, 11 * 60]);
+  await expect(getBlock(page, 'Ana', 'Maria Test')).toBeInViewport();
+  expect(await getBlockMinuteRange(page, 'Ana', 'Maria Test')).toEqual([10 * 60, 11 * 60]);
 }
 
-/** Centres `clock` on the board, whose initial scroll position depends on the time of day. */
-async function scrollToClock(page: Page, clock: string) {
-  const { y } = await pointAt(page, 'Ana', clock);
-  await board(page).evaluate((element, targetY) => {
+/** Centres `time` on the board, whose initial scroll position depends on the time of day. */
+async function scrollToTime(page: Page, time: string) {
+  const { y } = await getPointAtTime(page, 'Ana', time);
+  await getBoard(page).evaluate((element, targetY) => {
     const { top, height } = element.getBoundingClientRect();
     element.scrollBy(0, targetY - (top + height / 2));
   }, y);
 }
 
-async function expectOverlapRefused(options: MainJobOptions) {
+async function expectOverlapRejected(options: MainJobOptions) {
   const { page } = options;
-  await scrollToClock(page, '10:00');
+  await scrollToTime(page, '10:00');
   const form = await startBooking(options, '09:35');
   await button(form, 'Book visit').click();
   const conflictSheet = dialog(page, 'Ana is already booked then');
@@ -104,11 +104,11 @@ async function expectOverlapRefused(options: MainJobOptions) {
   await button(page, 'Discard').click();
   await expect(form).toBeHidden();
   await page.reload();
-  await expect(block(page, 'Ana', 'Maria Test')).toHaveCount(1);
+  await expect(getBlock(page, 'Ana', 'Maria Test')).toHaveCount(1);
 }
 
 /**
- * Goes from sign-up to a refused double booking through the UI alone. It calls no `/dev` route and
+ * Goes from sign-up to a rejected double booking through the UI alone. It calls no `/dev` route and
  * assumes no date, so it also runs against a production build.
  */
 export async function runMainJob(options: MainJobOptions) {
@@ -119,5 +119,5 @@ export async function runMainJob(options: MainJobOptions) {
   const code = await test.step('invite a technician', () => inviteTechnician(page, email));
   await test.step('join the team', async () => joinTeam(await newDevice(), email, code));
   await test.step('book a visit from an empty slot', () => bookVisit(options));
-  await test.step('book over that visit', () => expectOverlapRefused(options));
+  await test.step('book over that visit', () => expectOverlapRejected(options));
 }
