@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { at } from '../support/company';
-import { find, press, setUpPhone } from './support/app';
+import { findByRole, pressElement, setUpPhone } from './support/app';
 
 const phone = setUpPhone();
 
@@ -13,12 +13,12 @@ const BEN_X = 225;
 const NINE_OCLOCK_BLOCK = /^Harbor Bakery, 9:00/;
 
 async function openSchedule() {
-  await phone.launch(phone.team.admin);
-  await press('Schedule', 'link');
+  await phone.launchApp(phone.team.admin);
+  await pressElement('Schedule', 'link');
   // Jest has no layout engine, and the grid renders no lane until it has a size.
   const hourLabel = await screen.findByText('9 am', { includeHiddenElements: true });
   fireEvent(hourLabel, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
-  return find('button', NINE_OCLOCK_BLOCK);
+  return findByRole('button', NINE_OCLOCK_BLOCK);
 }
 
 /** Long-presses Ana's lane at 09:15 and drags to `x`, `hours` later. */
@@ -63,7 +63,7 @@ test('dropping a block on another visit shows the conflict', async () => {
   await phone.team.book('11:00');
   await openSchedule();
   await dragBlock({ x: ANA_X, hours: 2 });
-  expect(await find('heading', 'Ana is already booked then')).toBeOnTheScreen();
+  expect(await findByRole('heading', 'Ana is already booked then')).toBeOnTheScreen();
   expect(await getSavedVisit(visit)).toMatchObject({ startAt: at('09:00') });
 });
 
@@ -77,6 +77,6 @@ test('a drag cancelled by the system saves nothing', async () => {
 test('pressing a block opens its sheet', async () => {
   await phone.team.book('09:00');
   await openSchedule();
-  await press(NINE_OCLOCK_BLOCK);
-  expect(await find('heading', 'Harbor Bakery')).toBeOnTheScreen();
+  await pressElement(NINE_OCLOCK_BLOCK);
+  expect(await findByRole('heading', 'Harbor Bakery')).toBeOnTheScreen();
 });

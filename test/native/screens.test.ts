@@ -1,20 +1,20 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { startAndCompleteVisit } from '../support/service-record';
-import { fillIn, find, press, setUpPhone } from './support/app';
+import { fillIn, findByRole, pressElement, setUpPhone } from './support/app';
 import { openLink } from './support/system';
 
 const phone = setUpPhone();
 
 async function openAsAdmin(path) {
-  await phone.launch(phone.team.admin);
+  await phone.launchApp(phone.team.admin);
   await openLink(path);
 }
 
 test('the customer search filters the list', async () => {
   await phone.team.addCustomer('Maria Test');
   await openAsAdmin('customers');
-  await find('button', /Harbor Bakery/);
+  await findByRole('button', /Harbor Bakery/);
   await fillIn({ 'Search name, phone or address': 'maria' });
   await waitFor(() => expect(screen.queryByText('Harbor Bakery')).toBeNull());
   expect(screen.getByText('Maria Test')).toBeOnTheScreen();
@@ -22,10 +22,10 @@ test('the customer search filters the list', async () => {
 
 test('saving a new customer opens their details', async () => {
   await openAsAdmin('customers');
-  await press('Add customer');
+  await pressElement('Add customer');
   await fillIn({ Name: 'Maria Test', Phone: '555 010 9999' });
-  await press('Save');
-  expect(await find('heading', 'Maria Test')).toBeOnTheScreen();
+  await pressElement('Save');
+  expect(await findByRole('heading', 'Maria Test')).toBeOnTheScreen();
 });
 
 test('the report shows the revenue of completed visits', async () => {
@@ -38,8 +38,8 @@ test('the report shows the revenue of completed visits', async () => {
 
 test('a deletion request is confirmed in a sheet and shown in Settings', async () => {
   await openAsAdmin('settings');
-  await press(/Request data deletion/);
-  await press('Request deletion');
+  await pressElement(/Request data deletion/);
+  await pressElement('Request deletion');
   expect(await screen.findByText(/will be deleted on .*15/)).toBeOnTheScreen();
 });
 

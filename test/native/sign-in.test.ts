@@ -1,14 +1,14 @@
 import { expect, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { PASSWORD } from '../support/company';
-import { fillIn, find, press, setUpPhone } from './support/app';
+import { fillIn, findByRole, pressElement, setUpPhone } from './support/app';
 
 const phone = setUpPhone();
 
 async function signIn(password = PASSWORD) {
-  await phone.launch();
+  await phone.launchApp();
   await fillIn({ Email: phone.team.ana.member.email, Password: password });
-  await press('Sign in');
+  await pressElement('Sign in');
 }
 
 test('a valid password opens Today', async () => {
@@ -21,16 +21,16 @@ test('a wrong password shows an error', async () => {
   expect(await screen.findByText(/email or password/i)).toBeOnTheScreen();
 });
 
-test('the session survives a restart', async () => {
+test('the session persists across a restart', async () => {
   await signIn();
-  await find('heading', 'Today');
+  await findByRole('heading', 'Today');
   screen.unmount();
-  await phone.launch();
+  await phone.launchApp();
   expect(await screen.findByText('No visits today')).toBeOnTheScreen();
 });
 
 test('Return in the password field signs in', async () => {
-  await phone.launch();
+  await phone.launchApp();
   await fillIn({ Email: phone.team.ana.member.email });
   await userEvent.type(screen.getByLabelText('Password'), PASSWORD, { submitEditing: true });
   expect(await screen.findByText('No visits today')).toBeOnTheScreen();

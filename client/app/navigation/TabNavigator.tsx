@@ -12,7 +12,7 @@ import { frameScreen } from './ScreenFrame';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-// A browser's Back retraces every step; Android's visits each tab at most once.
+// Browser history has an entry per tab switch; Android's back stack deduplicates the tabs.
 const backBehavior = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
 export function TabNavigator() {

@@ -21,26 +21,26 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// The clock is fake, so this bounds the number of tries and not the machine's speed.
+// Timers are fake, so `asyncUtilTimeout` limits the number of retries, not the elapsed time.
 configure({ asyncUtilTimeout: 10_000 });
 
-/** Gives each test a new phone and company. A warning or an error on the console fails it. */
+/** Resets storage and the server before each test. `console.warn` or `console.error` fails it. */
 export function setUpPhone() {
-  const phone = { server: undefined, team: undefined, launch, setSignal };
-  let complaints;
+  const phone = { server: undefined, team: undefined, launchApp, setOnline };
+  let consoleSpies;
 
   beforeEach(async () => {
     jest.useFakeTimers({ now: Date.parse(at('08:00')) });
-    complaints = ['warn', 'error'].map((level) => jest.spyOn(console, level).mockClear());
+    consoleSpies = ['warn', 'error'].map((level) => jest.spyOn(console, level).mockClear());
     await AsyncStorage.clear();
     onlineManager.setOnline(true);
     phone.server = createMemoryServer(at('08:00'));
     phone.team = await createTeam(phone.server);
   });
-  afterEach(() => expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]));
+  afterEach(() => expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]));
 
-  /** Starts the app, with `session` or else with whatever the phone has stored. */
-  async function launch(session, { push = createLocalPush() } = {}) {
+  /** Renders the app with `session`, or with the stored session if `session` is omitted. */
+  async function launchApp(session, { push = createLocalPush() } = {}) {
     if (session) await saveSession(session);
     const store = createStore();
     const api = Object.fromEntries(
@@ -57,16 +57,17 @@ export function setUpPhone() {
     render(<App {...{ store, api, billing, push, crash }} apiUrl="" />);
   }
 
-  function setSignal(online) {
-    act(() => onlineManager.setOnline(online));
+  function setOnline(isOnline) {
+    act(() => onlineManager.setOnline(isOnline));
   }
 
   return phone;
 }
 
-export const find = (role, name) => screen.findByRole(role, { name });
+export const findByRole = (role, name) => screen.findByRole(role, { name });
 
-export const press = async (name, role = 'button') => userEvent.press(await find(role, name));
+export const pressElement = async (name, role = 'button') =>
+  userEvent.press(await findByRole(role, name));
 
 export async function fillIn(fields) {
   for (const [label, text] of Object.entries(fields)) {

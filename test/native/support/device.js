@@ -1,4 +1,4 @@
-/** The parts of a phone that the presets leave out, from each library's own mock where it has one. */
+/** Mocks the native modules that the Jest presets omit, with the library's own mock if it has one. */
 import { jest } from '@jest/globals';
 import { Dimensions, NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
@@ -37,14 +37,14 @@ for (const name of [
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
 
-// Nothing is laid out here, and a list with no height would draw no rows.
+// Jest has no layout engine, and a FlashList with zero height renders no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  const createMeasureStub = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: sized(800),
-    measureFirstChildLayout: sized(800),
-    measureItemLayout: sized(100),
+    measureParentSize: createMeasureStub(800),
+    measureFirstChildLayout: createMeasureStub(800),
+    measureItemLayout: createMeasureStub(100),
   };
 });
 
