@@ -6,7 +6,7 @@ import { selectToken, sessionEnded } from '@/store/session';
 import { invalidateTopics } from './invalidate-topics';
 import { useServices } from './useServices';
 
-/** Refreshes what is on screen whenever a colleague changes it. Mount once per member. */
+/** Invalidates queries when the server reports a change. Mount once per session. */
 export function useLiveUpdates() {
   const { apiUrl } = useServices();
   const queryClient = useQueryClient();
@@ -15,17 +15,17 @@ export function useLiveUpdates() {
 
   useEffect(() => {
     if (!token) return;
-    const live = connectLive(apiUrl, {
+    const connection = connectLive(apiUrl, {
       token,
       onHint: (hint) => void invalidateTopics(queryClient, hint),
       onSignedOut: () => dispatch(sessionEnded('lapsed')),
     });
     const subscriptions = [onlineManager, focusManager].map((manager) =>
-      manager.subscribe((isBack) => isBack && live.wake()),
+      manager.subscribe((isOnlineOrFocused) => isOnlineOrFocused && connection.reconnectIfClosed()),
     );
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      live.close();
+      connection.close();
     };
   }, [apiUrl, token, queryClient, dispatch]);
 }

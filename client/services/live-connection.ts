@@ -9,7 +9,7 @@ import {
 import ReconnectingWebSocket from 'partysocket/ws';
 import './message-event-polyfill';
 
-const LONGEST_SILENCE_MS = LIVE_HEARTBEAT_MS + 10_000;
+const HEARTBEAT_TIMEOUT_MS = LIVE_HEARTBEAT_MS + 10_000;
 
 interface Listener {
   token: string;
@@ -17,48 +17,52 @@ interface Listener {
   onSignedOut: () => void;
 }
 
-/** Keeps a connection to the server open, and passes on what has gone stale. */
-export function connectLive(serverUrl: string, { token, onHint, onSignedOut }: Listener) {
-  const url = serverUrl.replace(/^http/i, 'ws') + API_PREFIX + LIVE_PATH;
+function openSocket(url: string, { token, onHint, onSignedOut }: Listener) {
   const socket = new ReconnectingWebSocket(url, [], {
-    // Spread out, so that a restarted server is not met by everyone at once.
+    // Jitter, so that clients do not all reconnect at once after a server restart.
     minReconnectionDelay: 500 + Math.random() * 1500,
     connectionTimeout: 15_000,
   });
-  let silence: ReturnType<typeof setTimeout> | undefined;
+  let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function expectMessage() {
-    clearTimeout(silence);
-    silence = setTimeout(() => socket.reconnect(), LONGEST_SILENCE_MS);
-  }
-
-  function close() {
-    clearTimeout(silence);
-    socket.close();
+  function resetHeartbeatTimer() {
+    clearTimeout(heartbeatTimer);
+    heartbeatTimer = setTimeout(() => {
+      if (socket.shouldReconnect) socket.reconnect();
+    }, HEARTBEAT_TIMEOUT_MS);
   }
 
   socket.onopen = () => {
     socket.send(JSON.stringify({ token }));
-    expectMessage();
+    resetHeartbeatTimer();
   };
   socket.onmessage = ({ data }: { data: string }) => {
-    expectMessage();
+    resetHeartbeatTimer();
     const message = JSON.parse(data) as LiveMessage;
     if (message.type === 'ready') onHint({ topics });
     if (message.type === 'changed') onHint(message);
   };
   socket.onclose = ({ code }) => {
-    clearTimeout(silence);
+    clearTimeout(heartbeatTimer);
     if (code !== LIVE_SIGNED_OUT) return;
-    close();
+    socket.close();
     onSignedOut();
   };
+  return socket;
+}
+
+/** Keeps a WebSocket to the server open, and calls `listener.onHint` for each invalidation. */
+export function connectLive(serverUrl: string, listener: Listener) {
+  const url = serverUrl.replace(/^http/i, 'ws') + API_PREFIX + LIVE_PATH;
+  let socket = openSocket(url, listener);
 
   return {
-    close,
-    /** Skips the wait before the next attempt, when there is reason to think that it will work. */
-    wake() {
-      if (socket.readyState === socket.CLOSED) socket.reconnect();
+    close: () => socket.close(),
+    /** Replaces the socket, because `socket.reconnect()` does not cancel a pending backoff delay. */
+    reconnectIfClosed() {
+      if (socket.readyState !== socket.CLOSED || !socket.shouldReconnect) return;
+      socket.close();
+      socket = openSocket(url, listener);
     },
   };
 }

@@ -50,4 +50,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // `styles.js` registers the style sheet, and the in-memory server has no socket.
 jest.mock('@/global.css', () => ({}));
-jest.mock('@/services/live-connection', () => ({ connectLive: () => ({ close() {}, wake() {} }) }));
+jest.mock('@/services/live-connection', () => ({
+  connectLive: () => ({ close() {}, reconnectIfClosed() {} }),
+}));
