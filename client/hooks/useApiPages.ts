@@ -5,6 +5,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type InfiniteQueryObserverResult,
 } from '@tanstack/react-query';
 import { useServices } from './useServices';
 
@@ -23,9 +24,17 @@ export const apiPagesOptions = <Name extends ListName>(api: Api, name: Name, inp
     getNextPageParam: (page) => page.nextCursor,
   });
 
+/** A list fires `onEndReached` only once, so a call during a refetch waits for it to finish. */
+export async function loadNextPage(query: InfiniteQueryObserverResult) {
+  if (!query.hasNextPage || query.isFetchingNextPage) return;
+  // With `cancelRefetch: false`, a call joins the request in flight instead of starting one.
+  if (query.isFetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 /**
- * A list that comes in pages. `data` holds all the items so far, and `loadMore` suits
- * `onEndReached`. `keepPrevious` leaves the old items in view while a new input loads.
+ * A paginated list. `data` holds the items of all loaded pages, and `loadMore` is the handler for
+ * `onEndReached`. `keepPrevious` keeps the previous `data` while a new `input` loads.
  */
 export function useApiPages<Name extends ListName>(
   name: Name,
@@ -40,8 +49,5 @@ export function useApiPages<Name extends ListName>(
     enabled,
   });
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-  return { ...query, loadMore };
+  return { ...query, loadMore: () => void loadNextPage(query) };
 }
