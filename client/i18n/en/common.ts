@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Nightjar',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

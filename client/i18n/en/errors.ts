@@ -2,12 +2,10 @@ export const errors = {
   loadTitle: 'This could not be loaded',
   offlineTitle: 'You are offline',
   offlineUncached: 'This is not saved on this device yet. It will load when you are back online.',
-  stale: 'Could not refresh. This may be out of date.',
   offline: 'The server cannot be reached. Check your connection and try again.',
   timeout: 'The server is taking too long to answer. Try again.',
   unknown: 'Something went wrong. Try again.',
   noApp: 'No app on this device can open that.',
-  checkFields: 'Check the marked fields.',
   code: {
     invalid: 'Some details are not valid. Check them and try again.',
     unauthenticated: 'Your session has ended. Sign in again.',
