@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { startAndCompleteVisit } from '../support/service-record';
-import { fillIn, findByRole, pressElement, setUpPhone } from './support/app';
+import { fillFields, findByRole, pressElement, setUpPhone } from './support/app';
 import { openLink } from './support/system';
 
 const phone = setUpPhone();
@@ -15,7 +15,7 @@ test('the customer search filters the list', async () => {
   await phone.team.addCustomer('Maria Test');
   await openAsAdmin('customers');
   await findByRole('button', /Harbor Bakery/);
-  await fillIn({ 'Search name, phone or address': 'maria' });
+  await fillFields({ 'Search name, phone or address': 'maria' });
   await waitFor(() => expect(screen.queryByText('Harbor Bakery')).toBeNull());
   expect(screen.getByText('Maria Test')).toBeOnTheScreen();
 });
@@ -23,7 +23,7 @@ test('the customer search filters the list', async () => {
 test('saving a new customer opens their details', async () => {
   await openAsAdmin('customers');
   await pressElement('Add customer');
-  await fillIn({ Name: 'Maria Test', Phone: '555 010 9999' });
+  await fillFields({ Name: 'Maria Test', Phone: '555 010 9999' });
   await pressElement('Save');
   expect(await findByRole('heading', 'Maria Test')).toBeOnTheScreen();
 });

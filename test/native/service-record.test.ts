@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fillIn, findByRole, pressElement, setUpPhone } from './support/app';
+import { fillFields, findByRole, pressElement, setUpPhone } from './support/app';
 
 const phone = setUpPhone();
 
@@ -44,7 +44,7 @@ test('a completed record is saved and locked', async () => {
   await startAndFillRecord();
   await pressElement('Add product');
   await pressElement('Roach gel', 'radio');
-  await fillIn({ Quantity: '0,5', Price: '150,50' });
+  await fillFields({ Quantity: '0,5', Price: '150,50' });
   await pressElement('Complete');
 
   expect(await screen.findByText(/This record is locked/)).toBeOnTheScreen();
@@ -79,7 +79,7 @@ test('a record whose visit changed can be edited and sent again', async () => {
 
   expect(await screen.findByText(/^Was: \$99/)).toBeOnTheScreen();
   await pressElement('Edit record');
-  await fillIn({ Price: '120' });
+  await fillFields({ Price: '120' });
   await pressElement('Complete');
   await expectSavedVisit(visit, {
     status: 'completed',
@@ -115,7 +115,7 @@ test('"Could not service" marks the visit missed, with its reason', async () => 
   await phone.launchApp(phone.team.ana);
   await pressElement(/Harbor Bakery/);
   await pressElement('Could not service');
-  await fillIn({ Reason: 'Gate locked' });
+  await fillFields({ Reason: 'Gate locked' });
   await pressElement('Mark as missed');
   await expectSavedVisit(visit, { status: 'missed', missedReason: 'Gate locked' });
 });

@@ -1,13 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { PASSWORD } from '../support/company';
-import { fillIn, findByRole, pressElement, setUpPhone } from './support/app';
+import { fillFields, findByRole, pressElement, setUpPhone } from './support/app';
 
 const phone = setUpPhone();
 
 async function signIn(password = PASSWORD) {
   await phone.launchApp();
-  await fillIn({ Email: phone.team.ana.member.email, Password: password });
+  await fillFields({ Email: phone.team.ana.member.email, Password: password });
   await pressElement('Sign in');
 }
 
@@ -31,7 +31,7 @@ test('the session persists across a restart', async () => {
 
 test('Return in the password field signs in', async () => {
   await phone.launchApp();
-  await fillIn({ Email: phone.team.ana.member.email });
+  await fillFields({ Email: phone.team.ana.member.email });
   await userEvent.type(screen.getByLabelText('Password'), PASSWORD, { submitEditing: true });
   expect(await screen.findByText('No visits today')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { at } from '../support/company';
-import { fillIn, pressElement, setUpPhone } from './support/app';
+import { fillFields, pressElement, setUpPhone } from './support/app';
 import { openLink, pickDateTime, pressBack } from './support/system';
 
 const phone = setUpPhone();
@@ -53,7 +53,7 @@ test('Return in a text field does not submit the form', async () => {
 
 test('declining to discard an edited form keeps its values', async () => {
   await openVisitForm('09:00');
-  await fillIn({ Notes: 'Side door' });
+  await fillFields({ Notes: 'Side door' });
   await pressBack();
   await pressElement('Keep editing');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Side door');

@@ -69,7 +69,7 @@ export const findByRole = (role, name) => screen.findByRole(role, { name });
 export const pressElement = async (name, role = 'button') =>
   userEvent.press(await findByRole(role, name));
 
-export async function fillIn(fields) {
+export async function fillFields(fields) {
   for (const [label, text] of Object.entries(fields)) {
     await userEvent.paste(await screen.findByLabelText(label), text);
   }
