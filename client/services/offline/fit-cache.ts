@@ -40,24 +40,24 @@ const asLoaded = (query: StoredQuery): StoredQuery => ({
 function getTimeUntilStart({ queryKey: [name, input], queryType }: StoredQuery, now: number) {
   if (name !== 'listVisits' || queryType === 'infinite') return null;
   const { from = '', to = '' } = input as Input<'listVisits'>;
-  const until = Date.parse(from) - now;
-  return Date.parse(to) > now && until < (DAYS_AHEAD + 1) * DAY ? until : null;
+  const msUntilStart = Date.parse(from) - now;
+  return Date.parse(to) > now && msUntilStart < (DAYS_AHEAD + 1) * DAY ? msUntilStart : null;
 }
 
-function byNeed(queries: StoredQuery[], memberId: string, now: number) {
-  const ownVisitsAhead = (query: StoredQuery) =>
+function sortByPriority(queries: StoredQuery[], memberId: string, now: number) {
+  const getOwnUpcomingVisits = (query: StoredQuery) =>
     getTimeUntilStart(query, now) === null
       ? []
       : (query.state.data as List<Visit>).items.filter((visit) => crewOf(visit).includes(memberId));
   const ownIds = new Set(
-    queries.flatMap(ownVisitsAhead).flatMap(({ id, customerId }) => [id, customerId]),
+    queries.flatMap(getOwnUpcomingVisits).flatMap(({ id, customerId }) => [id, customerId]),
   );
 
-  function tierOf(query: StoredQuery) {
+  function getTier(query: StoredQuery) {
     const [name, { id = '', q } = {}] = query.queryKey as [CallName, { id?: string; q?: string }?];
     const tiers = [
       ['listMembers', 'listPests', 'listProducts', 'listTechniques'].includes(name),
-      ownVisitsAhead(query).length > 0,
+      getOwnUpcomingVisits(query).length > 0,
       ownIds.has(id) && (name === 'getVisit' || name === 'getCustomer'),
       name === 'listTimeOff' || (name === 'listCustomers' && !q),
       getTimeUntilStart(query, now) !== null,
@@ -67,14 +67,14 @@ function byNeed(queries: StoredQuery[], memberId: string, now: number) {
     return tiers.indexOf(true);
   }
 
-  const ageOf = (query: StoredQuery) => now - query.state.dataUpdatedAt;
+  const getAgeMs = (query: StoredQuery) => now - query.state.dataUpdatedAt;
   return queries
     .map((query) => ({
       query,
-      tier: tierOf(query),
-      far: getTimeUntilStart(query, now) ?? ageOf(query),
+      tier: getTier(query),
+      distanceMs: getTimeUntilStart(query, now) ?? getAgeMs(query),
     }))
-    .sort((a, b) => a.tier - b.tier || a.far - b.far)
+    .sort((a, b) => a.tier - b.tier || a.distanceMs - b.distanceMs)
     .map(({ query }) => query);
 }
 
@@ -95,7 +95,7 @@ export function fitCache(client: PersistedClient, memberId: string): PersistedCl
   const queries: StoredQuery[] = [];
   const fitted = { ...client, clientState: { mutations: [], queries } };
   let room = CACHE_BYTES - bytesOf(fitted);
-  for (const query of byNeed(client.clientState.queries, memberId, client.timestamp)) {
+  for (const query of sortByPriority(client.clientState.queries, memberId, client.timestamp)) {
     const size = sizeOf(query);
     if (size > room) continue;
     room -= size;

@@ -27,14 +27,14 @@ interface Dependencies {
 
 type Tap = Work & Pick<QueuedStep, 'operationId' | 'tappedAt'>;
 
-const removed = (steps: QueuedStep[]): MapChanges<QueuedStep> =>
+const deleteSteps = (steps: QueuedStep[]): MapChanges<QueuedStep> =>
   steps.map(({ operationId }) => [operationId, null]);
 
-/** A visit that is under way needs no second Start. */
-const rebased = (steps: QueuedStep[], visit: Visit): MapChanges<QueuedStep> =>
+/** Bases `steps` on `visit`. A leading start step is deleted if `visit` is already in progress. */
+const rebaseSteps = (steps: QueuedStep[], visit: Visit): MapChanges<QueuedStep> =>
   steps.map((step, index) => {
-    const needless = index === 0 && step.kind === 'start' && visit.status === 'in_progress';
-    return [step.operationId, needless ? null : { ...step, visit, refusal: undefined }];
+    const isRedundant = index === 0 && step.kind === 'start' && visit.status === 'in_progress';
+    return [step.operationId, isRedundant ? null : { ...step, visit, refusal: undefined }];
   });
 
 /**
@@ -45,14 +45,19 @@ const rebased = (steps: QueuedStep[], visit: Visit): MapChanges<QueuedStep> =>
 export function createOutbox({ api, storedSteps, isSignedIn, onSent }: Dependencies) {
   const sending = new Map<string, Promise<void>>();
 
-  const change = (visitId: string, decide: (steps: QueuedStep[]) => MapChanges<QueuedStep>) =>
-    storedSteps.update((all) => decide(stepsOf(all, visitId)));
+  const updateSteps = (
+    visitId: string,
+    getChanges: (steps: QueuedStep[]) => MapChanges<QueuedStep>,
+  ) => storedSteps.update((allSteps) => getChanges(stepsOf(allSteps, visitId)));
 
-  /** Acts on the answer to `step`, unless another tab has done so meanwhile. */
-  const settle = (step: QueuedStep, decide: (later: QueuedStep[]) => MapChanges<QueuedStep>) =>
-    change(step.visit.id, ([first, ...later]) =>
+  /** Applies `getChanges`, unless another tab has already handled the response to `step`. */
+  const applyResponse = (
+    step: QueuedStep,
+    getChanges: (laterSteps: QueuedStep[]) => MapChanges<QueuedStep>,
+  ) =>
+    updateSteps(step.visit.id, ([first, ...laterSteps]) =>
       first?.operationId === step.operationId && first.visit.version === step.visit.version
-        ? decide(later)
+        ? getChanges(laterSteps)
         : [],
     );
 
@@ -66,15 +71,18 @@ export function createOutbox({ api, storedSteps, isSignedIn, onSent }: Dependenc
     try {
       const saved = await sendStep(api, step);
       await onSent(step, saved);
-      await settle(step, (later) => [...rebased(later, saved), ...removed([step])]);
+      await applyResponse(step, (laterSteps) => [
+        ...rebaseSteps(laterSteps, saved),
+        ...deleteSteps([step]),
+      ]);
     } catch (thrown) {
       if (!isRefusal(thrown, ...finalCodes)) throw thrown;
       const { visit, ...error } = thrown.body;
       const current = visit ?? (await findVisit(step.visit.id));
       const refusal: Refusal = { error, current };
-      await settle(step, (later) =>
+      await applyResponse(step, (laterSteps) =>
         current && isUnaffected(step, current)
-          ? rebased([step, ...later], current)
+          ? rebaseSteps([step, ...laterSteps], current)
           : [[step.operationId, { ...step, refusal }]],
       );
     }
@@ -102,7 +110,7 @@ export function createOutbox({ api, storedSteps, isSignedIn, onSent }: Dependenc
     },
 
     add: (visit: Visit, tap: Tap) =>
-      change(visit.id, (steps) => {
+      updateSteps(visit.id, (steps) => {
         const last = steps.at(-1);
         const isDuplicateStart = tap.kind === 'start' && last?.kind === 'start';
         if (isDuplicateStart) return [];
@@ -111,10 +119,10 @@ export function createOutbox({ api, storedSteps, isSignedIn, onSent }: Dependenc
       }),
 
     /** The member has reviewed the visit as it now is, and their steps may go on top of it. */
-    accept: (current: Visit) => change(current.id, (steps) => rebased(steps, current)),
+    accept: (current: Visit) => updateSteps(current.id, (steps) => rebaseSteps(steps, current)),
 
     remove: (visitId: string, which: (step: QueuedStep) => boolean = () => true) =>
-      change(visitId, (steps) => removed(steps.filter(which))),
+      updateSteps(visitId, (steps) => deleteSteps(steps.filter(which))),
   };
 }
 
