@@ -1,4 +1,5 @@
 import { serviceRecord, type VisitDetail } from '@nightjar/domain/model/record';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,20 +11,23 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOperationId } from '@/hooks/useOperationId';
 import { isRefusal } from '@/services/errors';
 import { withoutNames } from '@/services/outbox/named-record';
+import { cacheSavedVisit } from '../visit-cache';
 import { RecordFields } from './RecordFields';
 
 function CorrectionSheet({ visit, onClose }: { visit: VisitDetail; onClose: () => void }) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const { operationId } = useOperationId();
-  // The admin is told of a change made since the form opened, and can then save over it.
+  // A `version_mismatch` is shown once; the next submit then overwrites the newer version.
   const [version, setVersion] = useState(visit.version);
-  const correct = useApiMutation('correctRecord', {
+  const correction = useApiMutation('correctRecord', {
+    onSuccess: (saved) => cacheSavedVisit(queryClient, saved),
     onError(error) {
       if (isRefusal(error, 'version_mismatch')) setVersion(error.body.visit?.version ?? version);
     },
   });
   const form = useZodForm(serviceRecord, withoutNames(visit), async (record) => {
-    await correct.mutateAsync({ ...record, id: visit.id, version, operationId });
+    await correction.mutateAsync({ ...record, id: visit.id, version, operationId });
     toast(t('record.corrected'));
     onClose();
   });
@@ -35,12 +39,16 @@ function CorrectionSheet({ visit, onClose }: { visit: VisitDetail; onClose: () =
   );
 }
 
-/** What an admin can still do to a completed record. */
+/** The admin's actions on a completed record. */
 export function Corrections({ visit }: { visit: VisitDetail }) {
   const { t } = useTranslation();
-  const [correcting, setCorrecting] = useState(false);
+  const queryClient = useQueryClient();
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const update = useApiMutation('updateVisit', {
-    onSuccess: () => toast(t('record.markedPaid')),
+    onSuccess(saved) {
+      cacheSavedVisit(queryClient, { ...visit, ...saved });
+      toast(t('record.markedPaid'));
+    },
     onError: (error) => toastError(error),
   });
   const markPaid = () =>
@@ -60,9 +68,9 @@ export function Corrections({ visit }: { visit: VisitDetail }) {
         variant="outline"
         icon="edit-note"
         label={t('record.correct')}
-        onPress={() => setCorrecting(true)}
+        onPress={() => setIsCorrecting(true)}
       />
-      {correcting && <CorrectionSheet visit={visit} onClose={() => setCorrecting(false)} />}
+      {isCorrecting && <CorrectionSheet visit={visit} onClose={() => setIsCorrecting(false)} />}
     </View>
   );
 }
