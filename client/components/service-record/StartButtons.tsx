@@ -28,9 +28,9 @@ export function StartButtons({ visit, isOnCrew, onStart }: StartButtonsProps) {
     });
 
   async function startVisit() {
-    // Start cannot be undone, so an unusual one needs confirmation.
-    const isUnusual = isEarly || !isOnCrew;
-    if (isUnusual && !(await confirmStart(isEarly ? 'startEarly' : 'startForCrew'))) return;
+    // Start cannot be undone.
+    const needsConfirmation = isEarly || !isOnCrew;
+    if (needsConfirmation && !(await confirmStart(isEarly ? 'startEarly' : 'startForCrew'))) return;
     onStart();
     await takeStep(visit, { kind: 'start' });
   }

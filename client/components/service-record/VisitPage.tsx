@@ -17,27 +17,31 @@ import { VisitOverview } from './VisitOverview';
 
 interface VisitPageProps {
   known: KnownVisit;
+  /** Shown below the heading, instead of the review of a refused step. */
+  warning?: string;
   footer?: ReactNode;
 }
 
 /** The layout shared by every visit status. Review actions use the footer if `footer` is empty. */
-export function VisitPage({ known, footer, children }: PropsWithChildren<VisitPageProps>) {
+export function VisitPage({ known, warning, footer, children }: PropsWithChildren<VisitPageProps>) {
   const { t } = useTranslation();
   const isOfficeMember = isOffice(useSession().member.role);
   const hasUnsaved = useAppSelector(selectHasUnsaved);
   const { visit, steps, current } = known;
   const [nextStep] = steps;
-  const reviewActions = nextStep?.refusal && <ReviewActions known={known} />;
+  const reviewedStep = warning ? undefined : nextStep;
+  const reviewActions = reviewedStep?.refusal && <ReviewActions known={known} />;
 
   return (
     <DetailScreen title={t('visit.title')} footer={footer || reviewActions}>
       {hasUnsaved && <Banner tone="conflict" text={t('record.unsaved')} />}
       <VisitOverview visit={visit}>
-        {nextStep?.refusal && (
+        {warning ? <Banner tone="warning" text={warning} /> : null}
+        {reviewedStep?.refusal && (
           <Review
-            seen={nextStep.visit}
+            base={reviewedStep.visit}
             current={current}
-            refusal={nextStep.refusal}
+            refusal={reviewedStep.refusal}
             steps={steps}
           />
         )}

@@ -49,7 +49,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>) {
 
   if (!visit || !isUnsentRead || (!current && steps.length === 0 && !hasDraft)) {
     return (
-      <DetailScreen title={t('visit.title')}>
+      <DetailScreen title={t('visit.title')} scroll={false}>
         <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
       </DetailScreen>
     );

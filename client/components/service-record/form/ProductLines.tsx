@@ -25,13 +25,13 @@ interface ProductLineProps {
 
 function ProductLine({ form, index, name, onRemove }: ProductLineProps) {
   const { t } = useTranslation();
-  const units = unit.options.map((value) => ({ value, label: t(`terms.unit.${value}`) }));
-  const optionalText = (part: 'area' | 'mixRate') => (
-    <Bound form={form} name={`products.${index}.${part}`}>
+  const unitOptions = unit.options.map((value) => ({ value, label: t(`terms.unit.${value}`) }));
+  const renderOptionalField = (fieldName: 'area' | 'mixRate') => (
+    <Bound form={form} name={`products.${index}.${fieldName}`}>
       {(field) => (
         <TextField
           {...field}
-          label={t(`record.${part}`)}
+          label={t(`record.${fieldName}`)}
           placeholder={t('common.optional')}
           className="flex-1"
         />
@@ -42,7 +42,7 @@ function ProductLine({ form, index, name, onRemove }: ProductLineProps) {
   return (
     <Card aria-label={name}>
       <View className="-mr-2 -mt-2 flex-row items-center gap-2">
-        <Text variant="strong" className="flex-1">
+        <Text variant="strong" className="flex-1 py-2">
           {name}
         </Text>
         <IconButton
@@ -58,13 +58,18 @@ function ProductLine({ form, index, name, onRemove }: ProductLineProps) {
         </Bound>
         <Bound form={form} name={`products.${index}.unit`}>
           {(field) => (
-            <SelectField {...field} label={t('record.unit')} options={units} className="flex-1" />
+            <SelectField
+              {...field}
+              label={t('record.unit')}
+              options={unitOptions}
+              className="flex-1"
+            />
           )}
         </Bound>
       </View>
       <View className="flex-row gap-2">
-        {optionalText('area')}
-        {optionalText('mixRate')}
+        {renderOptionalField('area')}
+        {renderOptionalField('mixRate')}
       </View>
     </Card>
   );

@@ -15,7 +15,7 @@ import { CouldNotService } from '../CouldNotService';
 import { useFieldWork } from '../offline/field-work';
 import { useCatalogs, useTakeStep, type KnownVisit } from '../queries';
 import { DiscardButton } from '../review/DiscardButton';
-import { obstacleOf } from '../review/obstacle';
+import { getBlockingReason } from '../review/get-blocking-reason';
 import { VisitPage } from '../VisitPage';
 import { RecordFields } from './RecordFields';
 
@@ -28,10 +28,19 @@ const createEmptyRecord = ({ priceCents, paymentStatus }: Visit): RecordValues =
   technicianNotes: '',
 });
 
+/** Explains why the draft's visit is no longer in progress; undefined while it is. */
+function useDraftWarning({ visit, current, steps: [nextStep] }: KnownVisit) {
+  const { t } = useTranslation();
+  const isAwaitingResponse = nextStep && !nextStep.refusal;
+  const blockingReason = isAwaitingResponse ? null : getBlockingReason(current);
+  if (blockingReason) return `${t(`review.why.${blockingReason}`)} ${t('record.leftDraft')}`;
+  return visit.status === 'missed' ? t('record.missedDraft') : undefined;
+}
+
 /** A visit whose record is being filled in. Each change is saved on the device as a draft. */
 export function RecordingPage({ known }: { known: KnownVisit }) {
   const { t } = useTranslation();
-  const { visit, current, steps } = known;
+  const { visit } = known;
   const { drafts } = useFieldWork();
   const store = useAppStore();
   const catalogs = useCatalogs();
@@ -57,15 +66,10 @@ export function RecordingPage({ known }: { known: KnownVisit }) {
     [subscribe, drafts, visit],
   );
 
-  const obstacle = steps.length === 0 && obstacleOf(current);
-  const isMissed = visit.status === 'missed';
+  const warning = useDraftWarning(known);
   const footer = (
     <>
-      {obstacle || isMissed ? (
-        <DiscardButton visitId={visit.id} />
-      ) : (
-        <CouldNotService visit={visit} />
-      )}
+      {warning ? <DiscardButton visitId={visit.id} /> : <CouldNotService visit={visit} />}
       <Button
         large
         className="grow"
@@ -77,11 +81,7 @@ export function RecordingPage({ known }: { known: KnownVisit }) {
   );
 
   return (
-    <VisitPage known={known} footer={footer}>
-      {obstacle && (
-        <Banner tone="warning" text={`${t(`review.why.${obstacle}`)} ${t('record.leftDraft')}`} />
-      )}
-      {!obstacle && isMissed && <Banner tone="warning" text={t('record.missedDraft')} />}
+    <VisitPage known={known} warning={warning} footer={footer}>
       <Section title={t('record.title')}>
         <RecordFields control={form.control} />
       </Section>

@@ -11,7 +11,7 @@ import { errorText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/useFormat';
 import type { QueuedStep, Refusal } from '@/services/outbox/steps';
 import { RecordDetails } from '../RecordDetails';
-import { obstacleOf } from './obstacle';
+import { getBlockingReason } from './get-blocking-reason';
 import { useChanges } from './useChanges';
 
 function Side({ title, children }: PropsWithChildren<{ title: string }>) {
@@ -37,20 +37,21 @@ function StepDetails({ step }: { step: QueuedStep }) {
 }
 
 interface ReviewProps {
-  seen: Visit;
+  /** The version that the queued steps were based on. */
+  base: Visit;
   current: Visit | null;
   refusal: Refusal;
   steps: QueuedStep[];
 }
 
-/** Shows the refused `steps` beside the differences between `seen` and `current`. */
-export function Review({ seen, current, refusal: { error }, steps }: ReviewProps) {
+/** Shows the refused `steps` beside the differences between `base` and `current`. */
+export function Review({ base, current, refusal: { error }, steps }: ReviewProps) {
   const { t } = useTranslation();
-  const changes = useChanges(seen, current ?? seen);
-  const obstacle = obstacleOf(current);
+  const changes = useChanges(base, current ?? base);
+  const blockingReason = getBlockingReason(current);
   const explanation =
-    obstacle || current?.version !== seen.version
-      ? t(`review.why.${obstacle ?? 'changed'}`)
+    blockingReason || current?.version !== base.version
+      ? t(`review.why.${blockingReason ?? 'changed'}`)
       : errorText(new ApiError(error.code, error.message, error));
 
   return (
@@ -60,7 +61,7 @@ export function Review({ seen, current, refusal: { error }, steps }: ReviewProps
           {explanation}
         </Text>
       </Banner>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap items-start gap-3">
         {changes.length > 0 && (
           <Side title={t('review.whatChanged')}>
             {changes.map(({ label, was, now }) => (

@@ -8,7 +8,7 @@ import { isRecord, timedRecord, type QueuedRecord } from '@/services/outbox/step
 import { useFieldWork } from '../offline/field-work';
 import type { KnownVisit } from '../queries';
 import { DiscardButton } from './DiscardButton';
-import { obstacleOf } from './obstacle';
+import { getBlockingReason } from './get-blocking-reason';
 import { useCloseWork } from './useCloseWork';
 
 function ResendButtons({ current, queued }: { current: Visit; queued?: QueuedRecord }) {
@@ -73,7 +73,7 @@ function HandOverButtons({ visitId, queued }: { visitId: string; queued?: Queued
 /** The buttons that resolve a refused step. */
 export function ReviewActions({ known: { visit, current, steps } }: { known: KnownVisit }) {
   const queued = steps.find(isRecord);
-  return current && !obstacleOf(current) ? (
+  return current && !getBlockingReason(current) ? (
     <ResendButtons current={current} queued={queued} />
   ) : (
     <HandOverButtons visitId={visit.id} queued={queued} />
