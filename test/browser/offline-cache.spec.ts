@@ -3,17 +3,17 @@ import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { openTab, signIn, signOut } from './support/actions';
 import {
-  expectCached,
-  loseSignal,
-  press,
-  service,
-  shown,
-  storedValues,
-  visitCard,
+  blockApi,
+  completeVisit,
+  expectCachedText,
+  getActiveText,
+  getVisitCard,
+  pressButton,
+  readLocalStorage,
   waitForPrefetch,
 } from './support/field';
 
-test('a visit 14 days ahead opens with its customer after a restart with no signal', async ({
+test('a visit 14 days ahead opens with its customer after an offline restart', async ({
   page,
   open,
   team,
@@ -25,46 +25,50 @@ test('a visit 14 days ahead opens with its customer after a restart with no sign
   await server.setPlan(team.id, { subStatus: 'active', planTerm: 'annual' });
   await open(team.ana);
   await waitForPrefetch(page);
-  await loseSignal(page);
+  await blockApi(page);
 
   await setClock(at('08:00', '2027-06-29'));
   await page.reload();
-  await service(page, 'Oakfield School');
+  await completeVisit(page, 'Oakfield School');
   await page.reload();
-  await visitCard(page, 'Oakfield School').click();
-  await press(page, 'Customer');
+  await getVisitCard(page, 'Oakfield School').click();
+  await pressButton(page, 'Customer');
   await expect(page).toHaveURL(/\/customers\//);
-  await expect(shown(page, 'Sign in at reception')).toBeVisible();
+  await expect(getActiveText(page, 'Sign in at reception')).toBeVisible();
 });
 
-test('nothing of the last member’s stays on screen or in storage', async ({ page, open, team }) => {
-  const secret = await team.addCustomer('Lotus Kitchen');
-  await team.book('09:00', { customerId: secret.id, technicianId: team.ben.id });
+test('no data of the previous member remains on screen or in storage', async ({
+  page,
+  open,
+  team,
+}) => {
+  const otherCustomer = await team.addCustomer('Lotus Kitchen');
+  await team.book('09:00', { customerId: otherCustomer.id, technicianId: team.ben.id });
   await team.book('09:00');
   await open(team.admin);
-  await expectCached(page, 'Lotus Kitchen');
-  const pending = new Promise((hold) =>
+  await expectCachedText(page, 'Lotus Kitchen');
+  const interceptedRequest = new Promise((resolve) =>
     page.route(
       '**/api/v1/customers',
-      async (route) => hold({ route, response: await route.fetch() }),
+      async (route) => resolve({ route, response: await route.fetch() }),
       { times: 1 },
     ),
   );
   await openTab(page, 'Customers');
-  const { route, response } = await pending;
+  const { route, response } = await interceptedRequest;
   await signOut(page);
-  expect(await storedValues(page)).not.toHaveProperty(['nightjar.cache']);
+  expect(await readLocalStorage(page)).not.toHaveProperty(['nightjar.cache']);
 
   await signIn(page, team.ana);
-  await expect(visitCard(page, 'Harbor Bakery')).toBeVisible();
+  await expect(getVisitCard(page, 'Harbor Bakery')).toBeVisible();
   await route.fulfill({ response });
   await openTab(page, 'Customers');
   await waitForPrefetch(page);
-  await expect(shown(page, 'Harbor Bakery').first()).toBeVisible();
+  await expect(getActiveText(page, 'Harbor Bakery').first()).toBeVisible();
   await expect(page.getByText('Lotus Kitchen')).toHaveCount(0);
-  const stored = JSON.stringify(await storedValues(page));
-  for (const trace of ['Lotus Kitchen', secret.id, team.admin.token])
-    expect(stored).not.toContain(trace);
+  const storageJson = JSON.stringify(await readLocalStorage(page));
+  for (const privateValue of ['Lotus Kitchen', otherCustomer.id, team.admin.token])
+    expect(storageJson).not.toContain(privateValue);
 });
 
 test('after 5,000 customers are browsed, every stored value is small enough for Android', async ({
@@ -73,32 +77,32 @@ test('after 5,000 customers are browsed, every stored value is small enough for 
   team,
 }) => {
   await team.book('09:00');
-  // A stand-in for a large company's list: 500 long entries answer each search.
+  // Stubs each search response with 500 customers that have multibyte notes.
   await page.route(/\/api\/v1\/customers\?q=/, async (route) => {
-    const q = new URL(route.request().url()).searchParams.get('q');
+    const query = new URL(route.request().url()).searchParams.get('q');
     const items = Array.from({ length: 500 }, (_, index) => ({
       ...team.customer,
       id: randomUUID(),
-      name: `${q} no. ${index}`,
+      name: `${query} no. ${index}`,
       notes: 'é'.repeat(100),
     }));
     await route.fulfill({ response: await route.fetch(), json: { items } });
   });
   await open(team.admin);
-  await expectCached(page, 'Harbor Bakery');
+  await expectCachedText(page, 'Harbor Bakery');
   await openTab(page, 'Customers');
-  for (let street = 0; street < 10; street++) {
-    await page.getByRole('searchbox').fill(`Street ${street}`);
-    await expect(shown(page, `Street ${street} no. 0`).first()).toBeVisible();
+  for (let searchIndex = 0; searchIndex < 10; searchIndex++) {
+    await page.getByRole('searchbox').fill(`Street ${searchIndex}`);
+    await expect(getActiveText(page, `Street ${searchIndex} no. 0`).first()).toBeVisible();
   }
-  await expectCached(page, 'Street 9 no. 499');
+  await expectCachedText(page, 'Street 9 no. 499');
 
-  for (const value of Object.values(await storedValues(page))) {
+  for (const value of Object.values(await readLocalStorage(page))) {
     expect(Buffer.byteLength(value)).toBeLessThan(1_600_000);
   }
-  await loseSignal(page);
+  await blockApi(page);
   await page.goto('/');
-  await expect(visitCard(page, 'Harbor Bakery')).toBeVisible();
+  await expect(getVisitCard(page, 'Harbor Bakery')).toBeVisible();
 });
 
 test('an office member who becomes a technician keeps no cached office data', async ({
@@ -109,18 +113,18 @@ test('an office member who becomes a technician keeps no cached office data', as
   const scheduler = await team.addMember('Sam Desk', 'scheduler');
   const visit = await team.book('09:00');
   await open(scheduler, `/visits/${visit.id}`);
-  await expectCached(page, 'getCustomer');
-  await press(page, 'Back');
+  await expectCachedText(page, 'getCustomer');
+  await pressButton(page, 'Back');
 
   await team.api.updateMember({ id: scheduler.id, role: 'technician' });
 
-  await expect(shown(page, 'No visits today')).toBeVisible();
+  await expect(getActiveText(page, 'No visits today')).toBeVisible();
   await expect
-    .poll(async () => JSON.stringify(await storedValues(page)))
+    .poll(async () => JSON.stringify(await readLocalStorage(page)))
     .not.toContain('Harbor Bakery');
 });
 
-test('an offline sign-out in one tab signs out the other tabs', async ({
+test('a sign-out whose request fails still signs out the other tabs', async ({
   page,
   context,
   open,
@@ -129,9 +133,9 @@ test('an offline sign-out in one tab signs out the other tabs', async ({
   await open(team.admin);
   const otherTab = await context.newPage();
   await otherTab.goto('/');
-  await expect(shown(otherTab, 'No visits today')).toBeVisible();
-  // The server never hears of the sign-out, so the token stays valid.
-  await page.route('**/api/v1/**', (route) => route.abort());
+  await expect(getActiveText(otherTab, 'No visits today')).toBeVisible();
+  // The token stays valid on the server, so `otherTab` receives no 401.
+  await page.route('**/auth/sign-out', (route) => route.abort());
 
   await signOut(page);
 

@@ -3,18 +3,18 @@ import { expect, test } from './fixtures';
 import { fillIn, signIn, signOut } from './support/actions';
 import {
   addProduct,
-  expectOnServer,
-  loseSignal,
-  press,
-  service,
-  shown,
-  storedValues,
-  tick,
-  visitCard,
+  blockApi,
+  completeVisit,
+  expectServerVisit,
+  getActiveText,
+  getVisitCard,
+  pickRequiredOptions,
+  pressButton,
+  readLocalStorage,
   waitForPrefetch,
 } from './support/field';
 
-const REVIEW = 'Updated elsewhere — review';
+const REVIEW_TITLE = 'Updated elsewhere — review';
 
 test('check 8: a record completed offline syncs on reconnect', async ({
   page,
@@ -25,29 +25,27 @@ test('check 8: a record completed offline syncs on reconnect', async ({
   const visit = await team.book('08:00');
   await open(team.ana);
   await waitForPrefetch(page);
-  await press(page, 'Start');
-  await expectOnServer(team, visit, { status: 'in_progress' });
+  await pressButton(page, 'Start');
+  await expectServerVisit(team, visit, { status: 'in_progress' });
 
   await context.setOffline(true);
-  await tick(page, 'Pests', 'Cockroach');
-  await tick(page, 'Techniques', 'Baiting');
+  await pickRequiredOptions(page);
   await fillIn(page, { Price: '150' });
-  await press(page, 'Complete');
-  await expect(shown(page, 'It goes to the office as soon as')).toBeVisible();
-  await press(page, 'Back');
-  await expect(shown(page, 'Offline · 1 record saved on this device')).toBeVisible();
-  await expect(visitCard(page, 'Harbor Bakery')).toContainText(/Waiting.*Completed/);
-  await expectOnServer(team, visit, { status: 'in_progress' });
+  await pressButton(page, 'Complete');
+  await expect(getActiveText(page, 'It goes to the office as soon as')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getActiveText(page, 'Offline · 1 record saved on this device')).toBeVisible();
+  await expect(getVisitCard(page, 'Harbor Bakery')).toContainText(/Waiting.*Completed/);
+  await expectServerVisit(team, visit, { status: 'in_progress' });
 
   await context.setOffline(false);
-  await expectOnServer(team, visit, { status: 'completed', priceCents: 15_000 });
-  await expect(visitCard(page, 'Harbor Bakery')).not.toContainText('Waiting');
-  expect(Object.keys(await storedValues(page)).join()).not.toContain('unsent');
+  await expectServerVisit(team, visit, { status: 'completed', priceCents: 15_000 });
+  await expect(getVisitCard(page, 'Harbor Bakery')).not.toContainText('Waiting');
+  expect(Object.keys(await readLocalStorage(page)).join()).not.toContain('unsent');
 });
 
-test('a record whose request hung outlives a kill and 62 hours offline', async ({
+test('a record whose request hung is sent after an app restart and 62 hours offline', async ({
   page,
-  context,
   open,
   team,
   setClock,
@@ -57,25 +55,26 @@ test('a record whose request hung outlives a kill and 62 hours offline', async (
   await page.route('**/complete', () => {});
   await open(team.ana);
   await waitForPrefetch(page);
-  await service(page, 'Harbor Bakery');
-  const regainSignal = await loseSignal(page);
-  await page.close();
+  await completeVisit(page, 'Harbor Bakery');
+  await expectServerVisit(team, visit, { status: 'in_progress' });
+  const unblockApi = await blockApi(page);
+  // Not `page.close()`, which ends the interception and lets the pending request through.
+  await page.goto('about:blank');
 
   await setClock(at('22:00', '2027-06-17'));
-  const reopened = await context.newPage();
-  await reopened.goto('/');
-  await expect(visitCard(reopened, 'Moths')).toBeVisible();
-  await expect(shown(reopened, 'Offline · 1 record saved on this device')).toBeVisible();
-  await expectOnServer(team, visit, { status: 'in_progress' });
+  await page.goto('/');
+  await expect(getVisitCard(page, 'Moths')).toBeVisible();
+  await expect(getActiveText(page, 'Offline · 1 record saved on this device')).toBeVisible();
+  await expectServerVisit(team, visit, { status: 'in_progress' });
 
-  await regainSignal();
-  await expectOnServer(team, visit, {
+  await unblockApi();
+  await expectServerVisit(team, visit, {
     status: 'completed',
     completedAt: expect.stringMatching(/^2027-06-15T12:/),
   });
 });
 
-test('a lost reply is resent and takes effect once, with no review', async ({
+test('a request whose response was lost is retried and applied once, with no review', async ({
   page,
   open,
   team,
@@ -84,38 +83,37 @@ test('a lost reply is resent and takes effect once, with no review', async ({
   const visit = await team.book('08:00', { priceCents: 0 });
   await page.route('**/complete', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await open(team.ana);
-  await press(page, 'Start');
-  await tick(page, 'Pests', 'Cockroach');
-  await tick(page, 'Techniques', 'Baiting');
+  await pressButton(page, 'Start');
+  await pickRequiredOptions(page);
   await addProduct(page, 'Roach gel', { Quantity: '20' });
-  await press(page, 'Complete');
+  await pressButton(page, 'Complete');
 
-  await expect(shown(page, 'This record is locked')).toBeVisible();
-  await expect(shown(page, REVIEW)).toBeHidden();
-  await expectOnServer(team, visit, { version: 3, priceCents: 0, products: [{ quantity: 20 }] });
+  await expect(getActiveText(page, 'This record is locked')).toBeVisible();
+  await expect(getActiveText(page, REVIEW_TITLE)).toBeHidden();
+  await expectServerVisit(team, visit, { version: 3, priceCents: 0, products: [{ quantity: 20 }] });
 });
 
-test('of two queued records across a lapsed session, one syncs and the edited one awaits review', async ({
+test('of two queued records across an expired session, one syncs and the edited one awaits review', async ({
   page,
   open,
   team,
 }) => {
-  const plain = await team.book('08:00', { serviceType: 'Ants' });
-  const edited = await team.book('10:00', { serviceType: 'Wasps' });
+  const unchangedVisit = await team.book('08:00', { serviceType: 'Ants' });
+  const editedVisit = await team.book('10:00', { serviceType: 'Wasps' });
   await open(team.ana);
   await waitForPrefetch(page);
-  const regainSignal = await loseSignal(page);
-  await service(page, 'Wasps', '275.50');
-  await service(page, 'Ants');
-  await team.api.updateVisit({ id: edited.id, version: 1, notes: 'Use the side door' });
+  const unblockApi = await blockApi(page);
+  await completeVisit(page, 'Wasps', '275.50');
+  await completeVisit(page, 'Ants');
+  await team.api.updateVisit({ id: editedVisit.id, version: 1, notes: 'Use the side door' });
   await team.ana.api.signOut({});
-  await regainSignal();
+  await unblockApi();
 
   await signIn(page, team.ana);
-  await expectOnServer(team, plain, { status: 'completed' });
-  await expect(shown(page, REVIEW)).toBeVisible();
-  await expectOnServer(team, edited, { status: 'scheduled' });
-  await press(page, 'Review');
+  await expectServerVisit(team, unchangedVisit, { status: 'completed' });
+  await expect(getActiveText(page, REVIEW_TITLE)).toBeVisible();
+  await expectServerVisit(team, editedVisit, { status: 'scheduled' });
+  await pressButton(page, 'Review');
   await expect(page.getByRole('group', { name: 'What changed' })).toContainText(
     'Use the side door',
   );
@@ -123,8 +121,8 @@ test('of two queued records across a lapsed session, one syncs and the edited on
     /Cockroach.*Baiting.*\$275\.50/,
   );
 
-  await press(page, 'Send again');
-  await expectOnServer(team, edited, { status: 'completed', priceCents: 27_550 });
+  await pressButton(page, 'Send again');
+  await expectServerVisit(team, editedVisit, { status: 'completed', priceCents: 27_550 });
 });
 
 test('a visit completed offline and swept as missed ends up completed, with no review', async ({
@@ -136,18 +134,19 @@ test('a visit completed offline and swept as missed ends up completed, with no r
   const visit = await team.book('08:00');
   await open(team.ana);
   await waitForPrefetch(page);
-  const regainSignal = await loseSignal(page);
-  await service(page, 'Harbor Bakery');
+  const unblockApi = await blockApi(page);
+  await completeVisit(page, 'Harbor Bakery');
   await setClock(at('22:30'));
-  await expectOnServer(team, visit, { status: 'missed' });
+  await expectServerVisit(team, visit, { status: 'missed' });
 
-  await regainSignal();
-  await expectOnServer(team, visit, { status: 'completed' });
-  await expect(visitCard(page, 'Completed')).not.toContainText('Waiting');
-  await expect(shown(page, REVIEW)).toBeHidden();
+  await unblockApi();
+  await expectServerVisit(team, visit, { status: 'completed' });
+  await expect(getVisitCard(page, 'Completed')).not.toContainText('Waiting');
+  await expect(getActiveText(page, REVIEW_TITLE)).toBeHidden();
 });
 
-const meanwhile = {
+/** Concurrent updates that invalidate a queued record, keyed by the expected review message. */
+const conflictingUpdates = {
   'was cancelled': (team, visit) => team.api.cancelVisit(visit),
   'was given to someone else': (team, visit) =>
     team.api.updateVisit({ ...visit, technicianId: team.ben.id }),
@@ -164,8 +163,8 @@ const meanwhile = {
   },
 };
 
-for (const [why, happen] of Object.entries(meanwhile)) {
-  test(`a record is handed to the office the next day, on "${why}"`, async ({
+for (const [expectedMessage, applyUpdate] of Object.entries(conflictingUpdates)) {
+  test(`a record is handed to the office the next day, on "${expectedMessage}"`, async ({
     page,
     open,
     team,
@@ -174,18 +173,18 @@ for (const [why, happen] of Object.entries(meanwhile)) {
     const { id, version } = await team.book('08:00');
     await open(team.ana);
     await waitForPrefetch(page);
-    const regainSignal = await loseSignal(page);
-    await service(page, 'Harbor Bakery');
-    await happen(team, { id, version });
+    const unblockApi = await blockApi(page);
+    await completeVisit(page, 'Harbor Bakery');
+    await applyUpdate(team, { id, version });
     await setClock(at('08:00', '2027-06-16'));
-    await regainSignal();
+    await unblockApi();
     await page.reload();
 
-    await press(page, 'Review');
-    await expect(shown(page, why)).toBeVisible();
-    await press(page, 'Hand to office');
-    await expect(shown(page, 'The office has your record')).toBeVisible();
-    await expect(shown(page, REVIEW)).toBeHidden();
+    await pressButton(page, 'Review');
+    await expect(getActiveText(page, expectedMessage)).toBeVisible();
+    await pressButton(page, 'Hand to office');
+    await expect(getActiveText(page, 'The office has your record')).toBeVisible();
+    await expect(getActiveText(page, REVIEW_TITLE)).toBeHidden();
     const { items } = await team.api.listAttention({});
     expect(items.filter(({ kind }) => kind === 'handed_record')).toMatchObject([
       { memberId: team.ana.id, record: { pests: [{ name: 'Cockroach' }], priceCents: 15_000 } },
@@ -193,7 +192,7 @@ for (const [why, happen] of Object.entries(meanwhile)) {
   });
 }
 
-test('two tabs share one outbox, which outlives a sign-out and is not the next member’s to send', async ({
+test('two tabs share one outbox and apply each queued record once', async ({
   page,
   context,
   open,
@@ -205,22 +204,39 @@ test('two tabs share one outbox, which outlives a sign-out and is not the next m
   ];
   await open(team.ana);
   await waitForPrefetch(page);
-  const regainSignal = await loseSignal(page);
-  const second = await context.newPage();
-  await second.goto('/');
-  await service(second, 'Wasps');
-  await service(page, 'Ants');
-  await expect(shown(second, '2 records')).toBeVisible();
-  await second.close();
-  await signOut(page, '2 records have not reached the office');
-  await regainSignal();
+  const unblockApi = await blockApi(page);
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+  await completeVisit(otherTab, 'Wasps');
+  await completeVisit(page, 'Ants');
+  await expect(getActiveText(otherTab, '2 records')).toBeVisible();
+
+  await unblockApi();
+  for (const visit of visits) {
+    await expectServerVisit(team, visit, { status: 'completed', version: 3 });
+  }
+});
+
+test('a record queued before a sign-out is sent only when its author signs in again', async ({
+  page,
+  open,
+  team,
+}) => {
+  const visit = await team.book('08:00');
+  await open(team.ana);
+  await waitForPrefetch(page);
+  const unblockApi = await blockApi(page);
+  await completeVisit(page, 'Harbor Bakery');
+  await signOut(page, '1 record has not reached the office');
+  await unblockApi();
 
   await signIn(page, team.admin);
-  await expect(visitCard(page, 'Scheduled')).toHaveCount(2);
+  await expect(getVisitCard(page, 'Harbor Bakery')).toContainText('Scheduled');
   await signOut(page);
+  await expectServerVisit(team, visit, { status: 'scheduled' });
+
   await signIn(page, team.ana);
-  for (const visit of visits)
-    await expectOnServer(team, visit, { status: 'completed', version: 3 });
+  await expectServerVisit(team, visit, { status: 'completed', version: 3 });
 });
 
 test('a helper who is taken off a visit can still hand their draft to the office', async ({
@@ -235,19 +251,18 @@ test('a helper who is taken off a visit can still hand their draft to the office
   });
   await team.ben.api.startVisit({ id, version: 1 });
   await open(team.ana, `/visits/${id}`);
-  await tick(page, 'Pests', 'Cockroach');
-  await tick(page, 'Techniques', 'Baiting');
-  await press(page, 'Back');
+  await pickRequiredOptions(page);
+  await pressButton(page, 'Back');
   await team.api.updateVisit({ id, version: 2, helperIds: [] });
-  await expect(shown(page, 'No visits today')).toBeVisible();
+  await expect(getActiveText(page, 'No visits today')).toBeVisible();
   await page.addInitScript(() => localStorage.removeItem('nightjar.cache'));
   await page.reload();
 
-  await expect(shown(page, 'Unfinished record')).toBeVisible();
-  await press(page, 'Open');
-  await press(page, 'Complete');
-  await press(page, 'Hand to office');
+  await expect(getActiveText(page, 'Unfinished record')).toBeVisible();
+  await pressButton(page, 'Open');
+  await pressButton(page, 'Complete');
+  await pressButton(page, 'Hand to office');
 
-  await expect(shown(page, 'The office has your record')).toBeVisible();
-  await expect(shown(page, 'Unfinished record')).toBeHidden();
+  await expect(getActiveText(page, 'The office has your record')).toBeVisible();
+  await expect(getActiveText(page, 'Unfinished record')).toBeHidden();
 });

@@ -1,8 +1,8 @@
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
-import { expectOnServer, press, shown, visitCard } from './support/field';
+import { expectServerVisit, getActiveText, getVisitCard, pressButton } from './support/field';
 
-test('a technician sees their own day in order, helping included, and starts from it', async ({
+test('a technician sees today’s visits as lead or helper, in start order', async ({
   page,
   open,
   team,
@@ -14,42 +14,52 @@ test('a technician sees their own day in order, helping included, and starts fro
   });
   await team.book('09:00', { serviceType: 'Wasps', technicianId: team.ben.id });
   await team.book('09:00', { serviceType: 'Moths', startAt: at('09:00', '2027-06-16') });
-  const first = await team.book('09:00', { serviceType: 'Ants', notes: 'Ring twice' });
+  await team.book('09:00', { serviceType: 'Ants' });
   await open(team.ana);
 
-  await expect(visitCard(page, 'Harbor Bakery')).toHaveText([
+  await expect(getVisitCard(page, 'Harbor Bakery')).toHaveText([
     /Scheduled.*Ants/,
     /Termites.*Ben Okafor/,
   ]);
   await expect(page.getByRole('button', { name: /^(Map|Call)$/ })).toHaveCount(2);
-  await press(page, 'Start');
-  await expect(page.getByRole('heading', { name: 'Service record' })).toBeVisible();
-  await expect(shown(page, 'Ring twice')).toBeVisible();
-  await expectOnServer(team, first, { status: 'in_progress' });
+});
 
-  await press(page, 'Back');
-  await expect(visitCard(page, 'Ants')).toContainText('In progress');
+test('a technician starts the current visit from its card', async ({ page, open, team }) => {
+  const visit = await team.book('09:00', { serviceType: 'Ants', notes: 'Ring twice' });
+  await team.book('11:00');
+  await open(team.ana);
+
+  await pressButton(page, 'Start');
+  await expect(page.getByRole('heading', { name: 'Service record' })).toBeVisible();
+  await expect(getActiveText(page, 'Ring twice')).toBeVisible();
+  await expectServerVisit(team, visit, { status: 'in_progress' });
+
+  await pressButton(page, 'Back');
+  await expect(getVisitCard(page, 'Ants')).toContainText('In progress');
   await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
 });
 
-test('the office sees everyone, filters by technician, and can add a visit to an empty day', async ({
+test('the office adds a visit for the technician selected in the filter', async ({
   page,
   open,
   team,
-  newDevice,
 }) => {
   await team.book('09:00');
   await open(team.admin);
-  await expect(visitCard(page, 'Harbor Bakery')).toContainText('Ana Ruiz');
+  await expect(getVisitCard(page, 'Harbor Bakery')).toContainText('Ana Ruiz');
 
   await page.getByRole('button', { name: /^Ben Okafor/ }).click();
-  await expect(shown(page, 'No visits today')).toBeVisible();
-  await press(page, 'Add visit');
+  await expect(getActiveText(page, 'No visits today')).toBeVisible();
+  await pressButton(page, 'Add visit');
   await expect(page).toHaveURL(new RegExp(`/book.*technicianId=${team.ben.id}`));
+});
 
-  const bens = await open(team.ben, '/', await newDevice());
-  await expect(shown(bens, 'No visits today')).toBeVisible();
-  await expect(bens.getByRole('button', { name: 'Add visit' })).toBeHidden();
+test('a technician’s empty day has no "Add visit" button', async ({ page, open, team }) => {
+  await team.book('09:00');
+  await open(team.ben);
+
+  await expect(getActiveText(page, 'No visits today')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add visit' })).toBeHidden();
 });
 
 test('check 11: a visit booked 70 minutes ahead is pushed 10 minutes later, and a tap opens it', async ({
@@ -59,21 +69,21 @@ test('check 11: a visit booked 70 minutes ahead is pushed 10 minutes later, and 
   server,
   setClock,
 }) => {
-  const registered = page.waitForResponse(
-    (answer) => answer.url().endsWith('/devices') && answer.status() === 201,
+  const registrationResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/devices') && response.status() === 201,
   );
   await open(team.ana);
-  const { token } = await (await registered).json();
+  const { token } = await (await registrationResponse).json();
   const visit = await team.book('09:10');
-  const reminders = async () =>
+  const getReminders = async () =>
     (await server.outbox()).pushes.filter(
       (push) => push.token === token && push.data.kind === 'reminder',
     );
 
   await setClock(at('08:05'));
-  expect(await reminders()).toEqual([]);
+  expect(await getReminders()).toEqual([]);
   await setClock(at('08:10'));
-  expect(await reminders()).toMatchObject([{ data: { visitId: visit.id } }]);
+  expect(await getReminders()).toMatchObject([{ data: { visitId: visit.id } }]);
 
   await page.evaluate((visitId) => globalThis.localPush.fire({ visitId, tapped: true }), visit.id);
   await expect(page.getByRole('heading', { name: 'Harbor Bakery' })).toBeVisible();
@@ -81,12 +91,12 @@ test('check 11: a visit booked 70 minutes ahead is pushed 10 minutes later, and 
 
 test('denied notifications show a banner', async ({ page, open, team }) => {
   await open(team.ana);
-  await expect(shown(page, 'No visits today')).toBeVisible();
-  await expect(shown(page, 'Notifications are off')).toBeHidden();
+  await expect(getActiveText(page, 'No visits today')).toBeVisible();
+  await expect(getActiveText(page, 'Notifications are off')).toBeHidden();
 
   await page.evaluate(() => globalThis.localPush.setDenied(true));
   await page.reload();
-  await expect(shown(page, 'Notifications are off')).toBeVisible();
+  await expect(getActiveText(page, 'Notifications are off')).toBeVisible();
 });
 
 test('the setup checklist leads a new company from its first customer to the visit form', async ({
