@@ -1,6 +1,7 @@
 import type { ProposedMove } from '@nightjar/domain/model/move-proposal';
 import type { Visit } from '@nightjar/domain/model/visit';
 import { useTranslation } from 'react-i18next';
+import { confirm } from '@/components/common/confirm';
 import { toast, toastError } from '@/components/common/toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useOperationId } from '@/hooks/useOperationId';
@@ -19,11 +20,22 @@ export function useUndoMoves() {
   const { operationId } = useOperationId();
   const mutation = useApiMutation('undoMoves');
 
-  async function undoMoves({ savedVisits, notifyCustomer }: MoveResult) {
+  const confirmWithoutEmail = () =>
+    confirm({
+      title: t('moves.undoWithoutEmail.title'),
+      message: t('moves.undoWithoutEmail.message'),
+      confirmLabel: t('common.undo'),
+    });
+
+  async function undoMoves(result: MoveResult): Promise<boolean> {
+    const { savedVisits, notifyCustomer } = result;
     const visits = savedVisits.map(({ id, version }) => ({ id, version }));
     try {
       await mutation.mutateAsync({ visits, notifyCustomer, operationId });
     } catch (error) {
+      if (notifyCustomer && isRefusal(error, 'rate_limited')) {
+        return (await confirmWithoutEmail()) && undoMoves({ ...result, notifyCustomer: false });
+      }
       const isOutdated = isRefusal(error, 'visit_conflict', 'version_mismatch', 'wrong_status');
       toastError(isOutdated ? t('moves.undoRefused') : error);
       return false;

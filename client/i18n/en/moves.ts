@@ -58,6 +58,11 @@ export const moves = {
   },
   undone_one: 'The visit is back where it was',
   undone_other: 'The {{count}} visits are back where they were',
+  undoWithoutEmail: {
+    title: 'Undo without emailing customers?',
+    message:
+      'Emailing them would go over your daily limit, so you will need to tell them yourself.',
+  },
   undoRefused: 'Nothing was undone: a visit has changed since, or its old time is taken.',
   adjust: {
     free: 'free',
