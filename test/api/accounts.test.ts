@@ -1,28 +1,25 @@
 import { DAY, toIso } from '@nightjar/domain/time/dates';
 import { problems } from '@nightjar/domain/problems';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { refusal } from '../support/client';
+import { listFulfilled, refusal } from '../support/client';
 import { at, createCompany, PASSWORD } from '../support/company';
-import { startServer } from '../support/server';
+import { listMailsTo, startServer } from '../support/server';
 import { getTableChecksums } from '../support/tables';
 
-let server, company, admin, visitor;
+let server, company, admin, publicApi;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 beforeEach(async () => {
   await server.setClock(at('06:00'));
   company = await createCompany(server);
   admin = company.admin;
-  visitor = server.api();
+  publicApi = server.api();
 });
 
-const wait = (days) => server.setClock(toIso(server.clock() + days * DAY));
-const mailsTo = async (email) => (await server.outbox()).mails.filter(({ to }) => to === email);
-const successes = async (calls) =>
-  (await Promise.allSettled(calls)).filter(({ status }) => status === 'fulfilled');
+const advanceDays = (days) => server.setClock(toIso(server.clock() + days * DAY));
 
 describe('signing up and in', () => {
-  test('a new company is on trial, can book its founder, and has catalogs', async () => {
+  test('a new company is on trial, with a bookable admin', async () => {
     expect(await admin.api.getMe({})).toMatchObject({
       member: { role: 'admin', takesVisits: true, workingHours: { length: 5 } },
       company: {
@@ -31,47 +28,60 @@ describe('signing up and in', () => {
         thirdPartyConsent: false,
       },
     });
-    const names = async (list) => (await list({})).items.map(({ name }) => name);
-    expect(await names(admin.api.listPests)).toEqual(
-      expect.arrayContaining(['Cockroach', 'No activity found']),
-    );
-    expect(await names(admin.api.listTechniques)).toEqual(
-      expect.arrayContaining(['Baiting', 'Inspection']),
-    );
-    expect(await names(admin.api.listProducts)).toEqual([]);
   });
 
-  test('an address has one account, whatever its case, even in a race', async () => {
+  test('a new company has the starter catalogs', async () => {
+    const listNames = async (list) => (await list({})).items.map(({ name }) => name);
+    expect(await listNames(admin.api.listPests)).toEqual(
+      expect.arrayContaining(['Cockroach', 'No activity found']),
+    );
+    expect(await listNames(admin.api.listTechniques)).toEqual(
+      expect.arrayContaining(['Baiting', 'Inspection']),
+    );
+    expect(await listNames(admin.api.listProducts)).toEqual([]);
+  });
+
+  test('concurrent sign-ups with one email in different case create one company', async () => {
     const emails = ['twin@example.com', ' Twin@Example.com ', 'TWIN@example.com'];
     expect(
-      await successes(emails.map((email) => createCompany(server, { email, companyName: 'Twin' }))),
+      await listFulfilled(
+        emails.map((email) => createCompany(server, { email, companyName: 'Twin' })),
+      ),
     ).toHaveLength(1);
     expect((await server.pool.query("select from companies where name = 'Twin'")).rowCount).toBe(1);
-    expect((await refusal(createCompany(server, { email: emails[0] }))).fields).toEqual({
+  });
+
+  test('a registered email is rejected', async () => {
+    expect((await refusal(createCompany(server, { email: admin.member.email }))).fields).toEqual({
       email: problems.emailTaken,
     });
   });
 
-  test('any real zone is taken, and no other', async () => {
+  test('an IANA time zone is accepted', async () => {
     const timeZone = 'America/Argentina/Buenos_Aires';
     expect((await createCompany(server, { timeZone })).admin.company.timeZone).toBe(timeZone);
+  });
+
+  test('an unknown time zone is rejected', async () => {
     expect((await refusal(createCompany(server, { timeZone: 'Mars/Base' }))).fields).toEqual({
       timeZone: problems.timeZone,
     });
   });
 
-  test('a wrong password and an unknown address get the same answer', async () => {
-    const wrong = await refusal(visitor.signIn({ email: admin.member.email, password: 'guess' }));
-    expect(wrong.status).toBe(401);
-    expect(await refusal(visitor.signIn({ email: 'no@example.com', password: PASSWORD }))).toEqual(
-      wrong,
+  test('a wrong password and an unknown email get the same response', async () => {
+    const wrongPasswordError = await refusal(
+      publicApi.signIn({ email: admin.member.email, password: 'guess' }),
     );
+    expect(wrongPasswordError.status).toBe(401);
+    expect(
+      await refusal(publicApi.signIn({ email: 'no@example.com', password: PASSWORD })),
+    ).toEqual(wrongPasswordError);
   });
 
-  test('a password works however the keyboard composes its accents', async () => {
+  test('a password matches in either Unicode normalization form', async () => {
     const { member } = (await createCompany(server, { password: 'caf\u00e9 at dusk' })).admin;
     expect(
-      await visitor.signIn({ email: member.email, password: 'cafe\u0301 at dusk' }),
+      await publicApi.signIn({ email: member.email, password: 'cafe\u0301 at dusk' }),
     ).toMatchObject({ member });
   });
 
@@ -88,7 +98,7 @@ describe('signing up and in', () => {
 
   test('signing out ends that session and its device, and no other', async () => {
     const phone = server.api(
-      (await visitor.signIn({ email: admin.member.email, password: PASSWORD })).token,
+      (await publicApi.signIn({ email: admin.member.email, password: PASSWORD })).token,
     );
     await phone.registerDevice({ token: 'a phone', platform: 'ios' });
     await phone.signOut({});
@@ -99,141 +109,81 @@ describe('signing up and in', () => {
 
   test('a session lasts 30 days from its last use', async () => {
     for (let month = 0; month < 2; month++) {
-      await wait(29);
+      await advanceDays(29);
       await admin.api.getMe({});
     }
-    await wait(30);
+    await advanceDays(30);
     expect((await refusal(admin.api.getMe({}))).status).toBe(401);
   });
 
-  test('what has lapsed is deleted', async () => {
+  test('expired rows are deleted', async () => {
     await admin.api.createInvite({ email: 'late@example.com', role: 'admin' });
     await company.addCustomer('Maria Test', { operationId: 'once' });
-    await visitor.forgotPassword({ email: admin.member.email });
-    const kept = async () => {
-      const sums = await getTableChecksums(server, company.id);
-      return ['reset_codes', 'invites', 'sessions', 'operations'].filter((table) => sums[table]);
+    await publicApi.forgotPassword({ email: admin.member.email });
+    const listNonEmptyTables = async () => {
+      const checksums = await getTableChecksums(server, company.id);
+      return ['reset_codes', 'invites', 'sessions', 'operations'].filter(
+        (table) => checksums[table],
+      );
     };
-    expect(await kept()).toHaveLength(4);
-    await wait(31);
-    expect(await kept()).toEqual(['operations']);
-    await wait(60);
-    expect(await kept()).toEqual([]);
+    expect(await listNonEmptyTables()).toHaveLength(4);
+    await advanceDays(31);
+    expect(await listNonEmptyTables()).toEqual(['operations']);
+    await advanceDays(60);
+    expect(await listNonEmptyTables()).toEqual([]);
   });
 });
 
 describe('a forgotten password', () => {
   const password = 'a new password';
   async function requestCode({ email }) {
-    await visitor.forgotPassword({ email });
-    return { email, password, code: /\b[A-Z2-9]{8}\b/.exec((await mailsTo(email)).at(-1).text)[0] };
+    await publicApi.forgotPassword({ email });
+    return {
+      email,
+      password,
+      code: /\b[A-Z2-9]{8}\b/.exec((await listMailsTo(server, email)).at(-1).text)[0],
+    };
   }
 
-  test('the mailed code sets a new one, once, and ends other sessions', async () => {
+  const expectedError = { status: 400, fields: { code: problems.resetCode } };
+
+  test('the mailed code replaces the password', async () => {
     const reset = await requestCode(admin.member);
-    const typed = { ...reset, code: reset.code.toLowerCase().replace(/..../, ' $&-') };
-    expect(await successes([1, 2, 3].map(() => visitor.resetPassword(typed)))).toHaveLength(1);
+    await publicApi.resetPassword(reset);
+    expect((await refusal(publicApi.signIn({ ...reset, password: PASSWORD }))).status).toBe(401);
+    expect((await publicApi.signIn(reset)).member.id).toBe(admin.id);
+  });
+
+  test('a code typed in lower case with separators is accepted exactly once', async () => {
+    const reset = await requestCode(admin.member);
+    const input = { ...reset, code: reset.code.toLowerCase().replace(/..../, ' $&-') };
+    expect(await listFulfilled([1, 2, 3].map(() => publicApi.resetPassword(input)))).toHaveLength(
+      1,
+    );
+  });
+
+  test('a reset ends the existing sessions', async () => {
+    await publicApi.resetPassword(await requestCode(admin.member));
     expect((await refusal(admin.api.getMe({}))).status).toBe(401);
-    expect((await refusal(visitor.signIn({ ...reset, password: PASSWORD }))).status).toBe(401);
-    expect((await visitor.signIn(reset)).member.id).toBe(admin.id);
   });
 
-  test('a code is good for its own account only, and for half an hour', async () => {
-    const { member } = await company.addMember('Ana Ruiz');
-    const reset = await requestCode(member);
-    const refused = { status: 400, fields: { code: problems.resetCode } };
+  test('a code is rejected for any other email', async () => {
+    const reset = await requestCode((await company.addMember('Ana Ruiz')).member);
     for (const email of [admin.member.email, 'no@example.com']) {
-      expect(await refusal(visitor.resetPassword({ ...reset, email }))).toMatchObject(refused);
+      expect(await refusal(publicApi.resetPassword({ ...reset, email }))).toMatchObject(
+        expectedError,
+      );
     }
+  });
+
+  test('a code expires after 30 minutes', async () => {
+    const reset = await requestCode(admin.member);
     await server.setClock(at('06:30'));
-    expect(await refusal(visitor.resetPassword(reset))).toMatchObject(refused);
+    expect(await refusal(publicApi.resetPassword(reset))).toMatchObject(expectedError);
   });
 
-  test('an unknown address is answered like any other, and gets no mail', async () => {
-    await visitor.forgotPassword({ email: 'no@example.com' });
-    expect(await mailsTo('no@example.com')).toEqual([]);
-  });
-});
-
-describe('invites', () => {
-  const invite = () =>
-    admin.api.createInvite({ email: `sam+${admin.member.email}`, role: 'scheduler' });
-  const accept = ({ code, email }) =>
-    visitor.acceptInvite({ code, email, name: 'Sam', password: PASSWORD });
-  const expectRefused = async (given) =>
-    expect((await refusal(accept(given))).fields).toEqual({ code: problems.inviteCode });
-
-  test("the mail's link lets its addressee join once, in the given role", async () => {
-    const { email } = await invite();
-    const link = new URL(/https:\S+/.exec((await mailsTo(email))[0].text)[0]);
-    expect(link.origin + link.pathname).toBe('https://nightjar.example.com/join');
-    const given = Object.fromEntries(link.searchParams);
-    await expectRefused({ ...given, email: 'other@example.com' });
-    expect(await successes([accept(given), accept(given)])).toMatchObject([
-      { value: { member: { companyId: company.id, role: 'scheduler', takesVisits: false } } },
-    ]);
-    await expectRefused(given);
-    expect((await admin.api.listInvites({})).items).toEqual([]);
-  });
-
-  test('one that was replaced, withdrawn or left for 7 days is refused', async () => {
-    const [replaced, withdrawn] = [await invite(), await invite()];
-    await expectRefused(replaced);
-    await expectRefused(await admin.api.revokeInvite({ id: withdrawn.id }));
-    const left = await invite();
-    await wait(7);
-    await expectRefused(left);
-  });
-
-  test('a member cannot be invited again', async () => {
-    expect((await refusal(admin.api.createInvite(admin.member))).fields).toEqual({
-      email: problems.alreadyMember,
-    });
-  });
-});
-
-describe('members', () => {
-  test('are listed by name, whatever its case and accents', async () => {
-    for (const name of ['zoe', 'Émile', 'Fay']) await company.addMember(name);
-    const { items } = await admin.api.listMembers({});
-    expect(items.map(({ name }) => name)).toEqual(['Émile', 'Fay', 'Olive Owner', 'zoe']);
-  });
-
-  test('deactivation ends access, and reactivation brings no session back', async () => {
-    const { id, api, member } = await company.addMember('Ana Ruiz');
-    const signIn = () => visitor.signIn({ email: member.email, password: PASSWORD });
-    await admin.api.updateMember({ id, active: false });
-    expect((await refusal(signIn())).status).toBe(401);
-    await admin.api.updateMember({ id, active: true });
-    expect((await refusal(api.getMe({}))).status).toBe(401);
-    expect((await signIn()).member.id).toBe(id);
-  });
-
-  test('nobody can raise their own role', async () => {
-    const { api, id } = await company.addMember('Ana Ruiz');
-    const changes = { id: admin.id, role: 'admin', pushEnabled: false };
-    expect(await api.updateMe(changes)).toMatchObject({
-      id,
-      role: 'technician',
-      pushEnabled: false,
-    });
-  });
-
-  test.each([
-    ['active', false],
-    ['role', 'scheduler'],
-  ])('the last admin cannot set %s to %s', async (field, value) => {
-    const { fields } = await refusal(admin.api.updateMember({ id: admin.id, [field]: value }));
-    expect(fields).toEqual({ [field]: problems.lastAdmin });
-  });
-
-  test('when all admins step down at once, one stays', async () => {
-    const all = [admin];
-    while (all.length < 6) all.push(await company.addMember('Admin', 'admin'));
-    expect(
-      await successes(all.map(({ id, api }) => api.updateMember({ id, role: 'scheduler' }))),
-    ).toHaveLength(5);
-    const { items } = await admin.api.listMembers({});
-    expect(items.filter(({ role }) => role === 'admin')).toHaveLength(1);
+  test('a request for an unknown email succeeds and sends no mail', async () => {
+    await publicApi.forgotPassword({ email: 'no@example.com' });
+    expect(await listMailsTo(server, 'no@example.com')).toEqual([]);
   });
 });

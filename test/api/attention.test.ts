@@ -3,6 +3,7 @@ import { addDays } from '@nightjar/domain/time/dates';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { at, createTeam, TODAY } from '../support/company';
+import { ref } from '../support/gel-record';
 import { startServer } from '../support/server';
 
 let server, team, api;
@@ -15,7 +16,6 @@ beforeEach(async () => {
 });
 
 const TOMORROW = addDays(TODAY, 1);
-const toReference = ({ id, version }) => ({ id, version });
 const createDayOff = (memberId, date = TODAY) =>
   api.createTimeOff({ memberId, startAt: at('00:00', date), endAt: at('24:00', date) });
 async function listItems() {
@@ -24,97 +24,149 @@ async function listItems() {
   return items;
 }
 
-test("a visit is caught, once, by a helper's time off, a holiday or a deactivation", async () => {
-  const crewed = await team.book('09:00', { helperIds: [team.ben.id] });
-  const next = await team.book('', { startAt: at('09:00', TOMORROW) });
-  const later = await team.book('', { startAt: at('09:00', '2028-01-04') });
-  expect(await listItems()).toEqual([]);
-  const [sick, holiday] = [await createDayOff(team.ben.id), await createDayOff(null, TOMORROW)];
-  expect(await listItems()).toMatchObject([
-    { kind: 'caught', visit: crewed, clash: { memberId: team.ben.id, timeOff: sick } },
-    { kind: 'caught', visit: next, clash: { timeOff: holiday } },
-  ]);
-  await api.updateMember({ id: team.ana.id, active: false });
-  expect((await listItems()).map(({ id }) => id)).toEqual([crewed.id, next.id, later.id]);
-});
+const listItemIds = async () => (await listItems()).map(({ id }) => id);
 
-test('a dismissal can be undone, and does not hide the next thing that catches the visit', async () => {
-  const visit = await team.book('09:00');
-  const item = { id: visit.id, kind: 'caught' };
-  await createDayOff(team.ana.id);
-  await api.dismissAttention(item);
-  expect(await listItems()).toEqual([]);
-  await api.restoreAttention(item);
-  expect(await listItems()).toMatchObject([item]);
-
-  await api.dismissAttention(item);
-  await api.updateVisit({ ...toReference(visit), technicianId: team.ben.id });
-  await createDayOff(team.ben.id);
-  expect(await listItems()).toMatchObject([item]);
-});
-
-test('undoing a cover puts the visit back under the time off, but never over another visit', async () => {
-  const cover = async (visit) =>
-    (
-      await api.moveVisits({ moves: [{ ...toReference(visit), technicianId: team.ben.id }] })
-    ).items.map(toReference);
-  const [first, second] = [
-    await cover(await team.book('09:00')),
-    await cover(await team.book('11:00')),
-  ];
-  const overlappingVisit = await team.book('11:30');
-  await createDayOff(team.ana.id);
-  expect(await refusal(api.undoMoves({ visits: [...first, ...second] }))).toMatchObject({
-    code: 'visit_conflict',
-    visit: overlappingVisit,
+describe('a visit with an unavailable crew member', () => {
+  let crewVisit, tomorrowVisit, nextYearVisit;
+  beforeEach(async () => {
+    crewVisit = await team.book('09:00', { helperIds: [team.ben.id] });
+    tomorrowVisit = await team.book('', { startAt: at('09:00', TOMORROW) });
+    nextYearVisit = await team.book('', { startAt: at('09:00', '2028-01-04') });
   });
-  expect(await refusal(api.undoMoves({ visits: [toReference(overlappingVisit)] }))).toMatchObject({
-    status: 400,
+
+  test('control: nothing is listed while everyone is available', async () => {
+    expect(await listItems()).toEqual([]);
   });
-  await api.undoMoves({ visits: first });
-  expect((await listItems()).map(({ id }) => id)).toEqual([first[0].id, overlappingVisit.id]);
-  expect(await refusal(api.undoMoves({ visits: first }))).toMatchObject({
-    code: 'version_mismatch',
+
+  test("is listed for a helper's time off", async () => {
+    const timeOff = await createDayOff(team.ben.id);
+    expect(await listItems()).toMatchObject([
+      { kind: 'caught', visit: crewVisit, clash: { memberId: team.ben.id, timeOff } },
+    ]);
+  });
+
+  test('is listed for a company holiday', async () => {
+    const timeOff = await createDayOff(null, TOMORROW);
+    expect(await listItems()).toMatchObject([
+      { kind: 'caught', visit: tomorrowVisit, clash: { timeOff } },
+    ]);
+  });
+
+  test('is listed once for a deactivation, even if it also overlaps time off', async () => {
+    await createDayOff(team.ben.id);
+    await createDayOff(null, TOMORROW);
+    await api.updateMember({ id: team.ana.id, active: false });
+    expect(await listItemIds()).toEqual([crewVisit.id, tomorrowVisit.id, nextYearVisit.id]);
   });
 });
 
-test('a missed visit stays in sight until it is rebooked, and returns if that is cancelled', async () => {
-  const missed = await team.book('09:00');
-  await server.setClock(at('06:00', TOMORROW));
-  expect(await listItems()).toMatchObject([{ kind: 'missed', id: missed.id }]);
-  const rebooked = await team.book('', {
-    startAt: at('09:00', TOMORROW),
-    rebookedFromId: missed.id,
+describe('a dismissed item', () => {
+  let visit, item;
+  beforeEach(async () => {
+    visit = await team.book('09:00');
+    item = { id: visit.id, kind: 'caught' };
+    await createDayOff(team.ana.id);
+    await api.dismissAttention(item);
   });
-  expect(await listItems()).toEqual([]);
-  await api.cancelVisit(toReference(rebooked));
-  expect(await listItems()).toMatchObject([{ kind: 'missed', id: missed.id }]);
+
+  test('is not listed', async () => {
+    expect(await listItems()).toEqual([]);
+  });
+
+  test('can be restored', async () => {
+    await api.restoreAttention(item);
+    expect(await listItems()).toMatchObject([item]);
+  });
+
+  test('is listed again when the visit overlaps other time off', async () => {
+    await api.updateVisit({ ...ref(visit), technicianId: team.ben.id });
+    await createDayOff(team.ben.id);
+    expect(await listItems()).toMatchObject([item]);
+  });
+});
+
+describe('undoMoves', () => {
+  async function bookAndReassignVisit(clock) {
+    const move = { ...ref(await team.book(clock)), technicianId: team.ben.id };
+    const { items } = await api.moveVisits({ moves: [move] });
+    return ref(items[0]);
+  }
+
+  test('restores a placement that overlaps time off', async () => {
+    const visit = await bookAndReassignVisit('09:00');
+    await createDayOff(team.ana.id);
+    await api.undoMoves({ visits: [visit] });
+    expect(await listItemIds()).toEqual([visit.id]);
+  });
+
+  test('restores nothing if one placement overlaps another visit', async () => {
+    const visits = [await bookAndReassignVisit('09:00'), await bookAndReassignVisit('11:00')];
+    const overlappingVisit = await team.book('11:30');
+    await createDayOff(team.ana.id);
+    expect(await refusal(api.undoMoves({ visits }))).toMatchObject({
+      code: 'visit_conflict',
+      visit: overlappingVisit,
+    });
+    expect(await listItemIds()).toEqual([overlappingVisit.id]);
+  });
+
+  test('rejects a visit that was never changed', async () => {
+    const visits = [ref(await team.book('11:30'))];
+    expect(await refusal(api.undoMoves({ visits }))).toMatchObject({ status: 400 });
+  });
+
+  test('rejects a stale version', async () => {
+    const visits = [await bookAndReassignVisit('09:00')];
+    await api.undoMoves({ visits });
+    expect(await refusal(api.undoMoves({ visits }))).toMatchObject({ code: 'version_mismatch' });
+  });
+});
+
+describe('a missed visit', () => {
+  let missedVisit;
+  const rebookVisit = () =>
+    team.book('', { startAt: at('09:00', TOMORROW), rebookedFromId: missedVisit.id });
+  beforeEach(async () => {
+    missedVisit = await team.book('09:00');
+    await server.setClock(at('06:00', TOMORROW));
+  });
+
+  test('is listed until it is rebooked', async () => {
+    expect(await listItems()).toMatchObject([{ kind: 'missed', id: missedVisit.id }]);
+    await rebookVisit();
+    expect(await listItems()).toEqual([]);
+  });
+
+  test('is listed again if its replacement is cancelled', async () => {
+    await api.cancelVisit(ref(await rebookVisit()));
+    expect(await listItems()).toMatchObject([{ kind: 'missed', id: missedVisit.id }]);
+  });
 });
 
 test('a dismissed missed visit is listed again after a second failed attempt', async () => {
   const missed = await team.ana.api.missVisit({
-    ...toReference(await team.book('06:00')),
+    ...ref(await team.book('06:00')),
     reason: 'Nobody home',
   });
   await api.dismissAttention({ id: missed.id, kind: 'missed' });
 
-  const started = await team.ana.api.startVisit(toReference(missed));
-  await team.ana.api.missVisit({ ...toReference(started), reason: 'Nobody home' });
+  const started = await team.ana.api.startVisit(ref(missed));
+  await team.ana.api.missVisit({ ...ref(started), reason: 'Nobody home' });
 
   expect(await listItems()).toMatchObject([{ kind: 'missed', id: missed.id }]);
 });
 
-test('a visit is left in progress once it has run hours over', async () => {
+test('a visit still in progress hours after its end is listed', async () => {
   const visit = await team.book('06:00');
-  await team.ana.api.startVisit(toReference(visit));
+  await team.ana.api.startVisit(ref(visit));
   await server.setClock(at('08:00'));
   expect(await listItems()).toEqual([]);
   await server.setClock(at('11:00'));
   expect(await listItems()).toMatchObject([{ kind: 'left_in_progress', id: visit.id }]);
 });
 
-test('a flood of one kind is paged and buries no other', async () => {
-  await team.ana.api.missVisit({ ...toReference(await team.book('06:00')), reason: 'Nobody home' });
+test('each kind is paginated separately, so the first page has every kind', async () => {
+  await team.ana.api.missVisit({ ...ref(await team.book('06:00')), reason: 'Nobody home' });
   const { customerId, technicianId, durationMin, serviceType } = await team.book('07:00');
   await api.createSeries({
     customerId,
@@ -126,12 +178,12 @@ test('a flood of one kind is paged and buries no other', async () => {
     rule: `FREQ=DAILY;COUNT=${limits.pageSize}`,
   });
   await api.updateMember({ id: team.ana.id, active: false });
-  const first = await api.listAttention({});
-  const second = await api.listAttention({ cursor: first.nextCursor });
-  expect(first.count).toBe(limits.pageSize + 2);
-  expect(first.items.at(-1).kind).toBe('missed');
-  expect(second).toEqual({
-    count: first.count,
+  const firstPage = await api.listAttention({});
+  const secondPage = await api.listAttention({ cursor: firstPage.nextCursor });
+  expect(firstPage.count).toBe(limits.pageSize + 2);
+  expect(firstPage.items.at(-1).kind).toBe('missed');
+  expect(secondPage).toEqual({
+    count: firstPage.count,
     items: [expect.objectContaining({ kind: 'caught' })],
   });
 });
@@ -149,29 +201,45 @@ describe('a handed record', () => {
     };
   });
 
-  test('is read whole and completes its cancelled visit, once', async () => {
-    const cancelled = await api.cancelVisit(toReference(await team.book('05:00')));
-    await team.ana.api.handOverRecord({ id: cancelled.id, ...record, completedAt: at('05:50') });
-    const whole = {
+  describe('for a cancelled visit', () => {
+    const expectedRecord = {
       pests: [{ name: 'Pharaoh ant' }],
       products: [{ name: 'Roach gel', quantity: 20 }],
       priceCents: 15000,
       technicianNotes: 'Behind the oven',
       completedAt: at('05:50'),
     };
-    const [item] = await listItems();
-    expect(item).toMatchObject({ kind: 'handed_record', memberId: team.ana.id, record: whole });
+    let visit, item;
+    const applyRecord = () => api.applyHandedRecord({ id: item.id, version: visit.version });
+    beforeEach(async () => {
+      visit = await api.cancelVisit(ref(await team.book('05:00')));
+      await team.ana.api.handOverRecord({ id: visit.id, ...record, completedAt: at('05:50') });
+      [item] = await listItems();
+    });
 
-    const apply = () => api.applyHandedRecord({ id: item.id, version: cancelled.version });
-    expect(await apply()).toMatchObject({ status: 'completed', ...whole });
-    expect(await listItems()).toEqual([]);
-    expect(await refusal(apply())).toMatchObject({ status: 404 });
+    test('is listed with all its fields', () => {
+      expect(item).toMatchObject({
+        kind: 'handed_record',
+        memberId: team.ana.id,
+        record: expectedRecord,
+      });
+    });
+
+    test('completes the visit when applied', async () => {
+      expect(await applyRecord()).toMatchObject({ status: 'completed', ...expectedRecord });
+    });
+
+    test('is removed once applied', async () => {
+      await applyRecord();
+      expect(await listItems()).toEqual([]);
+      expect(await refusal(applyRecord())).toMatchObject({ status: 404 });
+    });
   });
 
   test("replaces a completed visit's record only for an admin", async () => {
-    const started = await api.startVisit(toReference(await team.book('05:00')));
+    const started = await api.startVisit(ref(await team.book('05:00')));
     const { id, version } = await api.completeVisit({
-      ...toReference(started),
+      ...ref(started),
       ...record,
       priceCents: 1,
     });

@@ -62,7 +62,7 @@ describe('an invalid value gets a 400 that names its field, and nothing is store
     return isString ? [...values, 'a\uD800b', 7, true, {}, ['a']] : [...values, [[]]];
   }
 
-  const namesField = ({ fields = {} }, path) =>
+  const hasFieldError = ({ fields = {} }, path) =>
     Object.keys(fields).some((key) => key.startsWith(path.join('.')));
 
   test.each(callsWithInput)('%s', async (name, call) => {
@@ -72,7 +72,7 @@ describe('an invalid value gets a 400 that names its field, and nothing is store
     for (const field of listInputFields(call)) {
       for (const value of listInvalidValues(call, field, sample)) {
         const response = await sendAsAdmin(call, replaceValue(sample, field.path, value));
-        if (response.status !== 400 || !namesField(response.body, field.path)) {
+        if (response.status !== 400 || !hasFieldError(response.body, field.path)) {
           failures.push(formatFailure(field.path, value, response));
         }
       }

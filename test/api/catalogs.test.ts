@@ -17,22 +17,27 @@ describe.each([
   ['Product', { unit: 'g', activeIngredient: 'Fipronil' }],
   ['ServiceType', { durationMin: 45, priceCents: 0 }],
 ])('a %s', (kind, fields) => {
-  const create = (name) => api[`create${kind}`]({ name, ...fields });
-  const list = async (filter = {}) => (await api[`list${kind}s`](filter)).items;
+  const createEntry = (name) => api[`create${kind}`]({ name, ...fields });
+  const listEntries = async (filter = {}) => (await api[`list${kind}s`](filter)).items;
 
-  test('cannot share its name, whatever the case and accents', async () => {
-    expect(await create('Araña')).toMatchObject({ name: 'Araña', ...fields });
-    const taken = { status: 400, fields: { name: problems.nameTaken } };
-    expect(await refusal(create(' ARANA '))).toMatchObject(taken);
-    const { id } = await create('Other');
-    expect(await refusal(api[`update${kind}`]({ id, name: 'arana' }))).toMatchObject(taken);
+  test('has a unique name, ignoring case and accents', async () => {
+    expect(await createEntry('Araña')).toMatchObject({ name: 'Araña', ...fields });
+    const expectedError = { status: 400, fields: { name: problems.nameTaken } };
+    expect(await refusal(createEntry(' ARANA '))).toMatchObject(expectedError);
+    const { id } = await createEntry('Other');
+    expect(await refusal(api[`update${kind}`]({ id, name: 'arana' }))).toMatchObject(expectedError);
   });
 
-  test('is retired rather than deleted, and comes back when added again', async () => {
-    const entry = await create('Old');
+  test('is retired rather than deleted', async () => {
+    const entry = await createEntry('Old');
     const retired = await api[`delete${kind}`]({ id: entry.id });
-    expect(await list()).not.toContainEqual(retired);
-    expect(await list({ withRetired: true })).toContainEqual({ ...entry, retired: true });
-    expect(await create('Old')).toEqual(entry);
+    expect(await listEntries()).not.toContainEqual(retired);
+    expect(await listEntries({ withRetired: true })).toContainEqual({ ...entry, retired: true });
+  });
+
+  test('is restored when its name is created again', async () => {
+    const entry = await createEntry('Restored');
+    await api[`delete${kind}`]({ id: entry.id });
+    expect(await createEntry('Restored')).toEqual(entry);
   });
 });

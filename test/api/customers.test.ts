@@ -1,7 +1,7 @@
 import { problems } from '@nightjar/domain/problems';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { buildWeeklySeries } from '../support/populated-company';
-import { refusal } from '../support/client';
+import { listAllItems, refusal } from '../support/client';
 import { at, createTeam } from '../support/company';
 import { startAndCompleteVisit } from '../support/service-record';
 import { startServer } from '../support/server';
@@ -10,18 +10,14 @@ let server, team;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
-const newTeam = async () => void (team = await createTeam(server));
+const resetTeam = async () => void (team = await createTeam(server));
 
-async function allPages(list, input) {
-  const { items, nextCursor: cursor } = await list(input);
-  return cursor ? [...items, ...(await allPages(list, { ...input, cursor }))] : items;
-}
-const names = async (filter = {}, api = team.api) =>
-  (await allPages(api.listCustomers, filter)).map(({ name }) => name);
+const listNames = async (filter = {}, api = team.api) =>
+  (await listAllItems(api.listCustomers, filter)).map(({ name }) => name);
 
 describe('search', () => {
   beforeAll(async () => {
-    await newTeam();
+    await resetTeam();
     await team.addCustomer('Café Peña, Inc.', { phone: '06 12 34 56 78', city: 'Łódź' });
     await team.addCustomer('Mary O’Brien-Smith', {
       addressLine: '4 Hauptstraße',
@@ -52,39 +48,47 @@ describe('search', () => {
     ],
     ['100% Clean_Co\\!', ['%', '％', '_', '\\', '!']],
   ])('finds %s', async (name, queries) => {
-    for (const q of queries) expect(await names({ q }), q).toEqual([name]);
+    for (const q of queries) expect(await listNames({ q }), q).toEqual([name]);
   });
 
   test.each(['h_rbor', 'h%r', 'harbor cafe', '555 010 9999'])('finds nobody for %s', async (q) => {
-    expect(await names({ q })).toEqual([]);
+    expect(await listNames({ q })).toEqual([]);
   });
 
-  test("follows a customer's sites as they come, change and go", async () => {
+  test('indexes sites that are created concurrently', async () => {
     const labels = ['Windmill', 'Granary', 'Depot', 'Kiosk'];
-    const [{ id }] = await Promise.all(
+    await Promise.all(
       labels.map((label) => team.api.createSite({ customerId: team.customer.id, label })),
     );
-    expect(await names({ q: `harbor ${labels.join(' ')}` })).toEqual(['Harbor Bakery']);
+    expect(await listNames({ q: `harbor ${labels.join(' ')}` })).toEqual(['Harbor Bakery']);
+  });
+
+  test('indexes an updated site', async () => {
+    const { id } = await team.api.createSite({ customerId: team.customer.id, label: 'Annex' });
     await team.api.updateSite({ id, addressLine: '9 Élm Row' });
-    expect(await names({ q: 'elm row' })).toEqual(['Harbor Bakery']);
+    expect(await listNames({ q: 'elm row' })).toEqual(['Harbor Bakery']);
+  });
+
+  test('does not match a deleted site', async () => {
+    const { id } = await team.api.createSite({ customerId: team.customer.id, label: 'Boathouse' });
     await team.api.deleteSite({ id });
-    expect(await names({ q: 'windmill' })).toEqual([]);
+    expect(await listNames({ q: 'boathouse' })).toEqual([]);
   });
 
   test('pages hold every match once and in order, for common and rare terms', async () => {
-    await newTeam();
+    await resetTeam();
     await team.api.deleteCustomer({ id: team.customer.id });
-    const all = Array.from(
+    const allNames = Array.from(
       { length: 1300 },
-      (_, n) => `${1000 + Math.floor(n / 3)} ${n < 1200 ? 'Ash' : 'Yew'}`,
+      (_, index) => `${1000 + Math.floor(index / 3)} ${index < 1200 ? 'Ash' : 'Yew'}`,
     );
     await server.pool.query(
       `insert into customers (company_id, name, type, created_at, updated_at)
        select $1, unnest($2::text[]), 'residential', $3, $3`,
-      [team.id, all, at('06:00')],
+      [team.id, allNames, at('06:00')],
     );
     for (const q of ['', 'Ash', 'Yew', '7']) {
-      expect(await names({ q })).toEqual(all.filter((name) => name.includes(q)));
+      expect(await listNames({ q })).toEqual(allNames.filter((name) => name.includes(q)));
     }
   });
 });
@@ -92,82 +96,112 @@ describe('search', () => {
 describe('a customer', () => {
   let id;
   beforeEach(async () => {
-    await newTeam();
+    await resetTeam();
     id = team.customer.id;
   });
 
-  test('keeps the fields that a change leaves out, and loses those left blank', async () => {
+  test('keeps omitted fields and clears blank ones on update', async () => {
     const changed = await team.api.updateCustomer({ id, phone: ' ', city: ' Alder ' });
     expect(changed).toEqual({ ...team.customer, phone: null, city: 'Alder' });
   });
 
-  test('check 7: is seen by a technician only through their own visits, helping included', async () => {
-    const { ana, ben, book } = team;
-    const helped = await team.addCustomer('Helped');
-    const bens = await team.addCustomer('Only Ben');
-    const own = await book('09:00');
-    await book('08:00', { technicianId: ben.id });
-    await book('10:00', { technicianId: ben.id, customerId: helped.id, helperIds: [ana.id] });
-    await book('11:00', { technicianId: ben.id, customerId: bens.id });
-    expect(await names({}, ana.api)).toEqual(['Harbor Bakery', 'Helped']);
-    expect(await names({ q: 'only' }, ana.api)).toEqual([]);
-    expect((await refusal(ana.api.getCustomer({ id: bens.id }))).status).toBe(404);
-    expect(await ana.api.getCustomer({ id })).toMatchObject({ visitCount: 1, nextVisit: own });
-    expect((await ana.api.listCustomerHistory({ id, upcoming: true })).items).toMatchObject([own]);
-  });
-
-  test('shows the last and next visits, and who usually comes', async () => {
-    const on = (date, { id: technicianId }) =>
-      team.book('09:00', { startAt: at('09:00', date), technicianId });
-    await on('2027-03-01', team.ben);
-    await on('2027-04-01', team.ben);
-    const last = await startAndCompleteVisit(team.api, await on('2027-05-03', team.ana));
-    await team.api.cancelVisit(await on('2027-06-01', team.ana));
-    const nextVisit = await on('2027-07-01', team.admin);
-    expect(await team.api.getCustomer({ id })).toMatchObject({
-      visitCount: 5,
-      futureVisitCount: 1,
-      lastVisit: { id: last.id },
-      nextVisit,
-      usualTechnicianId: team.ben.id,
+  describe('read by a technician', () => {
+    let ownVisit, colleagueCustomer;
+    beforeEach(async () => {
+      const { ana, ben, book } = team;
+      const helpedCustomer = await team.addCustomer('Helped');
+      colleagueCustomer = await team.addCustomer('Only Ben');
+      ownVisit = await book('09:00');
+      await book('08:00', { technicianId: ben.id });
+      await book('10:00', {
+        technicianId: ben.id,
+        customerId: helpedCustomer.id,
+        helperIds: [ana.id],
+      });
+      await book('11:00', { technicianId: ben.id, customerId: colleagueCustomer.id });
     });
-    expect((await team.api.listCustomerHistory({ id })).items).toMatchObject([
-      { status: 'cancelled' },
-      last,
-      {},
-      {},
-    ]);
+
+    test('is visible only if they lead or help on one of its visits', async () => {
+      const { api } = team.ana;
+      expect(await listNames({}, api)).toEqual(['Harbor Bakery', 'Helped']);
+      expect(await listNames({ q: 'only' }, api)).toEqual([]);
+      expect((await refusal(api.getCustomer({ id: colleagueCustomer.id }))).status).toBe(404);
+    });
+
+    test('has only their own visits', async () => {
+      const { api } = team.ana;
+      expect(await api.getCustomer({ id })).toMatchObject({ visitCount: 1, nextVisit: ownVisit });
+      expect((await api.listCustomerHistory({ id, upcoming: true })).items).toMatchObject([
+        ownVisit,
+      ]);
+    });
   });
 
-  test('has a history that pages back, and coming visits that page ahead', async () => {
+  describe('with past and future visits', () => {
+    let lastVisit, nextVisit;
+    const bookVisit = (date, { id: technicianId }) =>
+      team.book('09:00', { startAt: at('09:00', date), technicianId });
+    beforeEach(async () => {
+      await bookVisit('2027-03-01', team.ben);
+      await bookVisit('2027-04-01', team.ben);
+      lastVisit = await startAndCompleteVisit(team.api, await bookVisit('2027-05-03', team.ana));
+      await team.api.cancelVisit(await bookVisit('2027-06-01', team.ana));
+      nextVisit = await bookVisit('2027-07-01', team.admin);
+    });
+
+    test('has a summary of them', async () => {
+      expect(await team.api.getCustomer({ id })).toMatchObject({
+        visitCount: 5,
+        futureVisitCount: 1,
+        lastVisit: { id: lastVisit.id },
+        nextVisit,
+        usualTechnicianId: team.ben.id,
+      });
+    });
+
+    test('lists the past ones, latest first', async () => {
+      const { items } = await team.api.listCustomerHistory({ id });
+      expect(items).toMatchObject([{ status: 'cancelled' }, lastVisit, {}, {}]);
+    });
+  });
+
+  test('has history pages ordered away from now, for past and upcoming visits', async () => {
     const plan = {
       ...buildWeeklySeries(team, '09:00'),
       startDate: '2027-04-16',
       rule: 'FREQ=DAILY;COUNT=120',
     };
-    const starts = (list) => list.map(({ startAt }) => startAt);
-    const all = starts((await team.api.createSeries(plan)).occurrences);
-    const listed = async (upcoming) =>
-      starts(await allPages(team.api.listCustomerHistory, { id, upcoming }));
-    expect(await listed(false)).toEqual(all.slice(0, 60).reverse());
-    expect(await listed(true)).toEqual(all.slice(60));
+    const getStarts = (visits) => visits.map(({ startAt }) => startAt);
+    const allStarts = getStarts((await team.api.createSeries(plan)).occurrences);
+    const listHistoryStarts = async (upcoming) =>
+      getStarts(await listAllItems(team.api.listCustomerHistory, { id, upcoming }));
+    expect(await listHistoryStarts(false)).toEqual(allStarts.slice(0, 60).reverse());
+    expect(await listHistoryStarts(true)).toEqual(allStarts.slice(60));
   });
 
-  test('without visits is deleted, sites and all', async () => {
+  test('with a site and no visits is deleted', async () => {
     await team.api.createSite({ customerId: id, label: 'Mill' });
     expect((await team.api.deleteCustomer({ id })).deleted).toBe(true);
     expect((await refusal(team.api.getCustomer({ id }))).status).toBe(404);
   });
 
-  test('with visits is archived, keeps them, and can be restored', async () => {
-    const nextVisit = await team.book('09:00');
+  test('with visits is archived instead of deleted', async () => {
+    await team.book('09:00');
     expect(await team.api.deleteCustomer({ id })).toMatchObject({ deleted: false, archived: true });
-    expect([await names(), await names({ archived: true })]).toEqual([[], ['Harbor Bakery']]);
+    expect([await listNames(), await listNames({ archived: true })]).toEqual([
+      [],
+      ['Harbor Bakery'],
+    ]);
+  });
+
+  test('is restored with its visits', async () => {
+    const nextVisit = await team.book('09:00');
+    await team.api.deleteCustomer({ id });
     await team.api.updateCustomer({ id, archived: false });
     expect(await team.api.getCustomer({ id })).toMatchObject({ archived: false, nextVisit });
   });
 
-  test('can have future visits cancelled and repeats ended on being archived', async () => {
+  test('has no future work after archiving with cancelFuture', async () => {
     await team.book('05:00');
     await team.book('09:00');
     await team.api.createSeries({ ...buildWeeklySeries(team, '09:00'), rule: 'FREQ=MONTHLY' });
@@ -192,18 +226,28 @@ describe('a customer', () => {
     expect(items.filter(({ status }) => status === 'scheduled')).toEqual([]);
   });
 
-  test('keeps a site while a visit there is still to come', async () => {
-    const site = await team.api.createSite({ customerId: id, label: 'Mill', city: 'Alder' });
-    const visit = await team.book('09:00', { siteId: site.id });
-    expect((await refusal(team.api.deleteSite({ id: site.id }))).fields).toEqual({
-      id: problems.siteInUse,
+  describe('with a future visit at a site', () => {
+    let site, visit;
+    beforeEach(async () => {
+      site = await team.api.createSite({ customerId: id, label: 'Mill', city: 'Alder' });
+      visit = await team.book('09:00', { siteId: site.id });
     });
-    await team.api.cancelVisit(visit);
-    await team.api.deleteSite({ id: site.id });
-    expect((await team.api.getCustomer({ id })).sites).toEqual([]);
-    expect(await team.api.getVisit({ id: visit.id })).toMatchObject({
-      siteLabel: 'Mill',
-      city: 'Alder',
+
+    test('cannot have that site deleted until the visit is cancelled', async () => {
+      const { fields } = await refusal(team.api.deleteSite({ id: site.id }));
+      expect(fields).toEqual({ id: problems.siteInUse });
+      await team.api.cancelVisit(visit);
+      await team.api.deleteSite({ id: site.id });
+      expect((await team.api.getCustomer({ id })).sites).toEqual([]);
+    });
+
+    test("keeps a deleted site's address on the visit", async () => {
+      await team.api.cancelVisit(visit);
+      await team.api.deleteSite({ id: site.id });
+      expect(await team.api.getVisit({ id: visit.id })).toMatchObject({
+        siteLabel: 'Mill',
+        city: 'Alder',
+      });
     });
   });
 });

@@ -1,5 +1,5 @@
 import { purgeCompanies } from '@nightjar/server/company/purge';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createPopulatedCompany } from '../support/populated-company';
 import { refusal } from '../support/client';
 import { at, createCompany, PASSWORD } from '../support/company';
@@ -21,46 +21,58 @@ async function fillEveryTable(company) {
   await server.api().forgotPassword(company.ben.member);
 }
 
-const tablesWithout = async ({ id }) =>
-  Object.entries(await getTableChecksums(server, id)).flatMap(([table, sum]) =>
-    sum ? [] : [table],
+const listEmptyTables = async ({ id }) =>
+  Object.entries(await getTableChecksums(server, id)).flatMap(([table, checksum]) =>
+    checksum ? [] : [table],
   );
 
 test('the purge empties every table of the company, and touches no other', async () => {
-  const [leaving, staying] = [
+  const [purgedCompany, otherCompany] = [
     await createPopulatedCompany(server),
     await createPopulatedCompany(server),
   ];
-  await leaving.api.requestDeletion({});
+  await purgedCompany.api.requestDeletion({});
   await server.setClock(at('07:00'));
-  await staying.api.requestDeletion({});
-  for (const company of [leaving, staying]) await fillEveryTable(company);
-  expect(await tablesWithout(leaving), 'tables that this test does not fill').toEqual([]);
-  const before = await getTableChecksums(server, staying.id);
+  await otherCompany.api.requestDeletion({});
+  for (const company of [purgedCompany, otherCompany]) await fillEveryTable(company);
+  expect(await listEmptyTables(purgedCompany), 'tables that this test does not fill').toEqual([]);
+  const checksumsBefore = await getTableChecksums(server, otherCompany.id);
 
-  const purge = () => purgeCompanies({ db: server.db, now: Date.parse(at('06:00', IN_30_DAYS)) });
-  await Promise.all([purge(), purge()]);
-  expect((await tablesWithout(leaving)).sort()).toEqual(Object.keys(before).sort());
-  expect(await getTableChecksums(server, staying.id)).toEqual(before);
+  const runPurge = () =>
+    purgeCompanies({ db: server.db, now: Date.parse(at('06:00', IN_30_DAYS)) });
+  await Promise.all([runPurge(), runPurge()]);
+  expect((await listEmptyTables(purgedCompany)).sort()).toEqual(
+    Object.keys(checksumsBefore).sort(),
+  );
+  expect(await getTableChecksums(server, otherCompany.id)).toEqual(checksumsBefore);
 });
 
-test('a company goes 30 days after it first asked, and its addresses are free again', async () => {
-  const { api, member } = (await createCompany(server)).admin;
-  await api.requestDeletion({});
-  await server.setClock(at('05:59', IN_30_DAYS));
-  expect((await api.requestDeletion({})).deletionRequestedAt).toBe(at('06:00'));
-  await server.setClock(at('06:00', IN_30_DAYS));
-  const { email } = member;
-  expect((await refusal(server.api().signIn({ email, password: PASSWORD }))).status).toBe(401);
-  expect((await createCompany(server, { email })).id).not.toBe(member.companyId);
-});
+describe('a deletion request', () => {
+  let api, member;
+  beforeEach(async () => {
+    ({ api, member } = (await createCompany(server)).admin);
+    await api.requestDeletion({});
+    await server.setClock(at('05:59', IN_30_DAYS));
+  });
 
-test('check 12: a request for deletion shows, and can be cancelled', async () => {
-  const { api } = (await createCompany(server)).admin;
-  await api.requestDeletion({});
-  await server.setClock(at('05:59', IN_30_DAYS));
-  expect((await api.getMe({})).company.deletionRequestedAt).toBe(at('06:00'));
-  await api.cancelDeletion({});
-  await server.setClock(at('12:00', IN_30_DAYS));
-  expect((await api.getMe({})).company.deletionRequestedAt).toBeNull();
+  test('is returned by getMe', async () => {
+    expect((await api.getMe({})).company.deletionRequestedAt).toBe(at('06:00'));
+  });
+
+  test('keeps its date when repeated', async () => {
+    expect((await api.requestDeletion({})).deletionRequestedAt).toBe(at('06:00'));
+  });
+
+  test('deletes the accounts after 30 days', async () => {
+    await server.setClock(at('06:00', IN_30_DAYS));
+    const { email } = member;
+    expect((await refusal(server.api().signIn({ email, password: PASSWORD }))).status).toBe(401);
+    expect((await createCompany(server, { email })).id).not.toBe(member.companyId);
+  });
+
+  test('can be cancelled', async () => {
+    await api.cancelDeletion({});
+    await server.setClock(at('12:00', IN_30_DAYS));
+    expect((await api.getMe({})).company.deletionRequestedAt).toBeNull();
+  });
 });

@@ -25,10 +25,17 @@ async function startDownload({ token }, headers) {
   return (await once(request, 'response'))[0];
 }
 
-test('any text opens whole in a spreadsheet, as text, and coordinates as numbers', async () => {
+test('quotes, commas, newlines and negative coordinates survive a round trip', async () => {
   const { admin, addCustomer } = await createCompany(server);
   const notes = 'Says "ring twice"\nthen wait';
   await addCustomer('Café Peña, Inc.', { notes, lat: -33.9, lng: -70.6 });
+  expect(await fetchRows('exportCustomers', admin.api)).toMatchObject([
+    { name: 'Café Peña, Inc.', notes, lat: '-33.9', lng: '-70.6', archived: 'false' },
+  ]);
+});
+
+test('text that a spreadsheet would run as a formula is escaped', async () => {
+  const { admin, addCustomer } = await createCompany(server);
   await addCustomer('=1+1', {
     phone: '+1 555 010 2030',
     city: '@home',
@@ -43,8 +50,12 @@ test('any text opens whole in a spreadsheet, as text, and coordinates as numbers
       addressLine: "'-2",
       notes: 'a\nb;=1',
     },
-    { name: 'Café Peña, Inc.', notes, lat: '-33.9', lng: '-70.6', archived: 'false' },
   ]);
+});
+
+test('the response is a CSV attachment with a byte order mark and CRLF line endings', async () => {
+  const { admin, addCustomer } = await createCompany(server);
+  await addCustomer('Maria Test', { notes: 'a\nb;=1' });
   const response = await startDownload(admin);
   expect(response.headers['content-disposition']).toBe('attachment; filename="customers.csv"');
   expect(Buffer.concat(await response.toArray()).toString()).toMatch(
@@ -56,7 +67,7 @@ test.each(Object.keys(exportCalls))('%s has rows', async (name) => {
   expect(await fetchRows(name)).not.toEqual([]);
 });
 
-test('a file without rows still has its headings', async () => {
+test('a file without rows still has its header row', async () => {
   const { admin } = await createCompany(server);
   expect(await admin.api.exportProducts({})).toBe(
     'id,name,activeIngredient,registrationNumber,unit,retired\r\n',
@@ -99,7 +110,7 @@ describe("with names beside ids and times in the company's zone,", () => {
     ]);
   });
 
-  test('handed records are exported, with the area that no other file holds', async () => {
+  test('handed records are exported, with the treated area', async () => {
     expect(await fetchRows('exportHandedRecords')).toMatchObject([
       { ...expectedRecord, products: 'Roach gel 20 g Kitchen', memberName: 'Ana Ruiz' },
     ]);

@@ -5,10 +5,10 @@ import { createDatabase } from '../support/database';
 import { startMailServer, startRelay } from '../support/mail-and-relay';
 import { buildProductionServer } from '../support/production-server';
 
-const eventually = (read) => expect.poll(read, { timeout: 45_000 });
+const pollValue = (getValue) => expect.poll(getValue, { timeout: 45_000 });
 
 test(
-  'the built server sends by SMTP and the relay what it could not before a restart',
+  'after a restart, the production server delivers the mail and pushes that had failed',
   { timeout: 180_000 },
   async () => {
     const [build, database, smtp, relay] = await Promise.all([
@@ -18,7 +18,7 @@ test(
       startRelay(),
     ]);
     onTestFinished(() => Promise.all([build.remove(), database.drop(), smtp.down(), relay.down()]));
-    async function start() {
+    async function startServer() {
       const settings = { SMTP_URL: smtp.url, PUSH_GATEWAY_URL: `${relay.url}/api/push` };
       const server = await build.start({ databaseUrl: database.url, settings });
       onTestFinished(() => server.stop());
@@ -26,25 +26,25 @@ test(
     }
 
     await Promise.all([smtp.down(), relay.down()]);
-    const first = await start();
-    const { ana, ben, book } = await createTeam(first);
+    const firstServer = await startServer();
+    const { ana, ben, book } = await createTeam(firstServer);
     await ana.api.registerDevice({ token: 'phone', platform: 'android' });
     const visit = await book('09:00', {
       startAt: toIso(Date.now() + 30 * MINUTE),
       helperIds: [ben.id],
     });
-    await eventually(() => first.log.join()).toContain('"kind":"announcement"');
-    expect(await first.stop()).toBe(0);
-    expect(first.log.join()).not.toMatch(/@example\.com|Harbor Bakery/);
+    await pollValue(() => firstServer.log.join()).toContain('"kind":"announcement"');
+    expect(await firstServer.stop()).toBe(0);
+    expect(firstServer.log.join()).not.toMatch(/@example\.com|Harbor Bakery/);
 
     await Promise.all([smtp.up(), relay.up()]);
-    await start();
-    await eventually(() =>
+    await startServer();
+    await pollValue(() =>
       relay.received.flatMap(({ notifications }) => notifications),
     ).toContainEqual(
       expect.objectContaining({ tokens: ['phone'], data: { kind: 'reminder', visitId: visit.id } }),
     );
-    await eventually(() => smtp.received).toContainEqual({
+    await pollValue(() => smtp.received).toContainEqual({
       to: [ben.member.email],
       source: expect.stringContaining('Subject: Visit at'),
     });

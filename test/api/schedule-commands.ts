@@ -4,10 +4,9 @@ import { crewOf } from '@nightjar/domain/schedule/diary';
 import { addDays } from '@nightjar/domain/time/dates';
 import { expect } from 'vitest';
 import { at, ZONE } from '../support/company';
+import { ref } from '../support/gel-record';
 
 const OCCURRENCE_COUNT = 4;
-
-const toReference = ({ id, version }) => ({ id, version });
 
 /** Resolves to undefined if `request` fails with `status`. Not for slots the server suggested. */
 const ignoreRejection = (request, status = 409) =>
@@ -27,10 +26,10 @@ async function createVisit({ api, model, booking }, overrides = {}) {
 
 async function applyMoves({ api, model }, moves) {
   const { items } = await api.moveVisits({
-    moves: moves.map(({ visit, to }) => ({ ...toReference(visit), ...to })),
+    moves: moves.map(({ visit, to }) => ({ ...ref(visit), ...to })),
   });
   model.undoStack.push(async () => {
-    const restored = await api.undoMoves({ visits: items.map(toReference) });
+    const restored = await api.undoMoves({ visits: items.map(ref) });
     expect(restored.items.map(slotOf)).toEqual(moves.map(({ visit }) => slotOf(visit)));
     return true;
   });
@@ -85,12 +84,12 @@ export const commands = {
   updateFollowing({ api, seriesVisit, booking, startTime }) {
     const { technicianId, helperIds, durationMin } = booking;
     const changes = { technicianId, helperIds, durationMin, startTime };
-    return seriesVisit && api.updateFollowing({ ...toReference(seriesVisit), ...changes });
+    return seriesVisit && api.updateFollowing({ ...ref(seriesVisit), ...changes });
   },
 
   shiftFollowing: ({ api, seriesVisit, date }) =>
     seriesVisit &&
-    ignoreRejection(api.updateFollowing({ ...toReference(seriesVisit), startDate: date }), 400),
+    ignoreRejection(api.updateFollowing({ ...ref(seriesVisit), startDate: date }), 400),
 
   async bookUnplaced({ api, unplaced }) {
     const bookable = unplaced.filter(({ suggestion }) => suggestion);
@@ -130,14 +129,14 @@ export const commands = {
 
   async cancelVisit({ api, model, visit }) {
     if (!visit) return false;
-    model.cancelledVisits.push(await api.cancelVisit(toReference(visit)));
+    model.cancelledVisits.push(await api.cancelVisit(ref(visit)));
     addExpectedCount(model, visit.seriesId, -1);
     return true;
   },
 
   async restoreVisit({ api, model }) {
     const visit = model.cancelledVisits.pop();
-    const restored = visit && (await ignoreRejection(api.restoreVisit(toReference(visit))));
+    const restored = visit && (await ignoreRejection(api.restoreVisit(ref(visit))));
     if (restored) addExpectedCount(model, visit.seriesId, 1);
     return restored;
   },

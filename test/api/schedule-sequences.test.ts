@@ -3,6 +3,7 @@ import { addDays } from '@nightjar/domain/time/dates';
 import { overlaps } from '@nightjar/domain/time/spans';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { listAllItems } from '../support/client';
 import { at, createTeam, TODAY } from '../support/company';
 import { startServer } from '../support/server';
 import { commands } from './schedule-commands';
@@ -47,11 +48,6 @@ function resolveStep(step, team, { visits, unplaced }) {
       serviceType: 'Ants',
     },
   };
-}
-
-async function listAllItems(listPage, cursor?: string) {
-  const { items, nextCursor } = await listPage({ cursor });
-  return nextCursor ? [...items, ...(await listAllItems(listPage, nextCursor))] : items;
 }
 
 const readSchedule = async ({ api }) => ({

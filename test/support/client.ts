@@ -58,3 +58,17 @@ export async function refusal(call: Promise<unknown>) {
   if (!(error instanceof ApiError)) throw error;
   return { status: error.status, ...error.body };
 }
+
+export async function listFulfilled(requests: Promise<unknown>[]) {
+  const results = await Promise.allSettled(requests);
+  return results.filter(({ status }) => status === 'fulfilled');
+}
+
+/** Calls `listPage` with each `nextCursor`, and concatenates the items. */
+export async function listAllItems<Item>(
+  listPage: (input: object) => Promise<{ items: Item[]; nextCursor?: string }>,
+  input: object = {},
+): Promise<Item[]> {
+  const { items, nextCursor: cursor } = await listPage(input);
+  return cursor ? [...items, ...(await listAllItems(listPage, { ...input, cursor }))] : items;
+}

@@ -40,3 +40,8 @@ export async function startServer({
 }
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
+
+export async function listMailsTo(server: TestServer, email: string) {
+  const { mails } = await server.outbox();
+  return mails.filter(({ to }) => to === email);
+}
