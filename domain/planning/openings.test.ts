@@ -5,7 +5,7 @@ import { MINUTE, toIso, weekdayOf } from '../time/dates';
 import { daysSpan, toWall } from '../time/zone';
 import { findAlternatives, findSwap } from './alternatives';
 import { findNearestFree } from './free-time';
-import { findOpenings, searchSpan } from './openings';
+import { findOpenings, resolveSearchSpan } from './openings';
 import {
   anyCrew,
   anyLength,
@@ -114,7 +114,7 @@ test('a visit that is being moved is not its own neighbour in the travel estimat
 
 test('a search takes dates or instants, starts no earlier than now, and is bounded', () => {
   const now = Date.parse(at('10:07'));
-  const span = (from, to) => Object.values(searchSpan({ from, to }, ZONE, now)).map(toIso);
+  const span = (from, to) => Object.values(resolveSearchSpan({ from, to }, ZONE, now)).map(toIso);
   expect(span(MONDAY, MONDAY)).toEqual([at('00:00', MONDAY), at('24:00', MONDAY)]);
   expect(span('2020-01-01', at('15:00'))).toEqual([at('10:07'), at('15:00')]);
   expect(span()[1]).toBe(at('24:00', '2027-03-25'));

@@ -6,6 +6,7 @@ import { problems } from '../problems';
 import type { Booked } from '../schedule/diary';
 import { travelMinutes, type Whereabouts } from '../schedule/travel';
 import { addDays, datesBetween, DAY, HOUR, MINUTE, toIso, weekdayOf } from '../time/dates';
+import { resolveBound } from '../time/range';
 import type { Span } from '../time/spans';
 import { dateOf, daySpan, toInstant } from '../time/zone';
 import { findGaps, idsOf, QUARTER_HOUR, roundUp, type Team } from './free-time';
@@ -25,17 +26,15 @@ const USUAL_DAYS = 14;
 const NOON = 12 * 60;
 
 /** The time that a search covers, none of it in the past. A date as `to` is included. */
-export function searchSpan(
+export function resolveSearchSpan(
   { from, to }: Pick<OpeningsQuery, 'from' | 'to'>,
   zone: string,
   now: number,
 ): Span {
-  const edge = (value: string, side: keyof Span) =>
-    value.includes('T') ? Date.parse(value) : daySpan(value, zone)[side];
-  const asked = from ? edge(from, 'start') : -Infinity;
-  const start = Math.max(asked, now);
-  const end = edge(to ?? addDays(dateOf(start, zone), USUAL_DAYS - 1), 'end');
-  if (end <= asked) throw invalid({ to: problems.endBeforeStart });
+  const requestedStart = from ? resolveBound(from, zone) : -Infinity;
+  const start = Math.max(requestedStart, now);
+  const end = resolveBound(to ?? addDays(dateOf(start, zone), USUAL_DAYS - 1), zone, 'end');
+  if (end <= requestedStart) throw invalid({ to: problems.endBeforeStart });
   if (end - start > limits.openingsDays * DAY + HOUR) throw invalid({ to: problems.openingsRange });
   return { start, end: Math.max(start, end) };
 }

@@ -3,8 +3,9 @@ import { problems } from '../problems';
 import type { Span } from './spans';
 import { daySpan } from './zone';
 
-const resolveBound = (dateOrInstant: string, zone: string) =>
-  dateOrInstant.includes('T') ? Date.parse(dateOrInstant) : daySpan(dateOrInstant, zone).start;
+/** An instant as it is, or for a date the `side` of that day in `zone`. */
+export const resolveBound = (dateOrInstant: string, zone: string, side: keyof Span = 'start') =>
+  dateOrInstant.includes('T') ? Date.parse(dateOrInstant) : daySpan(dateOrInstant, zone)[side];
 
 /** The span [from, to). A date means its midnight in `zone`, and an omitted bound is infinite. */
 export function resolveRange({ from, to }: { from?: string; to?: string }, zone: string): Span {

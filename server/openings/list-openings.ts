@@ -1,7 +1,11 @@
 import { notFound } from '@nightjar/domain/api/errors';
 import { limits } from '@nightjar/domain/limits';
 import { dateOfVisit } from '@nightjar/domain/planning/free-time';
-import { findOpenings, searchSpan, type OpeningsSearch } from '@nightjar/domain/planning/openings';
+import {
+  findOpenings,
+  resolveSearchSpan,
+  type OpeningsSearch,
+} from '@nightjar/domain/planning/openings';
 import { MAX_OPENINGS_PER_DAY } from '@nightjar/domain/planning/spread';
 import type { Whereabouts } from '@nightjar/domain/schedule/travel';
 import { addDays } from '@nightjar/domain/time/dates';
@@ -56,7 +60,7 @@ async function loadTeamWithLocations(
 export const listOpenings: Action<'listOpenings'> = async (context, query) => {
   const { customerId, siteId, visitId, order, limit } = query;
   const zone = context.company.timeZone;
-  const { start, end } = searchSpan(query, zone, context.now);
+  const { start, end } = resolveSearchSpan(query, zone, context.now);
   const place = customerId ? await findPlace(context, customerId, siteId) : undefined;
   // Throws not_found for an unknown visitId.
   if (visitId) await findVisits(context, [visitId]);
