@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
+import { FormError } from '@/components/common/FormError';
 import { FormFooter } from '@/components/common/FormFooter';
 import { useOnline } from '@/hooks/useOnline';
 import { UnreachableError } from '@/services/errors';
@@ -23,6 +24,7 @@ export function VisitFooter({ draft: { form, saved, booked, review, repeats } }:
       {review && saved && <ReviewNotice review={review} visit={saved} />}
       {!online && <Banner tone="warning" icon="cloud-off" text={t('booking.offline')} />}
       {unanswered && booked && <Banner tone="done" text={t('booking.alreadyBooked')} />}
+      <FormError error={form.formState.errors.notifyCustomer?.message} />
       <View className="flex-row">
         <FormFooter
           form={explained ? { ...form, error: undefined } : form}
