@@ -83,7 +83,7 @@ export async function findSuggestions(
       memberIds,
     );
     const places = [...reservations.places, ...found.values()];
-    suggestPlacements(team, left, { ...reservations, places }, days).forEach((place, due) =>
+    suggestPlacements(team, remaining, { ...reservations, places }, days).forEach((place, due) =>
       found.set(due, place),
     );
   }
