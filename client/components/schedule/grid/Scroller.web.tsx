@@ -74,13 +74,15 @@ export function Scroller({
     return () => listening.abort();
   }, []);
 
+  // Scroll padding keeps a focused block clear of the header and gutter. It is removed while they
+  // contain the focus, or the browser would scroll to bring their buttons out of the padding.
   return (
     <div
       ref={element}
       role="region"
       aria-label={label}
       tabIndex={0}
-      className="absolute inset-0 isolate touch-pan-x touch-pan-y overflow-auto overscroll-none bg-white -outline-offset-2 [overflow-anchor:none] [scrollbar-width:thin]"
+      className="absolute inset-0 isolate touch-pan-x touch-pan-y overflow-auto overscroll-none bg-white -outline-offset-2 [overflow-anchor:none] [scrollbar-width:thin] web:has-[.sticky_:focus]:!scroll-p-0"
       style={{ scrollPaddingTop: HEADER_HEIGHT, scrollPaddingLeft: GUTTER_WIDTH }}
       onScroll={reportViewport}
     >
