@@ -11,6 +11,7 @@ import { Segmented } from '@/components/common/Segmented';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
 import { InviteCodeSheet } from './InviteCodeSheet';
+import { InvitePrompt } from './InvitePrompt';
 import { InviteSheet } from './InviteSheet';
 import { MemberList } from './MemberList';
 import { MemberProfile } from './MemberProfile';
@@ -78,6 +79,7 @@ export function TeamScreen({ route: { params }, navigation }: TabProps<'Team'>) 
           list={
             <MemberList selectedId={isWide ? selectedId : undefined} onOpen={open}>
               {isAdmin && <OpenInvites onOpen={setInvite} />}
+              {isAdmin && <InvitePrompt onInvite={() => setInvite('new')} />}
             </MemberList>
           }
           detail={

@@ -25,6 +25,11 @@ export const team = {
     reactivate: 'Reactivate',
     reactivated: '{{name}} can sign in again',
   },
+  solo: {
+    title: 'It’s just you so far',
+    message: 'Everyone who takes visits gets a column on the schedule.',
+    action: 'Invite a colleague',
+  },
   invite: {
     action: 'Invite member',
     submit: 'Send invite',

@@ -32,6 +32,7 @@ export function CustomerSearch({ error, onPick }: Props) {
   const q = useDebounced(typed);
   const search = useCustomers({ q });
   const matches = q ? search.data : undefined;
+  const hasNoCustomers = q === '' && !search.isPlaceholderData && search.data?.length === 0;
   const visibleMatches = rankCustomers(matches ?? [], q).slice(0, MAX_MATCH_COUNT);
   const [highlightIndex, setHighlightIndex] = useState(-1);
   const isStale = q !== typed || search.isPlaceholderData;
@@ -97,9 +98,9 @@ export function CustomerSearch({ error, onPick }: Props) {
         onSubmitEditing={() => highlighted && onPick(highlighted.id)}
         error={error && typed ? t('booking.customer.notPicked') : error}
       />
-      {typed !== '' && (
+      {(typed !== '' || hasNoCustomers) && (
         <View className="rounded-2xl border border-line p-1">
-          {renderResults()}
+          {typed !== '' && renderResults()}
           <ListRow
             icon="person-add"
             title={t('booking.customer.add')}

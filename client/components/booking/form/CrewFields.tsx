@@ -11,15 +11,16 @@ import type { DraftProps } from './useVisitForm';
 export function TechnicianField({ draft }: DraftProps) {
   const { t } = useTranslation();
   const options = useCrewOptions(draft);
+  const isNobodyBookable = draft.team.isLoaded && options.length === 0;
   const usualId = draft.team.members
     .filter(isBookable)
     .find(({ id }) => id === draft.customer.data?.usualTechnicianId)?.id;
 
-  const suggest = useEffectEvent((technicianId: string) => {
+  const suggestTechnician = useEffectEvent((technicianId: string) => {
     if (!draft.values.technicianId) draft.setValues({ technicianId });
   });
   useEffect(() => {
-    if (usualId) suggest(usualId);
+    if (usualId) suggestTechnician(usualId);
   }, [usualId]);
 
   return (
@@ -29,6 +30,7 @@ export function TechnicianField({ draft }: DraftProps) {
           {...field}
           label={t('booking.crew.technician')}
           placeholder={t('booking.crew.choose')}
+          hint={isNobodyBookable ? t('schedule.nobody.message') : undefined}
           options={options}
           onChange={(technicianId) => draft.setValues({ technicianId })}
         />
