@@ -42,7 +42,7 @@ export type StackParams = {
   TimeOffForm: { memberId?: string; date?: string } | undefined;
   Visit: { id: string };
   VisitForm: VisitFormParams | undefined;
-  FindTime: { customerId?: string } | undefined;
+  FindTime: { customerId?: string; technicianId?: string; date?: string } | undefined;
   MoveVisits:
     | { technicianId?: string; from?: string; to?: string; visitIds?: string[]; step?: 'review' }
     | undefined;

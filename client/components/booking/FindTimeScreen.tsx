@@ -18,25 +18,25 @@ export function FindTimeScreen({ route, navigation }: ScreenProps<'FindTime'>) {
   const { t } = useTranslation();
   const { defaults, queries } = useDefaults();
   const customerId = route.params?.customerId ?? '';
-  const [whose, setWhose] = useState<Whose>({ customerId, siteId: null });
-  const [chosen, setService] = useState<Service>();
-  const service = chosen ?? serviceValues(defaults.catalog, defaults.usualService);
+  const [customerSite, setCustomerSite] = useState<Whose>({ customerId, siteId: null });
+  const [selectedService, setService] = useState<Service>();
+  const service = selectedService ?? serviceValues(defaults.catalog, defaults.usualService);
   const title = t('booking.find.title');
 
-  const book = ({ technicianId, startAt }: Opening) =>
+  const openVisitForm = ({ technicianId, startAt }: Opening) =>
     navigation.replace('VisitForm', {
       technicianId,
       startAt,
       serviceType: service.serviceType,
       durationMin: service.durationMin,
-      ...(whose.customerId && { customerId: whose.customerId }),
-      ...(whose.siteId && { siteId: whose.siteId }),
+      ...(customerSite.customerId && { customerId: customerSite.customerId }),
+      ...(customerSite.siteId && { siteId: customerSite.siteId }),
     });
 
   return (
     <WhenLoaded title={title} queries={queries}>
       <FormScreen title={title}>
-        <CustomerField value={whose} onChange={setWhose} />
+        <CustomerField value={customerSite} onChange={setCustomerSite} />
         <View className="flex-row gap-3">
           <ServiceField className="flex-1" value={service} onChange={setService} />
           <DurationField
@@ -45,7 +45,12 @@ export function FindTimeScreen({ route, navigation }: ScreenProps<'FindTime'>) {
             onChange={(minutes) => setService({ ...service, durationMin: minutes ?? NaN })}
           />
         </View>
-        <OpeningsFinder wanted={{ ...whose, durationMin: service.durationMin }} onPick={book} />
+        <OpeningsFinder
+          wanted={{ ...customerSite, durationMin: service.durationMin }}
+          technicianId={route.params?.technicianId}
+          from={route.params?.date}
+          onPick={openVisitForm}
+        />
       </FormScreen>
     </WhenLoaded>
   );

@@ -9,6 +9,8 @@ import { FormFooter, type FormStatus } from './FormFooter';
 import type { HeaderProps } from './Header';
 import { usePanelFocus } from './usePanelFocus';
 
+export const SIDE_PANEL_WIDTH = 480;
+
 interface FormScreenProps extends HeaderProps, BodyProps {
   form?: FormStatus;
   submitLabel?: string;
@@ -28,13 +30,14 @@ export function FormScreen({ form, submitLabel, footer, ...screen }: FormScreenP
   const pills = form && <FormFooter form={form} submitLabel={submitLabel} onCancel={close} />;
   return (
     <View className="flex-1 items-end">
-      {isWide && <Backdrop onPress={close} />}
+      {isWide && <Backdrop light onPress={close} />}
       <View
         ref={panel}
         role="dialog"
         aria-label={screen.title}
         tabIndex={-1}
-        className="w-full flex-1 overflow-hidden web:outline-none wide:w-[480px] wide:rounded-l-3xl"
+        className="w-full flex-1 overflow-hidden web:outline-none wide:rounded-l-3xl"
+        style={isWide && { maxWidth: SIDE_PANEL_WIDTH }}
       >
         <DetailScreen {...screen} footer={footer ?? pills} />
       </View>

@@ -50,7 +50,7 @@ function Failure({ error, retry }: Pick<Props, 'error' | 'retry'>) {
 export function BoardStatus({ isLoaded, isEmpty, error, retry, children }: Props) {
   const [wasLoaded, setWasLoaded] = useState(isLoaded);
   if (isLoaded && !wasLoaded) setWasLoaded(true);
-  if (isLoaded && isEmpty) return <NobodyTakesVisits />;
+  if (isEmpty) return <NobodyTakesVisits />;
 
   return (
     <>

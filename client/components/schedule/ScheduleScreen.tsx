@@ -30,15 +30,17 @@ export function ScheduleScreen(props: TabProps<'Schedule'>) {
   const [store] = useState(createDragStore);
   const [sheet, setSheet] = useState<OpenSheet>();
   const moves = useMoves(known, (refused) => setSheet({ kind: 'refused', refused }));
+  const isEmpty = status.isLoaded && board.lanes.length === 0;
 
   const commands: Commands = {
     open: (kind) => setSheet({ kind }),
-    ...(editable && {
-      addVisit: () => navigation.navigate('VisitForm', { date, technicianId }),
-      findTime: () => navigation.navigate('FindTime'),
-      moveDay: () => navigation.navigate('MoveVisits', instantsOf(date, date, board.zone)),
-      undo: () => moves.undo(),
-    }),
+    ...(editable &&
+      !isEmpty && {
+        addVisit: () => navigation.navigate('VisitForm', { date, technicianId }),
+        findTime: () => navigation.navigate('FindTime', { date, technicianId }),
+        moveDay: () => navigation.navigate('MoveVisits', instantsOf(date, date, board.zone)),
+        undo: () => moves.undo(),
+      }),
   };
   useShortcuts(period, commands, store);
 
@@ -62,7 +64,7 @@ export function ScheduleScreen(props: TabProps<'Schedule'>) {
   return (
     <KnownContext value={known}>
       <ScheduleFrame {...{ period, commands, store, uncachedDates }}>
-        <BoardStatus {...status} isEmpty={board.lanes.length === 0}>
+        <BoardStatus {...status} isEmpty={isEmpty}>
           <Grid
             {...{ board, store, date, today, editable, actions }}
             isLoaded={status.isLoaded}

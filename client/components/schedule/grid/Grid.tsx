@@ -2,9 +2,12 @@ import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SIDE_PANEL_WIDTH } from '@/components/common/FormScreen';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useFormat } from '@/i18n/useFormat';
+import { useAppSelector } from '@/store/hooks';
 import { useDrag, type DragStore } from '../drag/drag-store';
 import { DragCaption } from '../drag/DragCaption';
 import { Ghost } from '../drag/Ghost';
@@ -67,8 +70,17 @@ export const Grid = memo(function Grid({
     recordScroll(viewport);
     updateViewport(viewport);
   });
-  const reveal = (place: Place) =>
-    scroller.current?.scrollTo(offsetShowing(scroller.current.viewport(), place, laneWidth));
+
+  // The visit form's side panel covers the last lanes. A margin of its width lets them scroll out.
+  const hasDraft = useAppSelector((state) => state.visitDraft !== null);
+  const coveredWidth = useIsWide() && hasDraft ? SIDE_PANEL_WIDTH : 0;
+
+  function scrollIntoView(target: Place) {
+    if (!scroller.current) return;
+    const viewport = scroller.current.viewport();
+    const visibleArea = { ...viewport, width: viewport.width - coveredWidth };
+    scroller.current.scrollTo(offsetShowing(visibleArea, target, laneWidth));
+  }
 
   const listed = board.kind === 'week';
   const byDate = !listed && board.lanesAre === 'dates';
@@ -128,18 +140,22 @@ export const Grid = memo(function Grid({
         ref={scroller}
         label={t('schedule.board')}
         height={board.height + END_ROOM}
-        {...{ width, header, gutter, onViewport }}
+        width={width + coveredWidth}
+        {...{ header, gutter, onViewport }}
       >
         <GestureDetector gesture={input.gesture} touchAction="manipulation">
-          <View collapsable={false} style={{ width, height: board.height }}>
+          <View
+            collapsable={false}
+            style={{ width, height: board.height, marginRight: coveredWidth }}
+          >
             <BoardBackground {...{ board, laneWidth, editable }} onPress={input.tapEmpty} />
             {!listed && <HourLines hourHeight={board.hourHeight} />}
             {bodies}
             {listed && <DayLines rows={board.rows} />}
             {isMeasured && spotlight && (
-              <Spotlight request={spotlight} {...{ board, laneWidth, reveal }} />
+              <Spotlight request={spotlight} reveal={scrollIntoView} {...{ board, laneWidth }} />
             )}
-            {isMeasured && <Ghost {...{ board, laneWidth, store, reveal }} />}
+            {isMeasured && <Ghost reveal={scrollIntoView} {...{ board, laneWidth, store }} />}
           </View>
         </GestureDetector>
       </Scroller>
