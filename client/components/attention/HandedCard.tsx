@@ -19,7 +19,7 @@ interface Props {
   item: AttentionOf<'handed_record'>;
 }
 
-function effectOn({ status }: Props['item']['visit'], isAdmin: boolean) {
+function getRecordEffect({ status }: Props['item']['visit'], isAdmin: boolean) {
   if (status === 'completed') return isAdmin ? 'completed' : 'adminOnly';
   return status === 'cancelled' ? 'cancelled' : 'open';
 }
@@ -28,7 +28,7 @@ function RecordSheet({ item: { id, visit, record }, onClose }: Props & { onClose
   const { t } = useTranslation();
   const { operationId } = useOperationId();
   const customer = visit.customerName;
-  const effect = effectOn(visit, useSession().member.role === 'admin');
+  const effect = getRecordEffect(visit, useSession().member.role === 'admin');
   const apply = useApiMutation('applyHandedRecord', {
     onSuccess() {
       onClose();

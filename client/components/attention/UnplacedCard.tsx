@@ -41,7 +41,7 @@ export function UnplacedCard({ item }: { item: AttentionOf<'unplaced'> }) {
       note={clash ? brief(clash) : t('attention.unbooked')}
       fix={{
         label: t('booking.find.title'),
-        icon: 'manage-search',
+        icon: 'event-available',
         onPress: () => setFinding(true),
       }}
     >

@@ -4,13 +4,13 @@ import { confirm } from '@/components/common/confirm';
 import { toastOutcome } from '@/components/common/toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 
-/** Dismisses with an Undo. A handed record is asked about first, being the only copy of its work. */
+/** Dismisses an item, with Undo. A `handed_record` needs confirmation: it has no other copy. */
 export function useDismiss({ id, kind }: AttentionItem, customer: string) {
   const { t } = useTranslation();
-  const hide = useApiMutation('dismissAttention');
-  const restore = useApiMutation('restoreAttention');
+  const dismissal = useApiMutation('dismissAttention');
+  const restoration = useApiMutation('restoreAttention');
 
-  const isSure = () =>
+  const confirmDismissal = () =>
     confirm({
       title: t('attention.handed.dismissTitle'),
       message: t('attention.handed.dismissMessage', { customer }),
@@ -19,12 +19,19 @@ export function useDismiss({ id, kind }: AttentionItem, customer: string) {
     });
 
   async function dismiss() {
-    if (kind === 'handed_record' && !(await isSure())) return;
-    await toastOutcome(hide.mutateAsync({ id, kind }), t('attention.dismissed', { customer }), {
-      label: t('common.undo'),
-      onPress: () =>
-        toastOutcome(restore.mutateAsync({ id, kind }), t('attention.restored', { customer })),
-    });
+    if (kind === 'handed_record' && !(await confirmDismissal())) return;
+    await toastOutcome(
+      dismissal.mutateAsync({ id, kind }),
+      t('attention.dismissed', { customer }),
+      {
+        label: t('common.undo'),
+        onPress: () =>
+          toastOutcome(
+            restoration.mutateAsync({ id, kind }),
+            t('attention.restored', { customer }),
+          ),
+      },
+    );
   }
-  return { dismiss, busy: hide.isPending };
+  return { dismiss, busy: dismissal.isPending };
 }

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormScreen } from '@/components/common/FormScreen';
 import { QueryView } from '@/components/common/QueryView';
+import { Skeleton } from '@/components/common/Skeleton';
 
 interface Props {
   title: string;
@@ -11,11 +12,13 @@ interface Props {
 
 /** Holds a form back, behind an empty frame, until its first values are known. */
 export function WhenLoaded({ title, queries, children }: Props) {
-  const lacking = queries.find(({ data }) => data === undefined);
-  if (!lacking) return children;
+  const pendingQuery = queries.find(({ data }) => data === undefined);
+  if (!pendingQuery) return children;
   return (
     <FormScreen title={title}>
-      <QueryView query={lacking}>{() => null}</QueryView>
+      <QueryView query={pendingQuery} skeleton={<Skeleton className="" />}>
+        {() => null}
+      </QueryView>
     </FormScreen>
   );
 }

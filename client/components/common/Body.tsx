@@ -10,10 +10,15 @@ export interface BodyProps {
   children?: ReactNode;
 }
 
+interface Props extends BodyProps {
+  /** Draws a line between the content and `footer`. */
+  hasDivider?: boolean;
+}
+
 const column = 'w-full max-w-3xl self-center';
 
 /** The content of a screen or sheet, above its fixed footer. */
-export function Body({ footer, scroll = true, children }: BodyProps) {
+export function Body({ footer, scroll = true, hasDivider, children }: Props) {
   const { scrollProps, contentRef } = useRevealFocusedInput();
   return (
     <>
@@ -26,6 +31,7 @@ export function Body({ footer, scroll = true, children }: BodyProps) {
       ) : (
         <View className={`${column} shrink grow`}>{children}</View>
       )}
+      {footer && hasDivider ? <View className="h-px bg-grid" /> : null}
       {footer ? <View className={`${column} flex-row gap-2 px-5 pb-5 pt-3`}>{footer}</View> : null}
     </>
   );

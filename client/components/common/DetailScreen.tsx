@@ -15,7 +15,7 @@ export function DetailScreen({ title, onBack, right, ...body }: HeaderProps & Bo
     >
       <Inset className="flex-1">
         <Header title={title} onBack={onBack} right={right} />
-        <Body {...body} />
+        <Body hasDivider {...body} />
       </Inset>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { FormScreen } from './FormScreen';
 import { QueryView } from './QueryView';
+import { Skeleton } from './Skeleton';
 
 type FormLoaderProps<Data> = ComponentProps<typeof QueryView<Data>> & { title: string };
 
@@ -9,7 +10,9 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
   if (query.data !== undefined) return children(query.data);
   return (
     <FormScreen title={title}>
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={<Skeleton className="" />}>
+        {children}
+      </QueryView>
     </FormScreen>
   );
 }

@@ -65,7 +65,7 @@ function Alternatives({
       ))}
       <Button
         variant="quiet"
-        icon="manage-search"
+        icon="event-available"
         label={t('booking.find.title')}
         onPress={() => setIsSearchOpen(true)}
       />

@@ -53,6 +53,7 @@ export const booking = {
   when: {
     date: 'Date',
     start: 'Start',
+    startHint: 'Set time',
     free: 'Free that day',
     freeAt: 'Free at {{time}}',
     noRoom: '{{name}} has no room for this visit that day.',

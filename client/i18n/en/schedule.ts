@@ -15,6 +15,7 @@ export const schedule = {
   holiday: 'Holiday',
   slot: '+ {{time}}',
   gap: '+ Free {{time}}',
+  gapTwoLines: '+ Free\n{{time}}',
   bookGap: 'Free {{time}}, {{day}}. Add a visit',
   caught: { time_off: 'In time off', deactivated: 'Deactivated' },
   offline: {

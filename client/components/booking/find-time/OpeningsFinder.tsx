@@ -7,6 +7,7 @@ import { Banner } from '@/components/common/Banner';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryView } from '@/components/common/QueryView';
 import { Segmented } from '@/components/common/Segmented';
+import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { useToday } from '@/i18n/useToday';
 import { useOpenings } from '../queries';
@@ -62,7 +63,12 @@ export function OpeningsFinder({ wanted, technicianId, from = '', onPick }: Find
         <Banner tone="info" text={t('booking.find.needsAddress')} />
       )}
       {search ? (
-        <QueryView query={openings} isEmpty={({ items }) => items.length === 0} empty={empty}>
+        <QueryView
+          query={openings}
+          isEmpty={({ items }) => items.length === 0}
+          empty={empty}
+          skeleton={<Skeleton className="" />}
+        >
           {({ items }) => (
             <View className={openings.isPlaceholderData ? 'pointer-events-none opacity-50' : ''}>
               <OpeningList openings={items} wanted={wanted} onPick={onPick} />

@@ -65,7 +65,7 @@ export function Availability({ draft }: DraftProps) {
           ))}
           <Button
             variant="outline"
-            icon="manage-search"
+            icon="event-available"
             label={t('booking.find.title')}
             onPress={() => setFinding(true)}
             className="grow"

@@ -12,7 +12,7 @@ import { VisitFields } from './VisitFields';
 import { VisitFooter } from './VisitFooter';
 
 /** How much of a saved visit, or of its repeat, the form changes. */
-function Reach({ draft: { saved, values, setValues } }: DraftProps) {
+function EditScope({ draft: { saved, values, setValues } }: DraftProps) {
   const { t } = useTranslation();
   if (saved && saved.status !== 'scheduled') {
     return (
@@ -63,7 +63,7 @@ export function VisitEditor({ title, ...start }: Start & { title: string }) {
 
   return (
     <FormScreen title={title} form={draft.form} footer={<VisitFooter draft={draft} />}>
-      <Reach draft={draft} />
+      <EditScope draft={draft} />
       <VisitFields draft={draft} />
       <Refusal draft={draft} />
       {question && (

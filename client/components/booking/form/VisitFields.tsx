@@ -16,9 +16,9 @@ import { Checks } from './Checks';
 import { HelpersField, TechnicianField } from './CrewFields';
 import type { DraftProps } from './useVisitForm';
 
-function What({ draft: { form, values, setValues, canEdit } }: DraftProps) {
+function ServiceFields({ draft: { form, values, setValues, canEdit } }: DraftProps) {
   // Renaming the service of a visit under way must not touch its length or price.
-  const ahead = canEdit('startAt');
+  const canReschedule = canEdit('startAt');
   return (
     <View className="flex-row gap-3">
       {canEdit('serviceType') && (
@@ -26,7 +26,9 @@ function What({ draft: { form, values, setValues, canEdit } }: DraftProps) {
           className="flex-1"
           value={values}
           error={form.formState.errors.serviceType?.message}
-          onChange={(service) => setValues(ahead ? service : { serviceType: service.serviceType })}
+          onChange={(service) =>
+            setValues(canReschedule ? service : { serviceType: service.serviceType })
+          }
         />
       )}
       <Bound form={form} name="durationMin">
@@ -36,7 +38,7 @@ function What({ draft: { form, values, setValues, canEdit } }: DraftProps) {
   );
 }
 
-function When({ draft: { form, setValues } }: DraftProps) {
+function StartFields({ draft: { form, setValues } }: DraftProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row gap-3">
@@ -51,7 +53,14 @@ function When({ draft: { form, setValues } }: DraftProps) {
         )}
       </Bound>
       <Bound form={form} name="startTime">
-        {(field) => <TimeField {...field} className="flex-[4]" label={t('booking.when.start')} />}
+        {(field) => (
+          <TimeField
+            {...field}
+            className="flex-[4]"
+            label={t('booking.when.start')}
+            placeholder={t('booking.when.startHint')}
+          />
+        )}
       </Bound>
     </View>
   );
@@ -124,11 +133,11 @@ export function VisitFields({ draft }: DraftProps) {
           )}
         </Bound>
       )}
-      {canEdit('durationMin') && <What draft={draft} />}
+      {canEdit('durationMin') && <ServiceFields draft={draft} />}
       {canEdit('startAt') && (
         <>
           <TechnicianField draft={draft} />
-          <When draft={draft} />
+          <StartFields draft={draft} />
         </>
       )}
       <Checks draft={draft} />

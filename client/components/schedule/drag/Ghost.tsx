@@ -29,6 +29,8 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
   const { conflict, note, tone } = useVerdict(placement, visit);
   const hit = conflict?.code === 'visit_conflict' ? conflict.visit : undefined;
   const isTopCovered = hit && Date.parse(placement.startAt) <= Date.parse(hit.startAt);
+  // DragCaption shows the note of a touch or keyboard drag.
+  const canNoteOverflow = !drag || drag.by === 'mouse';
   const places = placesFor(board, placement).map((place) => ({
     ...place,
     top: drag?.top ?? place.top,
@@ -69,7 +71,7 @@ function Proposed({ board, laneWidth, reveal, placement, title, visit, drag }: P
         <GhostBlock
           key={order}
           lifted
-          {...{ ...place, laneWidth, title, note, tone, isTopCovered }}
+          {...{ ...place, laneWidth, title, note, tone, isTopCovered, canNoteOverflow }}
           time={f.visitTime(placement)}
           colorIndex={board.lanes[place.index]?.member.colorIndex}
         />

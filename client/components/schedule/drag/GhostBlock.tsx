@@ -17,8 +17,10 @@ interface Props extends Place {
   colorIndex?: number;
   /** It is being carried, a little to the side so that what lies under it shows. */
   lifted?: boolean;
-  /** The lifted block covers the top of the one it hits, whose text then moves to the bottom. */
+  /** The lifted block covers the top of the conflicting one, whose title then goes to the bottom. */
   isTopCovered?: boolean;
+  /** Renders `note` next to a block that is too short to contain it. */
+  canNoteOverflow?: boolean;
 }
 
 const frame = {
@@ -44,6 +46,7 @@ export const GhostBlock = memo(function GhostBlock({
   colorIndex,
   lifted,
   isTopCovered,
+  canNoteOverflow,
 }: Props) {
   // Only the lifted block moves, and a plain View is cheaper to mount.
   const Container = lifted ? Animated.View : View;
@@ -51,18 +54,18 @@ export const GhostBlock = memo(function GhostBlock({
   const { strong, tint } = tone
     ? { strong: colors[tone], tint: colors[`${tone}-tint`] }
     : memberColor(colorIndex);
-  const paint = { borderColor: strong, backgroundColor: tint };
-  const lines = linesIn(height);
-  const alignment = isTopCovered && !lifted ? 'justify-end' : 'justify-start';
+  const colorStyle = { borderColor: strong, backgroundColor: tint };
+  const lineCount = linesIn(height);
+  const direction = isTopCovered && !lifted ? 'flex-col-reverse' : 'flex-col';
   const notePosition = isTopCovered ? 'absolute inset-x-0 bottom-full mb-0.5' : 'mt-0.5';
-  const aside = lifted && tone === 'conflict' ? 'ml-4' : 'ml-1';
+  const leftMargin = lifted && tone === 'conflict' ? 'ml-4' : 'ml-1';
 
-  const why = note && (
+  const noteRow = note && (
     <View className="flex-row gap-1">
       <Icon name="warning" size={14} color={tone} />
       <Text
         {...oneLine}
-        numberOfLines={lines > 2 ? lines - 2 : 3}
+        numberOfLines={lineCount > 2 ? lineCount - 2 : 3}
         variant="captionStrong"
         tone={tone}
         className="flex-1"
@@ -78,25 +81,25 @@ export const GhostBlock = memo(function GhostBlock({
       style={[frame, lifted && transition, { width: laneWidth, transform }]}
     >
       <View
-        className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${aside} ${lines > 2 ? `py-[3px] ${alignment}` : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
-        style={{ height, ...paint }}
+        className={`mr-0.5 overflow-hidden rounded-lg border-2 px-2 ${leftMargin} ${lineCount > 2 ? `py-[3px] ${direction}` : 'justify-center'} ${lifted ? 'shadow-lg' : ''}`}
+        style={{ height, ...colorStyle }}
       >
         <Text {...oneLine} variant="captionStrong" tone={tone}>
-          {lines > 1 ? title : `${time} ${title}`}
+          {lineCount > 1 ? title : `${time} ${title}`}
         </Text>
-        {lines > 1 && (
+        {lineCount > 1 && (
           <Text {...oneLine} variant="caption" tone={tone}>
             {time}
           </Text>
         )}
-        {lines > 2 && why}
+        {lineCount > 2 && noteRow}
       </View>
-      {lifted && lines <= 2 && why && (
+      {canNoteOverflow && lineCount <= 2 && noteRow && (
         <View
-          className={`mr-0.5 rounded-lg border px-2 py-1 shadow-lg ${aside} ${notePosition}`}
-          style={paint}
+          className={`mr-0.5 rounded-lg border px-2 py-1 shadow-lg ${leftMargin} ${notePosition}`}
+          style={colorStyle}
         >
-          {why}
+          {noteRow}
         </View>
       )}
     </Container>

@@ -31,7 +31,7 @@ export const withinLimits = (durationMin: number) =>
 export const isMovable = ({ status }: Visit) => status === 'scheduled';
 
 /** The height of the lower edge that resizes, which leaves most of a short block for moving. */
-export const edgeHeight = (blockHeight: number, by: 'mouse' | 'touch') =>
+const edgeHeight = (blockHeight: number, by: 'mouse' | 'touch') =>
   Math.min(by === 'mouse' ? 9 : 18, blockHeight / 3);
 
 /** A touch moves a block under this height and never resizes it: its edge is too thin to target. */

@@ -72,14 +72,15 @@ const FreeGap = memo(function FreeGap({
   onBook,
 }: GapProps) {
   const time = f.timeRange(start, end);
+  const lineCount = linesIn(height);
   return (
     <Touchable
       aria-label={t('schedule.bookGap', { day: f.dateShort(start), time })}
       onPress={() => onBook({ technicianId, startAt: toIso(start) })}
       style={[styles.block, styles.short, styles.gap, blockFrame(top, height)]}
     >
-      <Text {...plainText} numberOfLines={linesIn(height)} style={styles.detail}>
-        {t('schedule.gap', { time })}
+      <Text {...plainText} numberOfLines={lineCount} style={styles.detail}>
+        {t(lineCount > 1 ? 'schedule.gapTwoLines' : 'schedule.gap', { time })}
       </Text>
     </Touchable>
   );

@@ -16,7 +16,7 @@ type Days = Pick<WeekBoard, 'rows'>;
 
 const hours = Array.from({ length: 23 }, (_, index) => index + 1);
 
-const ruleAt = (top: number, color: string) => (
+const renderGridLine = (top: number, color: string) => (
   <View
     key={top}
     className={`pointer-events-none absolute inset-x-0 h-px ${color}`}
@@ -25,10 +25,11 @@ const ruleAt = (top: number, color: string) => (
 );
 
 export const HourLines = memo(function HourLines({ hourHeight }: Hours) {
-  return hours.map((hour) => ruleAt(hour * hourHeight, 'bg-grid'));
+  return hours.map((hour) => renderGridLine(hour * hourHeight, 'bg-grid'));
 });
 
-export const DayLines = ({ rows }: Days) => rows.map((row) => ruleAt(bottomOf(row) - 1, 'bg-line'));
+export const DayLines = ({ rows }: Days) =>
+  rows.map((row) => renderGridLine(bottomOf(row) - 1, 'bg-line'));
 
 export const HourGutter = memo(function HourGutter({
   hourHeight,

@@ -3,7 +3,7 @@ import { colors, fonts, memberColor } from '@/components/common/theme';
 
 export const LINE_HEIGHT = 16;
 /** Left clear above and below a block. */
-export const BLOCK_MARGIN = 1;
+const BLOCK_MARGIN = 1;
 
 /** A block's height is its length in time, so its text cannot grow far. */
 export const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;

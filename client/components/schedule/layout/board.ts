@@ -91,7 +91,7 @@ export const blockAt = (lane: Lane, y: number, across: number) =>
     (block) => holdsY(block, y) && Math.floor(across * block.tracks) === block.track,
   );
 
-export const MIN_TOUCH_TARGET = 44;
+const MIN_TOUCH_TARGET = 44;
 
 /** The block at `y`, or else a short one whose area, padded to MIN_TOUCH_TARGET, contains `y`. */
 export const findTouchedBlock = (lane: Lane, y: number, across: number) =>

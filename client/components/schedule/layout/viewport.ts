@@ -12,17 +12,17 @@ export const NO_VIEWPORT: Viewport = { x: 0, y: 0, width: 0, height: 0 };
 export const GUTTER_WIDTH = 52;
 export const HEADER_HEIGHT = 64;
 
-const TIGHTEST_LANE = 136;
+const MIN_LANE_WIDTH = 136;
 const BAND = 160;
 /** In lanes. Every batch costs a repaint, so the sparse lanes of a day mount several at a time. */
 const LANE_OVERSCAN = { hours: { batchSize: 3, margin: 2 }, week: { batchSize: 1, margin: 1 } };
 const EDGE = 40;
 const REVEAL_MARGIN = 48;
 
-/** Lanes squeeze to fit where they can; once the board scrolls anyway, they take more room. */
+/** Divides `width` among the lanes down to MIN_LANE_WIDTH; below that, lanes have a fixed width. */
 export function laneWidthFor(width: number, lanes: number) {
   const share = width / Math.max(1, lanes);
-  if (share >= TIGHTEST_LANE) return share;
+  if (share >= MIN_LANE_WIDTH) return share;
   return width < 600 ? 150 : 176;
 }
 

@@ -7,7 +7,7 @@ import { computeLoad, memberDay, type MemberDay, type Source } from './member-da
 /** Anything shorter is mostly the drive between two visits. */
 const SHORTEST_GAP_MIN = 60;
 const ROW_PADDING = 5;
-const LOWEST_ROW = 56;
+const MIN_ROW_HEIGHT = 56;
 
 interface WeekOptions {
   /** The height of one line in a cell. */
@@ -56,7 +56,7 @@ export function weekBoard(
     const row = {
       date,
       top: height,
-      height: Math.max(LOWEST_ROW, lineCount * pitch + 2 * ROW_PADDING),
+      height: Math.max(MIN_ROW_HEIGHT, lineCount * pitch + 2 * ROW_PADDING),
       load: computeLoad(rowCells),
     };
     height = bottomOf(row);

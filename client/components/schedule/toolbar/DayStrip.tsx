@@ -72,9 +72,11 @@ interface StripProps {
   store: DragStore;
   /** For a toolbar with no room for arrows of its own. */
   withArrows: boolean;
+  /** Extends the strip over the toolbar's padding, so that only the screen's edge clips it. */
+  isFullWidth: boolean;
 }
 
-export function DayStrip({ period, store, withArrows }: StripProps) {
+export function DayStrip({ period, store, withArrows, isFullWidth }: StripProps) {
   const { t } = useTranslation();
   const { date, today, weekStart, weekEnd } = period;
   const memberIds = useChosenIds(period);
@@ -95,8 +97,8 @@ export function DayStrip({ period, store, withArrows }: StripProps) {
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
-      className={withArrows ? '-mx-4 flex-1' : 'flex-1'}
-      contentContainerClassName={withArrows ? 'gap-1.5 px-4' : 'gap-1.5'}
+      className={isFullWidth ? '-mx-4 flex-1' : 'flex-1'}
+      contentContainerClassName={isFullWidth ? 'gap-1.5 px-4' : 'gap-1.5'}
       onLayout={({ nativeEvent }) => showChosen({ view: nativeEvent.layout.width })}
       onContentSizeChange={(content) => showChosen({ content })}
     >

@@ -114,7 +114,9 @@ function SecondRow({ period, commands, store, sizeClass, forOffice }: Parts) {
   if (period.view === 'week' && !onPhone && !hasFilterChip) return null;
   return (
     <View className="flex-row items-center justify-end gap-2">
-      {period.view === 'day' && <DayStrip period={period} store={store} withArrows={onPhone} />}
+      {period.view === 'day' && (
+        <DayStrip period={period} store={store} withArrows={onPhone} isFullWidth={!hasFilterChip} />
+      )}
       {period.view === 'week' && onPhone && (
         <Stepper period={period}>
           <Text variant="strong" className="flex-1 text-center">
