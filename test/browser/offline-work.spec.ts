@@ -60,6 +60,7 @@ test('a record whose request hung is sent after an app restart and 62 hours offl
   const unblockApi = await blockApi(page);
   // Not `page.close()`, which ends the interception and lets the pending request through.
   await page.goto('about:blank');
+  await page.unroute('**/complete');
 
   await setClock(at('22:00', '2027-06-17'));
   await page.goto('/');

@@ -17,10 +17,8 @@ test('a technician sees today’s visits as lead or helper, in start order', asy
   await team.book('09:00', { serviceType: 'Ants' });
   await open(team.ana);
 
-  await expect(getVisitCard(page, 'Harbor Bakery')).toHaveText([
-    /Scheduled.*Ants/,
-    /Termites.*Ben Okafor/,
-  ]);
+  await expect(getVisitCard(page, 'Harbor Bakery')).toHaveText([/Ants/, /Termites.*Ben Okafor/]);
+  await expect(getVisitCard(page, 'Ants')).toContainText('Scheduled');
   await expect(page.getByRole('button', { name: /^(Map|Call)$/ })).toHaveCount(2);
 });
 

@@ -4,7 +4,6 @@ import { recordLines } from '@nightjar/domain/records/lines';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useZodForm } from '@/components/common/fields/useZodForm';
 import { FormError } from '@/components/common/FormError';
