@@ -3,6 +3,13 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 const isCovered = () => document.querySelector('[aria-modal="true"]') !== null;
 
+// By the time a lazily loaded panel mounts, the control that opened it is inert and has lost the
+// focus, so `document.activeElement` no longer identifies it.
+let lastFocusedElement: EventTarget | null = null;
+document.addEventListener('focusin', ({ target }) => {
+  lastFocusedElement = target;
+});
+
 function wrapTab(panel: HTMLElement, event: KeyboardEvent) {
   const stops = [
     ...panel.querySelectorAll<HTMLElement>('input, select, textarea, button, a, [tabindex]'),
@@ -14,7 +21,7 @@ function wrapTab(panel: HTMLElement, event: KeyboardEvent) {
   stops[0]?.focus();
 }
 
-/** Keeps Tab inside a panel, closes it on Escape, and hands the focus back afterwards. */
+/** Keeps Tab inside a panel, closes it on Escape, and restores the focus afterwards. */
 export function usePanelFocus(onEscape: () => void) {
   const ref = useRef<HTMLElement>(null);
   const isFocused = useIsFocused();
@@ -23,26 +30,30 @@ export function usePanelFocus(onEscape: () => void) {
   useEffect(() => {
     const panel = ref.current;
     if (!panel || !isFocused) return;
-    const opener = document.activeElement;
-    if (!panel.contains(opener)) panel.focus({ preventScroll: true });
+    const opener = lastFocusedElement;
+    if (!panel.contains(document.activeElement)) panel.focus({ preventScroll: true });
 
-    const listening = new AbortController();
-    const options = { capture: true, signal: listening.signal };
-    const on = (type: 'keydown' | 'keyup', key: string, act: (event: KeyboardEvent) => void) =>
+    const abortController = new AbortController();
+    const options = { capture: true, signal: abortController.signal };
+    const addKeyListener = (
+      type: 'keydown' | 'keyup',
+      key: string,
+      handleKey: (event: KeyboardEvent) => void,
+    ) =>
       document.addEventListener(
         type,
-        (event) => event.key === key && !isCovered() && act(event),
+        (event) => event.key === key && !isCovered() && handleKey(event),
         options,
       );
-    on('keydown', 'Tab', (event) => wrapTab(panel, event));
-    on('keyup', 'Escape', (event) => {
+    addKeyListener('keydown', 'Tab', (event) => wrapTab(panel, event));
+    addKeyListener('keyup', 'Escape', (event) => {
       // `onEscape` may open a confirmation dialog, which would close on this same event.
       event.stopPropagation();
       escape();
     });
 
     return () => {
-      listening.abort();
+      abortController.abort();
       if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     };
   }, [isFocused]);
