@@ -19,7 +19,7 @@ export const getBlock = (page: Page, columnName: string, name: string | RegExp) 
 
 export const getDragPreview = (page: Page) => page.getByTestId('ghost').first();
 
-async function getBoundingBox(element: Locator) {
+export async function getBoundingBox(element: Locator) {
   await expect(element).toBeVisible();
   const box = await element.boundingBox();
   if (!box) throw new Error(`${element.toString()} has no bounding box`);
