@@ -1,9 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
-
-const KEY = 'nightjar.token';
+import { TOKEN_KEY } from './token-key';
 
 export const tokenStore = {
-  read: () => SecureStore.getItemAsync(KEY),
-  write: (token: string) => SecureStore.setItemAsync(KEY, token),
-  clear: () => SecureStore.deleteItemAsync(KEY),
+  read: () => SecureStore.getItemAsync(TOKEN_KEY),
+  write: (token: string) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 };

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { onWriteInOtherTab } from '@/services/offline/other-tabs';
 import { useAppDispatch } from '@/store/hooks';
 import { sessionEnded } from '@/store/session';
-
-const TOKEN_KEY = 'nightjar.token';
+import { TOKEN_KEY } from '@/services/token-key';
 
 /**
  * Ends the session when another browser tab deletes the token. After an offline sign-out no 401
