@@ -51,10 +51,7 @@ test('screens have addresses and titles, and Back, Forward and reload follow the
   await expectAt('/', 'Today');
 });
 
-test('a deep link to a form persists through sign-in and a reload', async ({
-  page,
-  team,
-}) => {
+test('a deep link to a form persists through sign-in and a reload', async ({ page, team }) => {
   await page.goto(`/book?customerId=${team.customer.id}&date=soon&durationMin=long`);
   await signIn(page, team.admin);
   const customer = page.getByRole('dialog').getByText('Harbor Bakery');
