@@ -24,19 +24,24 @@ export function Segmented<Value>(props: SegmentedProps<Value>) {
       className={`flex-row rounded-full border border-line bg-white px-1 ${className}`}
     >
       {options.map((option) => {
-        const chosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Touchable
             key={option.label}
             role="radio"
-            aria-checked={chosen}
+            aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             className="-my-px min-h-11 flex-auto rounded-full py-[5px]"
           >
             <View
-              className={`grow items-center justify-center rounded-full ${options.length > 3 ? 'px-2' : 'px-4'} ${chosen ? 'bg-ink' : ''}`}
+              className={`grow items-center justify-center rounded-full ${options.length > 3 ? 'px-2' : 'px-4'} ${isSelected ? 'bg-ink' : ''}`}
             >
-              <Text variant="strong" tone={chosen ? 'white' : 'ink'} numberOfLines={1}>
+              <Text
+                variant="strong"
+                tone={isSelected ? 'white' : 'ink'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
                 {option.label}
               </Text>
             </View>

@@ -31,7 +31,8 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone = 'ink', className = '', ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // A title is already large, and shares its row with controls.
+      maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
       className={`${variants[variant]} ${tones[tone]} ${className}`}
       {...props}
     />

@@ -1,7 +1,7 @@
 import type { Report } from '@nightjar/domain/model/report';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
@@ -11,14 +11,18 @@ import { RevenueChart } from './RevenueChart';
 
 /** The longest `value` that fits half of a phone's width in the title size. */
 const MAX_TITLE_LENGTH = 10;
+/** Scaled with the system font size, so that figures stack instead of wrapping mid-number. */
+const MIN_FIGURE_WIDTH = 144;
 
 function Figure({ label, value }: { label: string; value: string }) {
   const isWide = useIsWide();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role="group"
       aria-label={label}
-      className="grow basis-36 gap-0.5 rounded-2xl bg-page p-3.5"
+      className="grow gap-0.5 rounded-2xl bg-page p-3.5"
+      style={{ flexBasis: MIN_FIGURE_WIDTH * fontScale }}
     >
       <Text variant="small" tone="muted">
         {label}
