@@ -1,3 +1,4 @@
+import { problems } from '@nightjar/domain/problems';
 import { at } from '../support/company';
 import { expect, test } from './fixtures';
 import { fillIn } from './support/actions';
@@ -139,4 +140,17 @@ test('closing a dirty form requires confirmation', async ({ page, open, team }) 
   await button(page, 'Cancel').click();
   await button(page, 'Discard').click();
   await expect(dialog(page, 'New visit')).toBeHidden();
+});
+
+test('a 429 for the confirmation email shows its message', async ({ page, open, team }) => {
+  const customer = await team.addCustomer('Jo Whitfield', { email: 'jo@example.com' });
+  const message = problems.confirmationLimit;
+  const json = { code: 'rate_limited', message, fields: { notifyCustomer: message } };
+  await page.route('**/api/v1/visits', (route) => route.fulfill({ status: 429, json }));
+  await open(team.admin, buildSlotPath(team, '09:00', { customerId: customer.id }));
+
+  await page.getByRole('checkbox', { name: 'Email a confirmation' }).click();
+  await button(page, 'Book visit').click();
+
+  await expect(page.getByText(message)).toBeInViewport();
 });
