@@ -23,7 +23,7 @@ export interface Entry extends SeriesDate {
 export type Details = Omit<Series, 'id' | 'startDate' | 'startTime' | 'rule'>;
 
 /** The visit that a repeat wants for a date: a new one or, given `id`, a changed one. */
-export interface Wanted extends Details {
+export interface PlannedOccurrence extends Details {
   id?: string;
   date: string;
   startAt: string;
@@ -52,7 +52,7 @@ export const detailsOf = (source: Details, changes: Changes = {}): Details => {
   };
 };
 
-export const wantedOn = (date: string, series: Series, zone: string): Wanted => ({
+export const planOccurrence = (date: string, series: Series, zone: string): PlannedOccurrence => ({
   ...detailsOf(series),
   date,
   startAt: toIso(startOn(date, series, zone)),
@@ -95,7 +95,7 @@ function shiftedRule({ plan, anchor, later }: Following, startDate: string, zone
 
 export interface Replanned {
   plan: Plan;
-  wanted: Wanted[];
+  plannedOccurrences: PlannedOccurrence[];
   /** Dates that the repeat no longer decides about, under their new dates. */
   kept: Entry[];
   /** Those of them that the new rule has no date for. Their visits now stand alone. */
@@ -111,7 +111,7 @@ function replanOnSameDates(
 ): Replanned {
   const { plan, anchor, later } = following;
   const { startTime } = changes;
-  const applyChanges = (entry: Entry): Wanted => {
+  const applyChanges = (entry: Entry): PlannedOccurrence => {
     const current = entry.visit ?? { ...plan, ...entry };
     const day = dateOfVisit(current, zone);
     const startAt = startTime ? toIso(startOn(day, { startTime }, zone)) : current.startAt;
@@ -119,7 +119,9 @@ function replanOnSameDates(
   };
   return {
     plan: { ...plan, ...detailsOf(plan, changes), startTime: startTime ?? plan.startTime },
-    wanted: [anchor, ...later.filter((entry) => followsPlan(entry, plan, now))].map(applyChanges),
+    plannedOccurrences: [anchor, ...later.filter((entry) => followsPlan(entry, plan, now))].map(
+      applyChanges,
+    ),
     kept: later.filter((entry) => !followsPlan(entry, plan, now)),
     released: [],
   };
@@ -153,17 +155,17 @@ function replanOnNewDates(
     return date ? [{ ...entry, date }] : [];
   });
   const reusable = [anchor, ...later].filter((entry) => entry.visit && !exceptions.includes(entry));
-  const wanted = dates
+  const plannedOccurrences = dates
     .filter((date) => !kept.some((entry) => entry.date === date))
-    .map((date, index): Wanted => {
+    .map((date, index): PlannedOccurrence => {
       const visit = reusable[index]?.visit;
-      const fresh = wantedOn(date, repeat, zone);
+      const fresh = planOccurrence(date, repeat, zone);
       const keepsTime = index === 0 && !changes.startTime;
       const startAt = keepsTime ? toIso(toInstant(date, minute, zone)) : fresh.startAt;
       return visit ? { ...detailsOf(visit, changes), id: visit.id, date, startAt } : fresh;
     });
   const released = exceptions.filter((entry) => !newDateOf(entry));
-  return { plan: { ...repeat, nextDate: next }, wanted, kept, released };
+  return { plan: { ...repeat, nextDate: next }, plannedOccurrences, kept, released };
 }
 
 /** Fields that `changes` leaves out stay as each visit has them. */

@@ -61,9 +61,9 @@ function everyOpening(
 
 test('every opening can be booked, and the first is the soonest that brute force finds', () => {
   fc.assert(
-    fc.property(anyTeam(4), anySearch, (staff, wanted) => {
-      const all = everyOpening(staff, wanted);
-      const offered = findOpenings(staff, wanted);
+    fc.property(anyTeam(4), anySearch, (staff, criteria) => {
+      const all = everyOpening(staff, criteria);
+      const offered = findOpenings(staff, criteria);
       expect(all).toEqual(expect.arrayContaining(offered));
       expect(offered[0]?.startAt).toBe(all[0]?.startAt);
     }),
@@ -114,12 +114,13 @@ test('a visit that is being moved is not its own neighbour in the travel estimat
 
 test('a search takes dates or instants, starts no earlier than now, and is bounded', () => {
   const now = Date.parse(at('10:07'));
-  const span = (from, to) => Object.values(resolveSearchSpan({ from, to }, ZONE, now)).map(toIso);
-  expect(span(MONDAY, MONDAY)).toEqual([at('00:00', MONDAY), at('24:00', MONDAY)]);
-  expect(span('2020-01-01', at('15:00'))).toEqual([at('10:07'), at('15:00')]);
-  expect(span()[1]).toBe(at('24:00', '2027-03-25'));
-  expect(() => span(MONDAY, FRIDAY)).toThrow(problems.endBeforeStart);
-  expect(() => span(MONDAY, '2099-01-01')).toThrow(problems.openingsRange);
+  const getSpanBounds = (from, to) =>
+    Object.values(resolveSearchSpan({ from, to }, ZONE, now)).map(toIso);
+  expect(getSpanBounds(MONDAY, MONDAY)).toEqual([at('00:00', MONDAY), at('24:00', MONDAY)]);
+  expect(getSpanBounds('2020-01-01', at('15:00'))).toEqual([at('10:07'), at('15:00')]);
+  expect(getSpanBounds()[1]).toBe(at('24:00', '2027-03-25'));
+  expect(() => getSpanBounds(MONDAY, FRIDAY)).toThrow(problems.endBeforeStart);
+  expect(() => getSpanBounds(MONDAY, '2099-01-01')).toThrow(problems.openingsRange);
 });
 
 describe('for a clash', () => {

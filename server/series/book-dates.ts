@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Visit } from '@nightjar/domain/model/visit';
-import type { Wanted } from '@nightjar/domain/planning/following';
+import type { PlannedOccurrence } from '@nightjar/domain/planning/following';
 import type { VisitChange } from '@nightjar/domain/schedule/changes';
 import { crewOf } from '@nightjar/domain/schedule/diary';
 import { scheduledVisit } from '@nightjar/domain/schedule/edits';
@@ -23,7 +23,7 @@ export const cancellation = (before: Visit): VisitChange => ({
 export async function noteDates(
   context: CompanyContext,
   seriesId: string,
-  dues: readonly Wanted[],
+  dues: readonly PlannedOccurrence[],
 ) {
   const rows = dues.map(({ id, date, technicianId, startAt }) => ({
     id: randomUUID(),
@@ -39,21 +39,21 @@ export async function noteDates(
 }
 
 interface BookingOptions {
-  /** Locked visits that `wanted` supersedes. Any that is not given a free place is cancelled. */
+  /** Locked visits that `plannedOccurrences` supersedes. Any that is not given a free place is cancelled. */
   replaced?: readonly Visit[];
   notifyCustomer?: boolean;
 }
 
-/** Books each wanted date that is free, and notes every one of them. */
+/** Books each planned date that is free, and notes every one of them. */
 export async function bookDates(
   context: CompanyContext,
   seriesId: string,
-  wanted: readonly Wanted[],
+  plannedOccurrences: readonly PlannedOccurrence[],
   { replaced = [], notifyCustomer }: BookingOptions = {},
 ): Promise<Surveyed[]> {
   // Held from before the survey, so that a racing booking costs one date and not the whole repeat.
-  await lockMembers(context, [...new Set(wanted.flatMap(crewOf))]);
-  const surveyed = (await survey(context, wanted, replaced)).map(({ due, clash }) => ({
+  await lockMembers(context, [...new Set(plannedOccurrences.flatMap(crewOf))]);
+  const surveyed = (await survey(context, plannedOccurrences, replaced)).map(({ due, clash }) => ({
     clash,
     due: { ...due, id: clash ? undefined : (due.id ?? randomUUID()) },
   }));

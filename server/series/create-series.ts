@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CleanInput } from '@nightjar/domain/api/calls';
 import { firstDueDates } from '@nightjar/domain/planning/due-dates';
-import { detailsOf, wantedOn, type Plan } from '@nightjar/domain/planning/following';
+import { detailsOf, planOccurrence, type Plan } from '@nightjar/domain/planning/following';
 import { dateOf } from '@nightjar/domain/time/zone';
 import type { Context } from '../context';
 import type { Action } from '../http/router';
@@ -21,22 +21,22 @@ async function draftSeries(context: Context, input: CleanInput<'createSeries'>) 
   const plan: Plan = { ...details, id: randomUUID(), startDate, startTime, rule, nextDate: next };
   await checkPlaces(context, [plan]);
   await checkCrew(context, [plan.technicianId], input);
-  const wanted = withFixes(
-    dates.map((date) => wantedOn(date, plan, zone)),
+  const plannedOccurrences = withFixes(
+    dates.map((date) => planOccurrence(date, plan, zone)),
     input.fixes,
   );
-  return { plan, wanted, outlook: { continues: next !== null, leftAlone: [] } };
+  return { plan, plannedOccurrences, outlook: { continues: next !== null, leftAlone: [] } };
 }
 
 export const previewSeries: Action<'previewSeries'> = async (context, input) => {
-  const { wanted, outlook } = await draftSeries(context, input);
-  const surveyed = await survey(context, wanted);
+  const { plannedOccurrences, outlook } = await draftSeries(context, input);
+  const surveyed = await survey(context, plannedOccurrences);
   return { ...outlook, occurrences: await previewOccurrences(context, surveyed) };
 };
 
 export const createSeries: Action<'createSeries'> = async (context, input) => {
-  const { plan, wanted, outlook } = await draftSeries(context, input);
+  const { plan, plannedOccurrences, outlook } = await draftSeries(context, input);
   await savePlan(context, plan);
-  const booked = await bookDates(context, plan.id, wanted, input);
+  const booked = await bookDates(context, plan.id, plannedOccurrences, input);
   return { ...outlook, id: plan.id, occurrences: await buildOccurrences(context, booked) };
 };

@@ -1,6 +1,6 @@
 import { ApiError } from '@nightjar/domain/api/errors';
 import { DAYS_AHEAD, dueDates } from '@nightjar/domain/planning/due-dates';
-import { wantedOn } from '@nightjar/domain/planning/following';
+import { planOccurrence } from '@nightjar/domain/planning/following';
 import { addDays, utcDate } from '@nightjar/domain/time/dates';
 import type { CompanyContext, PublicContext } from '../context';
 import { forEachCompany } from '../jobs/for-each-company';
@@ -16,15 +16,17 @@ async function extend(context: CompanyContext, id: string) {
   if (!nextDate || nextDate > through) return;
 
   const { dates, next } = dueDates(plan, zone, (date) => date <= through);
-  const wanted = dates.filter((date) => date >= nextDate).map((date) => wantedOn(date, plan, zone));
+  const plannedOccurrences = dates
+    .filter((date) => date >= nextDate)
+    .map((date) => planOccurrence(date, plan, zone));
   await savePlan(context, { ...plan, nextDate: next });
-  if (wanted.length === 0) return;
+  if (plannedOccurrences.length === 0) return;
   try {
-    await bookDates(context, id, wanted);
+    await bookDates(context, id, plannedOccurrences);
   } catch (error) {
     // Refused as a whole, as for an archived customer: the dates are due all the same.
     if (!(error instanceof ApiError)) throw error;
-    await noteDates(context, id, wanted);
+    await noteDates(context, id, plannedOccurrences);
   }
 }
 

@@ -1,7 +1,7 @@
 import { invalid } from '@nightjar/domain/api/errors';
 import type { Fix, HoursWarning, Occurrence } from '@nightjar/domain/model/series';
 import type { Visit } from '@nightjar/domain/model/visit';
-import { detailsOf, type Wanted } from '@nightjar/domain/planning/following';
+import { detailsOf, type PlannedOccurrence } from '@nightjar/domain/planning/following';
 import { idsOf, slotOf } from '@nightjar/domain/planning/free-time';
 import {
   checkDates,
@@ -21,16 +21,22 @@ import { findTeammates, loadTeam, teamWith } from '../openings/load-team';
 import { visitsInTheWay } from '../schedule/check-times';
 import { findVisits } from '../visits/find-visits';
 
-export type Surveyed = Checked<Wanted, Visit>;
+export type Surveyed = Checked<PlannedOccurrence, Visit>;
 
 /** Fixed dates go last, so that a fix never takes the time of a date that needs none. */
-export function withFixes(wanted: readonly Wanted[], fixes: readonly Fix[] = []): Wanted[] {
+export function withFixes(
+  plannedOccurrences: readonly PlannedOccurrence[],
+  fixes: readonly Fix[] = [],
+): PlannedOccurrence[] {
   const fixed = fixes.map(({ date, startAt, ...crew }, index) => {
-    const due = wanted.find((candidate) => candidate.date === date);
+    const due = plannedOccurrences.find((candidate) => candidate.date === date);
     if (!due) throw invalid({ [`fixes.${index}.date`]: problems.notARepeatDate });
     return { ...due, ...detailsOf(due, crew), startAt };
   });
-  return [...wanted.filter((due) => !fixes.some(({ date }) => date === due.date)), ...fixed];
+  return [
+    ...plannedOccurrences.filter((due) => !fixes.some(({ date }) => date === due.date)),
+    ...fixed,
+  ];
 }
 
 /** The team with just those visits that stand where `placements` would, but for `leaving`. */
@@ -50,11 +56,13 @@ export async function teamInTheWay(
 /** Finds each date's clash. `replaced` are the visits that the repeat is about to move or drop. */
 export async function survey(
   context: CompanyContext,
-  wanted: readonly Wanted[],
+  plannedOccurrences: readonly PlannedOccurrence[],
   replaced: readonly Visit[] = [],
 ): Promise<Surveyed[]> {
-  const staying = wanted.filter((due) => replaced.some((visit) => staysPut(visit, due)));
-  const moving = wanted.filter((due) => !staying.includes(due));
+  const staying = plannedOccurrences.filter((due) =>
+    replaced.some((visit) => staysPut(visit, due)),
+  );
+  const moving = plannedOccurrences.filter((due) => !staying.includes(due));
   const leaving = idsOf(replaced).filter((id) => !staying.some((due) => due.id === id));
   const checked = moving.length
     ? checkDates(await teamInTheWay(context, moving, leaving), moving)

@@ -15,18 +15,18 @@ import { buildOccurrences, previewOccurrences, survey, withFixes } from './surve
 async function draftChange(context: Context, changes: CleanInput<'updateFollowing'>) {
   const following = await lockFollowing(context, changes);
   const replanned = replan(following, changes, context.company.timeZone, context.now);
-  const { plan, wanted } = replanned;
+  const { plan, plannedOccurrences } = replanned;
   if (changes.siteId) await checkPlaces(context, [plan]);
   await checkCrew(
     context,
-    [plan, ...wanted].map(({ technicianId }) => technicianId),
+    [plan, ...plannedOccurrences].map(({ technicianId }) => technicianId),
     changes,
   );
   const { affected, leftAlone } = divideFollowing(following, context.now);
   return {
     ...replanned,
     from: following.anchor.date,
-    wanted: withFixes(wanted, changes.fixes),
+    plannedOccurrences: withFixes(plannedOccurrences, changes.fixes),
     replaced: affected,
     outlook: { continues: plan.nextDate !== null, leftAlone },
   };
@@ -55,17 +55,20 @@ async function refile({ db, company }: Context, from: string, { plan, kept, rele
 }
 
 export const previewFollowing: Action<'previewFollowing'> = async (context, changes) => {
-  const { wanted, replaced, outlook } = await draftChange(context, changes);
-  const surveyed = await survey(context, wanted, replaced);
+  const { plannedOccurrences, replaced, outlook } = await draftChange(context, changes);
+  const surveyed = await survey(context, plannedOccurrences, replaced);
   return { ...outlook, occurrences: await previewOccurrences(context, surveyed) };
 };
 
 export const updateFollowing: Action<'updateFollowing'> = async (context, changes) => {
   const draft = await draftChange(context, changes);
-  const { plan, wanted, replaced, outlook } = draft;
+  const { plan, plannedOccurrences, replaced, outlook } = draft;
   const { notifyCustomer } = changes;
   await savePlan(context, plan);
   await refile(context, draft.from, draft);
-  const booked = await bookDates(context, plan.id, wanted, { replaced, notifyCustomer });
+  const booked = await bookDates(context, plan.id, plannedOccurrences, {
+    replaced,
+    notifyCustomer,
+  });
   return { ...outlook, id: plan.id, occurrences: await buildOccurrences(context, booked) };
 };

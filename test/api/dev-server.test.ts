@@ -11,7 +11,7 @@ async function untilFinished(starting) {
   return server;
 }
 
-const eventually = (read) => expect.poll(read, { timeout: 30_000 });
+const pollValue = (read) => expect.poll(read, { timeout: 30_000 });
 
 test('a server catches up on its chores as it starts, and delivers unasked', async () => {
   const stopped = await untilFinished(startServer({ now: toIso(Date.now() - 48 * HOUR) }));
@@ -22,8 +22,8 @@ test('a server catches up on its chores as it starts, and delivers unasked', asy
   const subjects = [];
   const onMail = ({ subject }) => subjects.push(subject);
   await untilFinished(startDevServer({ databaseUrl: stopped.databaseUrl, onMail }));
-  await eventually(() => team.api.getVisit({ id })).toMatchObject({ status: 'missed' });
-  await eventually(() => subjects).toContainEqual(expect.stringMatching(/^Visit at/));
+  await pollValue(() => team.api.getVisit({ id })).toMatchObject({ status: 'missed' });
+  await pollValue(() => subjects).toContainEqual(expect.stringMatching(/^Visit at/));
 });
 
 test('/dev/clock runs what is due and lets the clock run on; /dev/outbox shows what was sent', async () => {
@@ -45,6 +45,6 @@ test('/dev/clock runs what is due and lets the clock run on; /dev/outbox shows w
   expect(clock()).toBeGreaterThan(Date.parse(at('11:00')));
   expect(await kinds()).toEqual(['change']);
   await setClock(at('14:00'));
-  await eventually(kinds).toEqual(['change', 'reminder']);
+  await pollValue(kinds).toEqual(['change', 'reminder']);
   expect((await setClock('noon')).status).toBe(400);
 });

@@ -13,14 +13,16 @@ test('openings go around visits and time off, by date or by instant, with a trav
   const caller = await addCustomer('Caller', { lat: 40.02, lng: -74 });
   await book('08:00', { customerId: near.id });
   await api.createTimeOff({ memberId: ana.id, startAt: at('09:30'), endAt: at('15:00') });
-  const wanted = { durationMin: 60, technicianId: ana.id, customerId: caller.id };
-  const byDate = await api.listOpenings({ ...wanted, from: TODAY, to: TODAY });
+  const criteria = { durationMin: 60, technicianId: ana.id, customerId: caller.id };
+  const byDate = await api.listOpenings({ ...criteria, from: TODAY, to: TODAY });
   expect(byDate.items).toEqual(
     ['15:00', '16:00'].map((clock) => ({ technicianId: ana.id, startAt: at(clock), travelMin: 4 })),
   );
-  expect(await api.listOpenings({ ...wanted, from: at('00:00'), to: at('24:00') })).toEqual(byDate);
+  expect(await api.listOpenings({ ...criteria, from: at('00:00'), to: at('24:00') })).toEqual(
+    byDate,
+  );
   expect(
-    (await api.listOpenings({ ...wanted, from: '2027-01-04', to: '2027-01-08' })).items,
+    (await api.listOpenings({ ...criteria, from: '2027-01-04', to: '2027-01-08' })).items,
   ).toEqual([]);
 });
 

@@ -56,7 +56,7 @@ export function UnplacedCard({ item }: { item: AttentionOf<'unplaced'> }) {
       )}
       {finding && (
         <FindTimeSheet
-          wanted={{ durationMin, customerId, siteId, helperIds }}
+          criteria={{ durationMin, customerId, siteId, helperIds }}
           from={dateOfVisit(item, zone)}
           onClose={() => setFinding(false)}
           onPick={({ technicianId, startAt }) => {

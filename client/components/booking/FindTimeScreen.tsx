@@ -46,7 +46,7 @@ export function FindTimeScreen({ route, navigation }: ScreenProps<'FindTime'>) {
           />
         </View>
         <OpeningsFinder
-          wanted={{ ...customerSite, durationMin: service.durationMin }}
+          criteria={{ ...customerSite, durationMin: service.durationMin }}
           technicianId={route.params?.technicianId}
           from={route.params?.date}
           onPick={openVisitForm}

@@ -71,7 +71,7 @@ function Alternatives({
       />
       {isSearchOpen && (
         <FindTimeSheet
-          wanted={{ visitId: id, durationMin, customerId, siteId, helperIds }}
+          criteria={{ visitId: id, durationMin, customerId, siteId, helperIds }}
           from={date}
           onClose={() => setIsSearchOpen(false)}
           onPick={(opening) => {

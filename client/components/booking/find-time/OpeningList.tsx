@@ -11,22 +11,22 @@ import { useCustomer } from '@/components/customers/queries';
 import { useMemberLookup } from '@/components/team/queries';
 import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/i18n/useToday';
-import type { Wanted } from './openings-search';
+import type { OpeningCriteria } from './openings-search';
 
 interface Props {
-  wanted: Wanted;
+  criteria: OpeningCriteria;
   onPick: (opening: Opening) => void;
 }
 
-function OpeningCard({ opening, wanted, onPick }: Props & { opening: Opening }) {
+function OpeningCard({ opening, criteria, onPick }: Props & { opening: Opening }) {
   const { t } = useTranslation();
   const f = useFormat();
   const member = useMemberLookup()(opening.technicianId);
-  const usualId = useCustomer(wanted.customerId).data?.usualTechnicianId;
+  const usualId = useCustomer(criteria.customerId).data?.usualTechnicianId;
   if (!member) return null;
 
   const { startAt, travelMin } = opening;
-  const time = f.visitTime({ startAt, durationMin: wanted.durationMin });
+  const time = f.visitTime({ startAt, durationMin: criteria.durationMin });
   const name = member.id === usualId ? t('booking.find.usual', { name: member.name }) : member.name;
   const drive =
     travelMin !== null &&

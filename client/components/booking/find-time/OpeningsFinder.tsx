@@ -13,10 +13,10 @@ import { useToday } from '@/i18n/useToday';
 import { useOpenings } from '../queries';
 import { OpeningFilters } from './OpeningFilters';
 import { OpeningList } from './OpeningList';
-import { fortnightFrom, toSearch, type Filters, type Wanted } from './openings-search';
+import { fortnightFrom, toSearch, type Filters, type OpeningCriteria } from './openings-search';
 
 export interface FinderProps {
-  wanted: Wanted;
+  criteria: OpeningCriteria;
   technicianId?: string;
   /** The first date to search, if later than today. */
   from?: string;
@@ -25,7 +25,7 @@ export interface FinderProps {
 
 const orders = ['soonest', 'travel'] as const;
 
-export function OpeningsFinder({ wanted, technicianId, from = '', onPick }: FinderProps) {
+export function OpeningsFinder({ criteria, technicianId, from = '', onPick }: FinderProps) {
   const { t } = useTranslation();
   const today = useToday();
   const [filters, setFilters] = useState<Filters>({
@@ -35,7 +35,7 @@ export function OpeningsFinder({ wanted, technicianId, from = '', onPick }: Find
     order: 'soonest',
   });
   const change = (changes: Partial<Filters>) => setFilters((now) => ({ ...now, ...changes }));
-  const search = toSearch(wanted, filters);
+  const search = toSearch(criteria, filters);
   const openings = useOpenings(search);
   const estimated = openings.data?.items.some(({ travelMin }) => travelMin !== null);
 
@@ -71,7 +71,7 @@ export function OpeningsFinder({ wanted, technicianId, from = '', onPick }: Find
         >
           {({ items }) => (
             <View className={openings.isPlaceholderData ? 'pointer-events-none opacity-50' : ''}>
-              <OpeningList openings={items} wanted={wanted} onPick={onPick} />
+              <OpeningList openings={items} criteria={criteria} onPick={onPick} />
             </View>
           )}
         </QueryView>

@@ -5,7 +5,7 @@ import { addDays } from '@nightjar/domain/time/dates';
 const DAYS_SEARCHED = 14;
 
 /** The visit that needs a time. */
-export interface Wanted {
+export interface OpeningCriteria {
   durationMin: number;
   customerId?: string;
   siteId?: string | null;
@@ -23,15 +23,18 @@ export interface Filters extends Pick<OpeningsQuery, 'technicianId' | 'partOfDay
 export const fortnightFrom = (from: string) => ({ from, to: addDays(from, DAYS_SEARCHED - 1) });
 
 /** Null while a date or the length is unfinished. */
-export function toSearch(wanted: Wanted, filters: Filters): Input<'listOpenings'> | null {
+export function toSearch(
+  criteria: OpeningCriteria,
+  filters: Filters,
+): Input<'listOpenings'> | null {
   const search = {
     ...filters,
     weekdays: filters.weekdays.join() || undefined,
-    durationMin: wanted.durationMin,
-    customerId: wanted.customerId || undefined,
-    siteId: wanted.siteId ?? undefined,
-    helperIds: wanted.helperIds?.filter((id) => id !== filters.technicianId).join() || undefined,
-    visitId: wanted.visitId,
+    durationMin: criteria.durationMin,
+    customerId: criteria.customerId || undefined,
+    siteId: criteria.siteId ?? undefined,
+    helperIds: criteria.helperIds?.filter((id) => id !== filters.technicianId).join() || undefined,
+    visitId: criteria.visitId,
   };
   return openingsQuery.safeParse(search).success && filters.from <= filters.to ? search : null;
 }

@@ -74,7 +74,7 @@ export function Availability({ draft }: DraftProps) {
       </Field>
       {finding && (
         <FindTimeSheet
-          wanted={{ durationMin, customerId, siteId, helperIds, visitId: saved?.id }}
+          criteria={{ durationMin, customerId, siteId, helperIds, visitId: saved?.id }}
           from={day}
           onClose={() => setFinding(false)}
           onPick={(opening) => {

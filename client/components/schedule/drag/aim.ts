@@ -31,7 +31,7 @@ export const withinLimits = (durationMin: number) =>
 export const isMovable = ({ status }: Visit) => status === 'scheduled';
 
 /** The height of the lower edge that resizes, which leaves most of a short block for moving. */
-const edgeHeight = (blockHeight: number, by: 'mouse' | 'touch') =>
+const getEdgeHeight = (blockHeight: number, by: 'mouse' | 'touch') =>
   Math.min(by === 'mouse' ? 9 : 18, blockHeight / 3);
 
 /** A touch moves a block under this height and never resizes it: its edge is too thin to target. */
@@ -52,7 +52,7 @@ export function findGrip(
     isTimeGrid &&
     block.end === spanOf(block.visit).end &&
     (by === 'mouse' || block.height >= MIN_TOUCH_RESIZE_HEIGHT);
-  const isOnEdge = spot.y >= bottomOf(block) - edgeHeight(block.height, by);
+  const isOnEdge = spot.y >= bottomOf(block) - getEdgeHeight(block.height, by);
   return { ...spot, block, kind: isResizable && isOnEdge ? 'resize' : 'move' };
 }
 

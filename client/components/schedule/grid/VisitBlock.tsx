@@ -33,7 +33,7 @@ const NARROW_WIDTH = 200;
 /** From this width, details without a line of their own are appended to the last line. */
 const WIDE_WIDTH = 320;
 
-/** A pseudo-element that exists only on hover. It must stay within `edgeHeight` for a mouse. */
+/** A pseudo-element that exists only on hover. It must stay within `getEdgeHeight` for a mouse. */
 const RESIZE_HANDLE_CLASSES =
   'web:hover:after:absolute web:hover:after:inset-x-0 web:hover:after:bottom-0 web:hover:after:h-[min(8px,30%)] web:hover:after:cursor-ns-resize web:hover:after:rounded-b-[inherit] web:hover:after:bg-ink/10';
 

@@ -20,9 +20,9 @@ type Line = MemberDay['entries'][number] | MemberDay['absences'][number] | Span;
 
 function cellOf(source: Source, member: Member, date: string, now?: number) {
   const day = memberDay(source, member, date);
-  const wanted = { technicianId: member.id, durationMin: SHORTEST_GAP_MIN };
+  const gapSearch = { technicianId: member.id, durationMin: SHORTEST_GAP_MIN };
   const gaps =
-    now === undefined ? [] : findGaps({ ...source, members: [member], now }, wanted, date);
+    now === undefined ? [] : findGaps({ ...source, members: [member], now }, gapSearch, date);
   const lines: Line[] = [...day.absences, ...day.entries, ...gaps];
   return { ...day, lines: lines.sort((a, b) => a.start - b.start) };
 }
